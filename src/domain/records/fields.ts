@@ -1,0 +1,60 @@
+/** Field schemas that several records and requests share. */
+import * as v from 'valibot';
+import { isCurrencyCode } from '../currency';
+import { isValidDate } from '../dates';
+import { MAX_AMOUNT } from '../limits';
+
+export function createIntegerSchema(
+  minimum: number,
+  maximum: number,
+): v.GenericSchema<number> {
+  return v.pipe(
+    v.number(),
+    v.integer(),
+    v.minValue(minimum),
+    v.maxValue(maximum),
+  );
+}
+
+export function createTextSchema(
+  minLength: number,
+  maxLength: number,
+): v.GenericSchema<string> {
+  return v.pipe(v.string(), v.minLength(minLength), v.maxLength(maxLength));
+}
+
+/** Safe as one segment of a storage key, a file path or a Firestore path. */
+export const idSchema = v.pipe(
+  v.string(),
+  v.regex(/^[A-Za-z0-9][\w-]{0,127}$/),
+);
+export const amountSchema = createIntegerSchema(0, MAX_AMOUNT);
+export const positiveAmountSchema = createIntegerSchema(1, MAX_AMOUNT);
+export const signedAmountSchema = createIntegerSchema(-MAX_AMOUNT, MAX_AMOUNT);
+export const countSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
+/** Milliseconds since the Unix epoch. */
+export const timestampSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
+export const currencySchema = v.pipe(
+  v.string(),
+  v.check(isCurrencyCode, 'Expected an ISO 4217 currency code'),
+);
+export const dateSchema = v.pipe(
+  v.string(),
+  v.check(isValidDate, 'Expected a YYYY-MM-DD date'),
+);
+export const monthSchema = v.pipe(
+  v.string(),
+  v.regex(/^\d{4}-(0[1-9]|1[0-2])$/),
+);
+
+/** The fields of every record. All but `syncState` are also in its cloud document. */
+export const recordEntries = {
+  id: idSchema,
+  ownerId: idSchema,
+  updatedAt: timestampSchema,
+  deleted: v.boolean(),
+  syncState: v.picklist(['local', 'synced', 'error']),
+};
+
+/** A record without the metadata that the store sets on each write. */
+export type RecordContent<T> = Omit<T, 'ownerId' | 'updatedAt' | 'syncState'>;
