@@ -1,0 +1,16 @@
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+const {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+  setUpTests,
+} = require('react-native-reanimated');
+
+setUpTests();
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
