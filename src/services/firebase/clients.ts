@@ -1,0 +1,37 @@
+import { type FirebaseOptions, initializeApp } from 'firebase/app';
+import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
+import { type Firestore, getFirestore } from 'firebase/firestore/lite';
+import { type Functions, getFunctions } from 'firebase/functions';
+
+const FUNCTIONS_REGION = 'asia-southeast1';
+
+export interface FirebaseClients {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+interface FirebaseClientSettings {
+  options: FirebaseOptions;
+  /** The storage of the Auth session. */
+  persistence: Persistence;
+  /** Must be unique when one process holds several sets of clients. */
+  appName?: string;
+}
+
+/**
+ * Firestore is the lite SDK: offline it rejects a write at once, where the full
+ * SDK leaves it pending in a cache that does not outlast the process.
+ */
+export function createFirebaseClients({
+  options,
+  persistence,
+  appName,
+}: FirebaseClientSettings): FirebaseClients {
+  const app = initializeApp(options, appName);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+  };
+}

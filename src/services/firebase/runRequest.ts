@@ -1,0 +1,26 @@
+import { ServiceError } from '../ServiceError';
+import { toServiceError } from './errors';
+
+export const REQUEST_TIMEOUT_MS = 30_000;
+/** For a photo or a page of records on a slow mobile connection. */
+export const TRANSFER_TIMEOUT_MS = 60_000;
+
+/** Runs an SDK call that settles within `timeoutMs` and rejects only with a `ServiceError`. */
+export async function runRequest<T>(
+  sendRequest: () => Promise<T>,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+): Promise<T> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => {
+      reject(new ServiceError('timeout', `No response in ${timeoutMs} ms`));
+    }, timeoutMs);
+  });
+  try {
+    return await Promise.race([sendRequest(), timeout]);
+  } catch (error) {
+    throw toServiceError(error);
+  } finally {
+    clearTimeout(timer);
+  }
+}
