@@ -1,0 +1,102 @@
+import type { Bill } from './records/bill';
+import { ME_PERSON_ID } from './records/person';
+import type { Repayment } from './records/repayment';
+import { getShareAmount } from './split';
+
+/** A change in one friend's balance. Positive: the friend owes the user more. */
+export interface BalanceChange {
+  personId: string;
+  amount: number;
+}
+
+/** Positive: the friend owes the user. Negative: the user owes the friend. */
+export interface Balance {
+  currency: string;
+  amount: number;
+}
+
+/** The sums over all friends in one currency. Both are non-negative. */
+export interface BalanceTotal {
+  currency: string;
+  owedToMe: number;
+  owedByMe: number;
+}
+
+/** Returns a bill's non-zero balance changes. A debt between two friends is none. */
+export function getBillBalanceChanges({
+  payerPersonId,
+  shares,
+}: Pick<Bill, 'payerPersonId' | 'shares'>): BalanceChange[] {
+  if (payerPersonId === ME_PERSON_ID) {
+    return shares.filter(
+      ({ personId, amount }) => personId !== ME_PERSON_ID && amount > 0,
+    );
+  }
+  const myShare = getShareAmount(shares, ME_PERSON_ID);
+  return myShare > 0 ? [{ personId: payerPersonId, amount: -myShare }] : [];
+}
+
+export function getRepaymentBalanceChange({
+  personId,
+  amount,
+  direction,
+}: Pick<Repayment, 'personId' | 'amount' | 'direction'>): BalanceChange {
+  return { personId, amount: direction === 'toMe' ? -amount : amount };
+}
+
+/** Returns each friend's non-zero balances, one a currency, by person id. */
+export function computeBalances(
+  bills: readonly Bill[],
+  repayments: readonly Repayment[],
+): Map<string, Balance[]> {
+  const amountsByPerson = new Map<string, Map<string, number>>();
+  function applyChange(
+    { personId, amount }: BalanceChange,
+    currency: string,
+  ): void {
+    const amounts = amountsByPerson.get(personId) ?? new Map<string, number>();
+    amounts.set(currency, (amounts.get(currency) ?? 0) + amount);
+    amountsByPerson.set(personId, amounts);
+  }
+
+  for (const bill of bills) {
+    for (const change of getBillBalanceChanges(bill)) {
+      applyChange(change, bill.currency);
+    }
+  }
+  for (const repayment of repayments) {
+    applyChange(getRepaymentBalanceChange(repayment), repayment.currency);
+  }
+
+  return new Map(
+    Array.from(amountsByPerson, ([personId, amounts]) => [
+      personId,
+      Array.from(amounts, ([currency, amount]) => ({ currency, amount }))
+        .filter(balance => balance.amount !== 0)
+        .sort(compareCurrencies),
+    ]),
+  );
+}
+
+export function computeBalanceTotals(
+  balancesByPerson: Map<string, Balance[]>,
+): BalanceTotal[] {
+  const totals = new Map<string, BalanceTotal>();
+  for (const { currency, amount } of [...balancesByPerson.values()].flat()) {
+    const total = totals.get(currency) ?? {
+      currency,
+      owedToMe: 0,
+      owedByMe: 0,
+    };
+    total[amount > 0 ? 'owedToMe' : 'owedByMe'] += Math.abs(amount);
+    totals.set(currency, total);
+  }
+  return [...totals.values()].sort(compareCurrencies);
+}
+
+function compareCurrencies(
+  first: { currency: string },
+  second: { currency: string },
+): number {
+  return first.currency < second.currency ? -1 : 1;
+}

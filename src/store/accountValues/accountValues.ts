@@ -1,0 +1,22 @@
+import * as v from 'valibot';
+import { entitlementSchema } from '../../domain/entitlement';
+import { currencySchema } from '../../domain/records/fields';
+import { scanUsageSchema } from '../../domain/scanQuota';
+
+/** Values that belong to one account on one phone. Each has its own storage key, and none syncs. */
+export const accountValuesSchema = v.object({
+  /** The last entitlement that the server reported. */
+  entitlement: v.nullable(entitlementSchema),
+  /** The last scan count that the server reported. */
+  scanUsage: v.nullable(scanUsageSchema),
+  /** The currency of Home, Spending and Budgets, or null for the default currency. */
+  selectedCurrency: v.nullable(currencySchema),
+});
+
+export type AccountValues = v.InferOutput<typeof accountValuesSchema>;
+
+export const DEFAULT_ACCOUNT_VALUES: AccountValues = {
+  entitlement: null,
+  scanUsage: null,
+  selectedCurrency: null,
+};

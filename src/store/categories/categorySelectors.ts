@@ -1,0 +1,35 @@
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  BUILT_IN_CATEGORIES,
+  type Category,
+  OTHER_CATEGORY_ID,
+} from '../../domain/categories';
+import { listActiveRecords } from '../records/recordTables';
+import type { RootState } from '../rootReducer';
+
+/** The built-in categories, then the user's own in order of creation. */
+export const selectCategories = createSelector(
+  (state: RootState) => state.records.categories,
+  (categories): Category[] => [
+    ...BUILT_IN_CATEGORIES,
+    ...listActiveRecords(categories).sort(
+      (first, second) => first.colorIndex - second.colorIndex,
+    ),
+  ],
+);
+
+/** Returns a look-up by id, in which a deleted or unknown category is Other. */
+export const selectCategoryResolver = createSelector(
+  selectCategories,
+  (categories): ((categoryId: string) => Category) => {
+    const categoryById = new Map(
+      categories.map(category => [category.id, category]),
+    );
+    const otherCategory = categoryById.get(OTHER_CATEGORY_ID) as Category;
+    return categoryId => categoryById.get(categoryId) ?? otherCategory;
+  },
+);
+
+export function selectCategory(state: RootState, categoryId: string): Category {
+  return selectCategoryResolver(state)(categoryId);
+}

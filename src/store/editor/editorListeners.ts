@@ -1,0 +1,61 @@
+import { commitChanges } from '../persistence/commitChanges';
+import type { RootState } from '../rootReducer';
+import { accountLoaded } from '../session/accountLoaded';
+import type { StartListening } from '../thunk';
+import { selectUnfinishedDraft } from './editorSelectors';
+import { draftWriteSettled } from './editorSlice';
+
+/** Stores the new bill's draft after each change. */
+export function listenForDraftChanges(startListening: StartListening): void {
+  startListening({
+    predicate: (action, state, previousState) =>
+      !accountLoaded.match(action) &&
+      state.editor.newBillDraft !== previousState.editor.newBillDraft,
+    effect: async (_, { dispatch, getState }) => {
+      try {
+        await dispatch(
+          commitChanges(getState().session.ownerId, state => ({
+            draft: selectUnfinishedDraft(state),
+          })),
+        );
+        dispatch(draftWriteSettled({ hasFailed: false }));
+      } catch {
+        dispatch(draftWriteSettled({ hasFailed: true }));
+      }
+    },
+  });
+}
+
+/** Removes the file of a photo that a draft released and no saved bill uses. */
+export function listenForReleasedPhotos(startListening: StartListening): void {
+  startListening({
+    predicate: (action, state, previousState) =>
+      !accountLoaded.match(action) &&
+      findReleasedPhotoKeys(state, previousState).length > 0,
+    effect: async (_, { extra, getOriginalState, getState }) => {
+      const keys = findReleasedPhotoKeys(getState(), getOriginalState());
+      await Promise.all(keys.map(key => extra.photoStore.remove(key)));
+    },
+  });
+}
+
+function findReleasedPhotoKeys(
+  { editor, records }: RootState,
+  { editor: previousEditor }: RootState,
+): string[] {
+  return [previousEditor.newBillDraft, previousEditor.savedBillDraft].flatMap(
+    draft => {
+      if (!draft?.photoKey) {
+        return [];
+      }
+      const referrers = [
+        editor.newBillDraft,
+        editor.savedBillDraft,
+        records.bills.get(draft.id),
+      ];
+      return referrers.some(referrer => referrer?.photoKey === draft.photoKey)
+        ? []
+        : [draft.photoKey];
+    },
+  );
+}

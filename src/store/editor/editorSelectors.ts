@@ -1,0 +1,17 @@
+import type { BillDraft } from '../../domain/draft/billDraft';
+import { isDraftEmpty } from '../../domain/draft/draftStatus';
+import type { RootState } from '../rootReducer';
+
+/** The draft that Review and Split display. */
+export function selectActiveDraft({ editor }: RootState): BillDraft | null {
+  return editor.savedBillDraft ?? editor.newBillDraft;
+}
+
+/** The new bill's draft, if it holds anything worth continuing. */
+export function selectUnfinishedDraft({
+  editor: { newBillDraft },
+}: RootState): BillDraft | null {
+  return newBillDraft === null || isDraftEmpty(newBillDraft)
+    ? null
+    : newBillDraft;
+}

@@ -1,0 +1,18 @@
+import { v4 as createId } from 'uuid';
+import { saveRecords } from '../records/saveRecords';
+import type { AppThunk } from '../thunk';
+
+/** Stores a new friend and returns the friend's id. */
+export function createFriend(name: string): AppThunk<Promise<string>> {
+  return async (dispatch, getState) => {
+    const content = {
+      id: createId(),
+      deleted: false,
+      name: name.trim(),
+      colorIndex: getState().records.people.size,
+      archived: false,
+    };
+    await dispatch(saveRecords([{ collection: 'people', content }]));
+    return content.id;
+  };
+}

@@ -1,0 +1,33 @@
+import type { BillDraft } from '../../domain/draft/billDraft';
+import type { RecordEntry } from '../../domain/records/collections';
+import type { KeyValueStorage } from '../../services/storage';
+import type { AccountValues } from '../accountValues/accountValues';
+import { getDraftKey, getRecordKey, getValueKey } from './storageKeys';
+import { serializeStoredValue } from './storedValue';
+
+export interface AccountChanges {
+  entries?: RecordEntry[];
+  values?: Partial<AccountValues>;
+  /** Null clears the stored draft. */
+  draft?: BillDraft | null;
+}
+
+/** Writes all of `changes` to one account's namespace, or none. */
+export async function writeAccount(
+  storage: KeyValueStorage,
+  ownerId: string,
+  { entries = [], values = {}, draft }: AccountChanges,
+): Promise<void> {
+  const textByKey: Record<string, string> = {};
+  for (const { collection, record } of entries) {
+    textByKey[getRecordKey(ownerId, collection, record.id)] =
+      serializeStoredValue(record);
+  }
+  for (const [name, value] of Object.entries(values)) {
+    textByKey[getValueKey(ownerId, name)] = serializeStoredValue(value);
+  }
+  if (draft !== undefined) {
+    textByKey[getDraftKey(ownerId)] = serializeStoredValue(draft);
+  }
+  await storage.setMany(textByKey);
+}

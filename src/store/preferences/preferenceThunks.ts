@@ -1,0 +1,33 @@
+import { type Preferences, PROFILE_ID } from '../../domain/records/profile';
+import { commitChanges } from '../persistence/commitChanges';
+import { saveRecords } from '../records/saveRecords';
+import type { AppThunk } from '../thunk';
+import { selectPreferences } from './preferenceSelectors';
+
+export function savePreferences(
+  changes: Partial<Preferences>,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState, { clock }) => {
+    const content = {
+      id: PROFILE_ID,
+      deleted: false,
+      createdAt: clock.now(),
+      ...selectPreferences(getState()),
+      ...changes,
+    };
+    return dispatch(saveRecords([{ collection: 'profiles', content }]));
+  };
+}
+
+/** Null returns to the default currency. */
+export function saveSelectedCurrency(
+  selectedCurrency: string | null,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(
+      commitChanges(getState().session.ownerId, () => ({
+        values: { selectedCurrency },
+      })),
+    );
+  };
+}

@@ -1,0 +1,16 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { accountValuesSlice } from './accountValues/accountValuesSlice';
+import { deviceSlice } from './device/deviceSlice';
+import { editorSlice } from './editor/editorSlice';
+import { recordsReducer } from './records/recordsReducer';
+import { sessionSlice } from './session/sessionSlice';
+
+export const rootReducer = combineReducers({
+  accountValues: accountValuesSlice.reducer,
+  device: deviceSlice.reducer,
+  editor: editorSlice.reducer,
+  records: recordsReducer,
+  session: sessionSlice.reducer,
+});
+
+export type RootState = ReturnType<typeof rootReducer>;
