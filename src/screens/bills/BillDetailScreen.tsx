@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import type { StackScreenProps } from '../../navigation/routes';
+
+export function BillDetailScreen({
+  navigation,
+}: StackScreenProps<'BillDetail'>): ReactNode {
+  const { t } = useTranslation('bills');
+  return (
+    <Screen>
+      <Header title={t('detailTitle')} onBack={navigation.goBack} />
+    </Screen>
+  );
+}
