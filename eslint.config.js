@@ -8,7 +8,7 @@ const ALLOWED_IMPORTS = {
   domain: [],
   i18n: ['domain'],
   theme: ['domain'],
-  services: ['domain', 'config', 'config.ts'],
+  services: ['domain', 'config.ts'],
   store: ['domain', 'i18n', 'services'],
   components: ['domain', 'i18n', 'theme'],
   screens: [
@@ -34,7 +34,7 @@ const dependencyZones = [
     message: 'Use the Services interfaces.',
   },
   { target: 'src', from: 'functions' },
-  { target: 'functions', from: 'src', except: ['domain'] },
+  { target: 'functions', from: 'src', except: ['domain', 'config.ts'] },
   {
     target: ['index.js', 'src', 'functions'],
     from: ['dev', 'scripts', 'tests'],
