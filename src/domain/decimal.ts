@@ -14,8 +14,8 @@ export interface DecimalFormat {
   exponent: number;
   /** The largest result that is accepted. */
   maximum: number;
-  /** The separator that groups thousands in text such as `1,200` or `1.200`. */
-  groupSeparator: ',' | '.';
+  /** True where `1.200`, like `1,200`, means twelve hundred. */
+  isPointGrouped?: boolean;
 }
 
 const THAI_ZERO_CODE = '๐'.charCodeAt(0);
@@ -91,11 +91,11 @@ function normalizeNumeral(text: string): string {
 /** Returns the digits on each side of the decimal separator, or null if that is unclear. */
 function splitNumeral(
   numeral: string,
-  { exponent, groupSeparator }: DecimalFormat,
+  { exponent, isPointGrouped = false }: DecimalFormat,
 ): { integer: string; fraction: string } | null {
   let isInteger = GROUPED_INTEGER.test(numeral);
   if (SINGLE_GROUP.test(numeral)) {
-    isInteger = numeral.includes(groupSeparator);
+    isInteger = isPointGrouped || numeral.includes(',');
     // `1,234` may be a fraction where three decimals fit; `1.200` may be grouped where they do not.
     const isAmbiguous = isInteger
       ? exponent >= 3

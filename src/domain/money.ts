@@ -14,18 +14,21 @@ export interface AmountParts {
 const POINT_GROUPED_CURRENCIES = new Set(['CLP', 'COP', 'IDR', 'PYG', 'VND']);
 /** Symbols, words and the `.-` suffix that people write beside an amount. */
 const CURRENCY_MARK = /[฿$€£¥₩₫₹₱₭円]|บาท|บ\.|baht|[.,]-\s*$/gi;
+/** The point in `Rp. 25.000`, which is not a decimal point. */
+const ABBREVIATION_POINT = /([A-Z])\./;
 
 /** Parses the text of an amount field into minor units of `currency`. */
 export function parseAmount(text: string, currency: string): DecimalResult {
   const numeral = text
     .toUpperCase()
+    .replace(ABBREVIATION_POINT, '$1')
     .replace(currency, ' ')
     .replace(getCurrencySymbol(currency).toUpperCase(), ' ')
     .replace(CURRENCY_MARK, ' ');
   return parseDecimal(numeral, {
     exponent: getCurrencyExponent(currency),
     maximum: MAX_AMOUNT,
-    groupSeparator: POINT_GROUPED_CURRENCIES.has(currency) ? '.' : ',',
+    isPointGrouped: POINT_GROUPED_CURRENCIES.has(currency),
   });
 }
 

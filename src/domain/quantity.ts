@@ -18,7 +18,6 @@ export function parseQuantity(text: string): QuantityResult {
   const result = parseDecimal(text, {
     exponent: QUANTITY_EXPONENT,
     maximum: MAX_QUANTITY * QUANTITY_SCALE,
-    groupSeparator: ',',
   });
   if (!result.ok) {
     return result;

@@ -153,7 +153,6 @@ function evaluateCharge(
     parseDecimal(charge.text.replace('%', ''), {
       exponent: 2,
       maximum: FULL_RATE,
-      groupSeparator: ',',
     }),
   );
   const amount = multiplyByRatio(
