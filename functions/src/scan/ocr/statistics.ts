@@ -1,0 +1,9 @@
+/** Returns 0 for no values. */
+export function computeMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
+}
+
+/** Returns the upper of the two middle values for an even count, and 0 for no values. */
+export function computeMedian(values: number[]): number {
+  return values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
+}
