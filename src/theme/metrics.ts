@@ -1,6 +1,7 @@
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 };
 
 export const SCREEN_MARGIN = SPACING.lg;
+export const SHEET_MARGIN = SPACING.xl;
 
 export const RADIUS = {
   field: 14,

@@ -1,15 +1,57 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { createContext, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { FOOTER_OVERLAP, useBottomPadding } from './insets';
 
-/** The root of every screen: the background, with content clear of the status bar. */
-export function Screen({ children }: PropsWithChildren): ReactNode {
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  return <View style={[styles.screen, { paddingTop: top }]}>{children}</View>;
+/** The footer's height above an open keyboard, or null on a screen without a footer. */
+export const FooterHeightContext = createContext<number | null>(null);
+
+interface ScreenProps {
+  /** The content of the bottom action panel, which stays above the keyboard and the safe area. */
+  footer?: ReactNode;
+  children?: ReactNode;
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+/** The root of every screen: the background, with content clear of the status bar. */
+export function Screen({ footer, children }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBehindKeyboard = paddingBottom - SPACING.md;
+  return (
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <FooterHeightContext value={footer ? footerHeight : null}>
+        <View style={styles.content}>{children}</View>
+      </FooterHeightContext>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: paddingBehindKeyboard }}
+          onLayout={({ nativeEvent }) =>
+            setFooterHeight(nativeEvent.layout.height - paddingBehindKeyboard)
+          }
+          style={[styles.footer, { paddingBottom }]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  content: { flex: 1 },
+  footer: {
+    gap: SPACING.md,
+    marginTop: -FOOTER_OVERLAP,
+    padding: SCREEN_MARGIN,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.panel,
+  },
 }));

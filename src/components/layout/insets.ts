@@ -1,7 +1,17 @@
 import { useMemo } from 'react';
 import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SCREEN_MARGIN, SPACING, TAB_BAR_HEIGHT } from '../../theme/metrics';
+import {
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACING,
+  TAB_BAR_HEIGHT,
+} from '../../theme/metrics';
+
+/** How far content extends under a screen's footer, to show behind its corners. */
+export const FOOTER_OVERLAP = RADIUS.sheet;
+/** The space that stays visible below a focused field, for its error message. */
+export const FOCUSED_FIELD_MARGIN = 40;
 
 /** The bottom inset of an iPhone. Its upper part is empty, unlike Android's button bar. */
 const HOME_INDICATOR_INSET = 34;
@@ -20,11 +30,14 @@ export function useTabBarOffset(): number {
   return bottomPadding === HOME_INDICATOR_INSET ? SPACING.xxl : bottomPadding;
 }
 
-/** Returns the `contentContainerStyle` of a list that reaches the screen's bottom edge. */
-export function useListPadding({ hasTabBar = false } = {}): ViewStyle {
-  const bottomPadding = useBottomPadding();
-  const tabBarTop = useTabBarOffset() + TAB_BAR_HEIGHT;
-  const paddingBottom = hasTabBar ? tabBarTop + SPACING.lg : bottomPadding;
+/** Returns the `contentContainerStyle` of a list that must scroll clear of `bottomEdge`. */
+export function useListPadding(
+  bottomEdge: 'tabBar' | 'footer' | 'safeArea',
+): ViewStyle {
+  const safeArea = useBottomPadding();
+  const tabBar = useTabBarOffset() + TAB_BAR_HEIGHT + SPACING.lg;
+  const footer = FOOTER_OVERLAP + SPACING.lg;
+  const paddingBottom = { tabBar, footer, safeArea }[bottomEdge];
   return useMemo(
     () => ({ paddingHorizontal: SCREEN_MARGIN, paddingBottom }),
     [paddingBottom],

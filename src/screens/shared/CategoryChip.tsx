@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CategoryIcon } from '../../components/CategoryIcon';
+import { Chip, type ChipVariant } from '../../components/Chip';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { useSheet } from '../../components/sheets/useSheet';
+import { getCategoryName } from '../../domain/categories';
+import { useLanguage } from '../../i18n/useLanguage';
+import {
+  selectCategories,
+  selectCategory,
+} from '../../store/categories/categorySelectors';
+import { useAppSelector } from '../../store/hooks';
+
+interface CategoryChipProps {
+  categoryId: string;
+  variant?: ChipVariant;
+  onChange(categoryId: string): void;
+}
+
+export function CategoryChip({
+  categoryId,
+  variant,
+  onChange,
+}: CategoryChipProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const categories = useAppSelector(selectCategories);
+  const selectedCategory = useAppSelector(state =>
+    selectCategory(state, categoryId),
+  );
+  const sheet = useSheet();
+  return (
+    <>
+      <Chip
+        label={getCategoryName(selectedCategory, language)}
+        fieldLabel={t('fields.category')}
+        variant={variant}
+        leading={<CategoryIcon category={selectedCategory} size="inline" />}
+        hasChevron
+        onPress={sheet.open}
+      />
+      <OptionSheet
+        {...sheet.props}
+        title={t('fields.category')}
+        options={categories.map(category => ({
+          value: category.id,
+          label: getCategoryName(category, language),
+          leading: <CategoryIcon category={category} size="small" />,
+        }))}
+        selectedValue={selectedCategory.id}
+        onSelect={onChange}
+      />
+    </>
+  );
+}
