@@ -1,5 +1,6 @@
 /** Scores scan results against labels. Amounts are in minor units. */
 import { distance } from 'fastest-levenshtein';
+import { computeMismatch, computeTotal } from '../../src/domain/billTotals';
 import { sumAmounts } from '../../src/domain/money';
 import type { ScannedReceipt } from '../../src/domain/scan';
 
@@ -112,14 +113,9 @@ export function isExact(sample: ScanSample): boolean {
 /** True when an amount is wrong, with neither a mismatch warning nor a `needsReview` row. */
 function isSilentError(sample: ScanSample): boolean {
   const { result } = sample;
-  const computedTotal =
-    sumAmounts(result.items.map(item => item.lineTotal)) -
-    result.discount +
-    result.serviceCharge +
-    result.tax +
-    result.roundingAdjustment;
   const hasMismatchWarning =
-    result.total !== null && Math.abs(computedTotal - result.total) > 1;
+    result.total !== null &&
+    computeMismatch(computeTotal(result), result.total) !== 0;
   return (
     !isExact(sample) &&
     !hasMismatchWarning &&

@@ -1,0 +1,114 @@
+import type { Line } from '../rows/lines';
+
+interface CurrencyClues {
+  /** A symbol, code or word that names the currency itself. */
+  mark?: RegExp;
+  /** Script, places, tax names and address formats of its country. */
+  locale?: RegExp;
+}
+
+const US_STATES =
+  'A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]';
+
+const CLUES_BY_CURRENCY: Record<string, CurrencyClues> = {
+  THB: {
+    mark: /฿|บาท|\bbaht\b/i,
+    locale:
+      /[ก-๎]{6}|thailand|bangkok|phuket|chiang ?mai|pattaya|samui|sukhumvit|\(ABB|prompt ?pay|\+66/i,
+  },
+  USD: {
+    mark: /US\$/,
+    // A state with a ZIP code, or a ten-digit phone number.
+    locale: new RegExp(
+      String.raw`(?:\b|[a-z])(?:${US_STATES})[ .,]*\d{5}\b|\([2-9]\d\d\) ?\d{3}-\d{4}|\b[2-9]\d\d[-.]\d{3}[-.]\d{4}\b`,
+    ),
+  },
+  EUR: {
+    mark: /€|euros?\b/i,
+    locale:
+      /mwst|\bbtw|\btva|\biva\b|gmbh|rechnung|steuer|totaal|\bttc\b|\bsiret\b|\bmerci\b|grazie|ireland|dublin/i,
+  },
+  GBP: {
+    mark: /£|\bf\d+\.\d\d\b/,
+    locale:
+      /\.co\.uk|\bGB ?\d{3}|\b[A-Z]{1,2}\d\d?[A-Z]? \d[ABD-HJLNP-UW-Z]{2}$|London|Edinburgh|Glasgow|Manchester|\bVAT (?:No|Num|Reg)|\+44/,
+  },
+  MYR: {
+    mark: /\bRM(?![a-z])/i,
+    locale:
+      /sdn\.? ?bhd|malaysia|kuala ?lumpur|selangor|johor|penang|\.com\.my|gst ?(?:id|summary)/i,
+  },
+  IDR: {
+    mark: /\bRp(?![a-z])/i,
+    locale: /indonesia|jakarta|\bbali\b|npwp|\bppn\b|\bpb-?1|pajak|kembali/i,
+  },
+  CAD: {
+    mark: /\bCA?\$/,
+    locale:
+      /[A-Z]\d[A-Z] ?\d[A-Z]\d\b|\b(?:HST|PST|TPS|TVQ)\b|RT ?000\d|Canada|Toronto|Vancouver|Montr[eé]al|Calgary|Edmonton|Ottawa/,
+  },
+  HKD: { mark: /HK\$/, locale: /hong ?kong|kowloon|\.hk\b|\+852|香港/i },
+  SGD: { mark: /\bSG?\$/, locale: /singapore ?\(?\d{6}|pte\.? ?ltd|\.sg\b/i },
+  AUD: {
+    mark: /\bAU?\$/,
+    locale: /\bABN\b|pty\.? ?ltd|\.com\.au|\b(?:NSW|VIC|QLD) ?\d{4}\b/i,
+  },
+  NZD: { mark: /NZ\$/, locale: /auckland|\.co\.nz/i },
+  JPY: { mark: /[¥円]/, locale: /[ぁ-ヿ]{2}|消費税|\.jp\b/ },
+  CNY: { mark: /\bRMB\b|人民币/, locale: /合计|总计|金额|微信|支付宝|\.cn\b/ },
+  TWD: { mark: /NT\$/, locale: /taipei|統一編號/i },
+  KRW: { mark: /₩|\d원/, locale: /[가-힣]{2}|\.kr\b/ },
+  VND: { mark: /₫|\dđ/, locale: /ha ?noi|ho chi minh|t[oổ]ng c[oộ]ng|\.vn\b/i },
+  LAK: { mark: /₭/, locale: /vientiane|luang prabang/i },
+  PHP: { mark: /₱/, locale: /philippines|manila|makati|vat reg\.? tin/i },
+  INR: { mark: /₹|\bRs\.? ?\d/, locale: /GSTIN|\b[CS]GST\b/ },
+  CHF: { locale: /\bCHE-?\d{3}|z[uü]rich|gen[eè]ve|\.ch\b/i },
+  PLN: { mark: /zł/, locale: /paragon fiskalny|\bPTU\b/i },
+  CZK: { mark: /\d ?K[čc]\b/, locale: /celkem|\bDPH\b|praha/i },
+  SEK: { locale: /stockholm|att betala/i },
+  DKK: {},
+  NOK: {},
+  HUF: { locale: /budapest/i },
+  AED: { locale: /abu dhabi|\bU\.?A\.?E\b/i },
+};
+
+const DOLLAR_CURRENCIES = [
+  'USD',
+  'CAD',
+  'HKD',
+  'SGD',
+  'AUD',
+  'NZD',
+  'TWD',
+  'MXN',
+];
+const DOLLAR_AMOUNT = /\$ ?\d*[.,]?\d/;
+const SCORES = { mark: 3, locale: 2, dollarSign: 1.5, defaultCurrency: 1 };
+/** A clue counts on at most this many lines, so that one repeated misreading cannot decide. */
+const MAX_CLUE_COUNT = 2;
+
+/** Returns the currency with the most evidence in the text, or `defaultCurrency` without any. */
+export function detectCurrency(lines: Line[], defaultCurrency: string): string {
+  const countLines = (pattern: RegExp | undefined): number =>
+    Math.min(
+      lines.filter(line => pattern?.test(line.text)).length,
+      MAX_CLUE_COUNT,
+    );
+  const hasDollarSign = countLines(DOLLAR_AMOUNT) > 0;
+  const scoreCurrency = (currency: string): number => {
+    const { mark, locale } = CLUES_BY_CURRENCY[currency] ?? {};
+    const code = new RegExp(`(?<![A-Za-z])${currency}(?![A-Za-z])`);
+    return (
+      SCORES.mark * countLines(mark) +
+      SCORES.locale * (countLines(locale) + countLines(code)) +
+      SCORES.dollarSign *
+        Number(hasDollarSign && DOLLAR_CURRENCIES.includes(currency)) +
+      SCORES.defaultCurrency * Number(currency === defaultCurrency)
+    );
+  };
+  return [defaultCurrency, ...Object.keys(CLUES_BY_CURRENCY)]
+    .map(currency => ({ currency, score: scoreCurrency(currency) }))
+    .reduce((best, candidate) =>
+      candidate.score > best.score ? candidate : best,
+    ).currency;
+}

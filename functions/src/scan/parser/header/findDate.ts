@@ -1,0 +1,105 @@
+import {
+  BUDDHIST_ERA_OFFSET,
+  isValidDate,
+  shiftDate,
+} from '../../../../../src/domain/dates';
+import type { Line } from '../rows/lines';
+import { parseMonthName } from './monthNames';
+
+interface DateParts {
+  year: string;
+  month: string;
+  day: string;
+}
+
+const EARLIEST_DATE = '2000-01-01';
+const MONTH_FIRST_CURRENCIES = new Set(['USD', 'CAD', 'PHP']);
+const YEAR_FIRST_CURRENCIES = new Set(['JPY', 'CNY', 'KRW', 'TWD']);
+
+/** OCR often joins the time to the date, so a date ends before a non-digit or a time. */
+const DATE_END = String.raw`(?=$|[^\d:]|\d{1,2}:\d\d)`;
+const YEAR = String.raw`(?<year>2[05]\d\d|\d\d)${DATE_END}`;
+const MONTH_NAME = String.raw`(?<month>0ct|[\p{L}][\p{L}\p{M}.]{1,10}?|[ก-๎]{1,2}\. [ก-๎]\.)`;
+const NUMERIC_DATE = new RegExp(
+  String.raw`(\d{1,2}) ?([-/.]) ?(\d{1,2}) ?\2 ?${YEAR}(?![-/.]\d+[-/.])`,
+  'g',
+);
+/** Formats whose order of year, month and day is certain. */
+const UNAMBIGUOUS_DATES = [
+  String.raw`(?<year>2[05]\d\d) ?[-/.年] ?(?<month>\d{1,2}) ?[-/.月] ?(?<day>\d{1,2})`,
+  String.raw`(?<day>\d{1,2})(?:st|nd|rd|th)?[-/.\s]*${MONTH_NAME}[-/.,'\s]*(?:[พค]\.?ศ\.? ?)?${YEAR}`,
+  String.raw`(?<!\p{L})${MONTH_NAME}[-/.\s]*(?<day>\d{1,2})(?:st|nd|rd|th)?[-/.,'’\s]+${YEAR}`,
+].map(source => new RegExp(source, 'giu'));
+
+const DATE_LABEL = /date|datum|tanggal|tarikh|fecha|วันที่/i;
+const TIME = /\d:\d\d/;
+/** Marks the date of an offer, a permit or a deadline. */
+const OTHER_DATE_LABEL =
+  /exp|valid|until|\b(?:from|by|before|since)\s+\d|หมดอายุ|ตั้งแต่|ภายใน|ถึง/i;
+
+/** Finds the date of purchase: never after `localDate`, give or take a time zone. */
+export function findDate(
+  lines: Line[],
+  currency: string,
+  localDate: string,
+): string | null {
+  const latestDate = shiftDate(localDate, 1);
+  const candidates = lines.flatMap(({ text }) => {
+    const date = listDateParts(text, currency)
+      .flatMap(parts => listCalendarDates(parts, currency))
+      .find(
+        candidate =>
+          candidate >= EARLIEST_DATE &&
+          candidate <= latestDate &&
+          isValidDate(candidate),
+      );
+    const score = Number(DATE_LABEL.test(text)) + Number(TIME.test(text));
+    return date === undefined || OTHER_DATE_LABEL.test(text)
+      ? []
+      : { date, score };
+  });
+  return (
+    candidates.sort((first, second) => second.score - first.score)[0]?.date ??
+    null
+  );
+}
+
+/** Lists the ways to read a date in `text`, the most likely first. */
+function listDateParts(text: string, currency: string): DateParts[] {
+  const unambiguousParts = UNAMBIGUOUS_DATES.flatMap(pattern =>
+    [...text.matchAll(pattern)].map(({ groups = {} }) => ({
+      year: groups.year,
+      month: String(parseMonthName(groups.month) ?? groups.month),
+      day: groups.day,
+    })),
+  );
+  const numericParts = [...text.matchAll(NUMERIC_DATE)].flatMap(
+    ([, first, , second, third]) => {
+      const dayFirst = { day: first, month: second, year: third };
+      const monthFirst = { month: first, day: second, year: third };
+      const yearFirst = { year: first, month: second, day: third };
+      if (YEAR_FIRST_CURRENCIES.has(currency)) {
+        return [yearFirst, dayFirst, monthFirst];
+      }
+      return MONTH_FIRST_CURRENCIES.has(currency)
+        ? [monthFirst, dayFirst, yearFirst]
+        : [dayFirst, monthFirst, yearFirst];
+    },
+  );
+  return [...unambiguousParts, ...numericParts];
+}
+
+/** Reads the year as Gregorian, then as Buddhist: `69` is 2069 or 2569 BE, which is 2026. */
+function listCalendarDates(
+  { year, month, day }: DateParts,
+  currency: string,
+): string[] {
+  const isShort = year.length <= 2;
+  const years = [Number(year) + (isShort ? 2000 : 0)];
+  if (!isShort || currency === 'THB') {
+    years.push(Number(year) + (isShort ? 2500 : 0) - BUDDHIST_ERA_OFFSET);
+  }
+  return years.map(
+    fullYear => `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`,
+  );
+}

@@ -1,0 +1,114 @@
+import { MAX_AMOUNT } from '../../../../../src/domain/limits';
+import { sumAmounts } from '../../../../../src/domain/money';
+import type { ScannedReceipt } from '../../../../../src/domain/scan';
+import {
+  getAmount,
+  hasAmount,
+  hasKind,
+  type ReceiptRow,
+} from '../rows/receiptRows';
+import type { Entry, Role } from './ledger';
+import { getPriceWeight } from './roleScores';
+
+type Summary = Pick<
+  ScannedReceipt,
+  | 'tax'
+  | 'includedTax'
+  | 'serviceCharge'
+  | 'discount'
+  | 'roundingAdjustment'
+  | 'total'
+>;
+
+/** Where tax is not 10%, so that an unlabelled 10% is the customary service charge. */
+const TEN_PERCENT_SERVICE_CURRENCIES = new Set([
+  'THB',
+  'MYR',
+  'SGD',
+  'HKD',
+  'PHP',
+  'GBP',
+]);
+/** The bounds of included tax as a share of the total: rates of about 1% to 27%. */
+const INCLUDED_TAX_SHARE = { minimum: 0.01, maximum: 0.22 };
+
+export function summarizeReading(
+  entries: Entry[],
+  rows: ReceiptRow[],
+  currency: string,
+): Summary {
+  const namedEntries = entries.map(entry =>
+    entry.role === 'unnamedCharge'
+      ? { ...entry, role: inferChargeRole(entry, entries, currency) }
+      : entry,
+  );
+  const sumRole = (role: Role): number => sumEntries(namedEntries, role);
+  const total = entries.find(entry => entry.role === 'total')?.amount ?? null;
+  const tax = sumRole('tax');
+  return {
+    tax,
+    includedTax: tax === 0 && total !== null ? findIncludedTax(rows, total) : 0,
+    serviceCharge: sumRole('serviceCharge'),
+    discount: Math.abs(sumRole('discount')),
+    roundingAdjustment: sumRole('rounding'),
+    total,
+  };
+}
+
+function sumEntries(entries: Entry[], role: Role): number {
+  const sum = sumAmounts(
+    entries.filter(entry => entry.role === role).map(entry => entry.amount),
+  );
+  return Math.abs(sum) > MAX_AMOUNT ? 0 : sum;
+}
+
+/** Tax is the last charge on a bill, so a charge above another one is for service. */
+function inferChargeRole(
+  charge: Entry,
+  entries: Entry[],
+  currency: string,
+): Role {
+  const precedesTax = entries
+    .slice(entries.indexOf(charge) + 1)
+    .some(({ role }) => role === 'tax' || role === 'unnamedCharge');
+  const share =
+    charge.amount /
+    (sumEntries(entries, 'item') + sumEntries(entries, 'discount'));
+  const isCustomaryService =
+    TEN_PERCENT_SERVICE_CURRENCIES.has(currency) &&
+    Math.abs(share - 0.1) < 0.005;
+  const followsTax = sumEntries(entries, 'tax') > 0;
+  const hasService = sumEntries(entries, 'serviceCharge') > 0;
+  return !hasService && (precedesTax || followsTax || isCustomaryService)
+    ? 'serviceCharge'
+    : 'tax';
+}
+
+/** Finds the printed tax that `total` already contains, or 0. */
+function findIncludedTax(rows: ReceiptRow[], total: number): number {
+  const isPlausible = (amount: number): boolean =>
+    amount >= INCLUDED_TAX_SHARE.minimum * total &&
+    amount <= INCLUDED_TAX_SHARE.maximum * total;
+  const printedAmounts = new Set(rows.flatMap(row => row.amounts));
+  const taxRows = rows
+    .filter(hasAmount)
+    .filter(row => hasKind(row, 'tax') && getPriceWeight(row) > 0);
+  const amountsMatchingRate = rows
+    .filter(row => !hasKind(row, 'serviceCharge', 'discount'))
+    .flatMap(({ amounts, rate }) =>
+      amounts.filter(
+        amount =>
+          rate !== null && Math.abs((total * rate) / (1 + rate) - amount) <= 2,
+      ),
+    );
+  const amountsMatchingBase = taxRows
+    .flatMap(row => row.amounts)
+    .filter(amount => printedAmounts.has(total - amount));
+  return (
+    [
+      ...amountsMatchingRate,
+      ...amountsMatchingBase,
+      ...taxRows.map(getAmount),
+    ].find(isPlausible) ?? 0
+  );
+}

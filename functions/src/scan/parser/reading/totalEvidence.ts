@@ -1,0 +1,73 @@
+/** What the rows below a candidate total say about it, whatever the items add up to. */
+import { getAmount, hasKind, type PricedRow } from '../rows/receiptRows';
+import { getPriceWeight } from './roleScores';
+
+const PAID_AMOUNT_SCORE = 3;
+const REPEATED_AMOUNT_SCORE = 1;
+/** Outweighs a balanced reading, so that a misread charge cannot turn the subtotal into the total. */
+const SUPERSEDED_PENALTY = 9;
+
+export function scoreTotalEvidence(
+  row: PricedRow,
+  amount: number,
+  rowsBelow: PricedRow[],
+): number {
+  const paymentIndex = rowsBelow.findIndex(isSettlement);
+  const billRows =
+    paymentIndex < 0 ? rowsBelow : rowsBelow.slice(0, paymentIndex);
+  if (listPaidAmounts(rowsBelow).includes(amount)) {
+    return PAID_AMOUNT_SCORE;
+  }
+  if (billRows.some(laterRow => supersedesTotal(laterRow, row, amount))) {
+    return -SUPERSEDED_PENALTY;
+  }
+  return rowsBelow.some(({ amounts }) => amounts.includes(amount))
+    ? REPEATED_AMOUNT_SCORE
+    : 0;
+}
+
+function isSettlement(row: PricedRow): boolean {
+  return (
+    hasKind(row, 'payment', 'change') &&
+    !hasKind(row, 'total', 'discount', 'serviceCharge')
+  );
+}
+
+/** Returns the tendered amounts less the change. Both can share a row: `Cash/Change 40.00 8.00`. */
+function listPaidAmounts(rows: PricedRow[]): number[] {
+  const settlementRows = rows.filter(isSettlement);
+  const changeRow = settlementRows.find(row => hasKind(row, 'change'));
+  const change = changeRow ? getAmount(changeRow) : 0;
+  return settlementRows
+    .filter(row => hasKind(row, 'payment'))
+    .flatMap(row => row.amounts.map(tendered => tendered - change));
+}
+
+/** True when `laterRow` shows that the bill goes on below `row`. */
+function supersedesTotal(
+  laterRow: PricedRow,
+  row: PricedRow,
+  amount: number,
+): boolean {
+  const repeatsAmount =
+    laterRow.amounts.includes(amount) ||
+    laterRow.price.candidates.some(candidate => candidate.amount === amount);
+  if (
+    repeatsAmount ||
+    getPriceWeight(laterRow) === 0 ||
+    hasKind(laterRow, 'taxBase', 'note')
+  ) {
+    return false;
+  }
+  if (hasKind(laterRow, 'total')) {
+    // Tax tables and tip suggestions have totals of their own: small, or beside a percentage.
+    return (
+      getAmount(laterRow) > amount / 3 &&
+      (laterRow.rate === null || hasKind(laterRow, 'tax'))
+    );
+  }
+  return (
+    !hasKind(row, 'total') &&
+    hasKind(laterRow, 'tax', 'serviceCharge', 'discount')
+  );
+}

@@ -1,0 +1,80 @@
+import type { OcrPage, TextBox } from '../../ocrPage';
+import { normalizeText } from '../text';
+
+/** One printed line with normalised text. */
+export interface Line {
+  /** From left to right; never empty. */
+  boxes: TextBox[];
+  /** The boxes' text, with a tab at each gap between columns. */
+  text: string;
+}
+
+/** These bound the parser's running time. Both are far above any real receipt. */
+const MAX_LINE_COUNT = 700;
+const MAX_LINE_LENGTH = 160;
+/** A box of one or two characters below this confidence is usually a stain or a crease. */
+const MIN_SHORT_BOX_CONFIDENCE = 0.6;
+/** A gap above this many text heights separates two columns. */
+const MIN_COLUMN_GAP = 0.6;
+const DECIMAL_OR_GROUPED_NUMERAL = /\d[.,]\d\d/;
+
+export function readLines(page: OcrPage): Line[] {
+  const boxRows = page.rows
+    .slice(0, MAX_LINE_COUNT)
+    .map(row =>
+      row.boxes
+        .map(box => ({
+          ...box,
+          text: normalizeText(box.text.slice(0, MAX_LINE_LENGTH)),
+        }))
+        .filter(box => !isNoise(box)),
+    );
+  const rightMargin = findRightMargin(boxRows.flat());
+  return boxRows
+    .map(boxes => boxes.filter(box => box.left < rightMargin))
+    .filter(boxes => boxes.length > 0)
+    .map(createLine);
+}
+
+export function createLine(boxes: TextBox[]): Line {
+  const cells = boxes.map((box, index) => {
+    if (index === 0) {
+      return box.text;
+    }
+    const gap = box.left - boxes[index - 1].right;
+    return (gap > MIN_COLUMN_GAP * getHeight(box) ? '\t' : ' ') + box.text;
+  });
+  return { boxes, text: cells.join('').slice(0, MAX_LINE_LENGTH) };
+}
+
+export function getHeight(box: TextBox): number {
+  return box.bottom - box.top;
+}
+
+export function getLastBox(line: Line): TextBox {
+  return line.boxes[line.boxes.length - 1];
+}
+
+/** Returns the box with the most text, which holds the line's name or label. */
+export function getMainBox(line: Line): TextBox {
+  return line.boxes.reduce((longest, box) =>
+    box.text.length > longest.text.length ? box : longest,
+  );
+}
+
+function isNoise({ text, confidence }: TextBox): boolean {
+  return (
+    text === '' ||
+    (text.length <= 2 &&
+      !/\d/.test(text) &&
+      confidence < MIN_SHORT_BOX_CONFIDENCE)
+  );
+}
+
+/** Text that starts well to the right of every amount belongs to another object in the photo. */
+function findRightMargin(boxes: TextBox[]): number {
+  const margins = boxes
+    .filter(box => DECIMAL_OR_GROUPED_NUMERAL.test(box.text))
+    .map(box => box.right + 3 * getHeight(box));
+  return margins.length < 3 ? Infinity : Math.max(...margins);
+}
