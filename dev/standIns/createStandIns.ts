@@ -10,9 +10,14 @@ import type { Settings } from './settings';
 import { createSystemStandIns } from './system';
 
 /** The services that depend on the runtime, and any that replace a stand-in. */
-type RuntimeServices = FirebaseServices &
+export type RuntimeServices = FirebaseServices &
   Pick<Services, 'camera' | 'DatePicker' | 'photoEncoder'> &
   Partial<Services>;
+
+/** Methods that replace those of the service with the same name. */
+export type ServiceOverrides = {
+  [Name in Exclude<keyof Services, 'DatePicker'>]?: Partial<Services[Name]>;
+};
 
 export interface StandIns {
   services: Services;
@@ -24,6 +29,7 @@ export interface StandIns {
 export function createStandIns(
   settings: Settings,
   runtimeServices: RuntimeServices,
+  overrides: ServiceOverrides = {},
 ): StandIns {
   const outputs = createOutputs();
   const services: Services = {
@@ -35,6 +41,9 @@ export function createStandIns(
     storage: createMemoryStorage(),
     ...runtimeServices,
   };
+  for (const [name, methods] of Object.entries(overrides)) {
+    Object.assign(services[name as keyof ServiceOverrides], methods);
+  }
   return {
     services: injectFaults(services, settings, outputs),
     settings,

@@ -13,6 +13,6 @@ export const TEST_LOGINS: readonly TestLogin[] = [
 
 /** Returns a login that has no account yet, so that tests can share the emulators. */
 export function createUniqueLogin(displayName = 'Mali'): TestLogin {
-  const id = `user.${Math.random().toString(36).slice(2, 10)}`;
+  const id = `user-${Math.random().toString(36).slice(2, 10)}`;
   return { id, displayName, email: `${id}@example.com` };
 }
