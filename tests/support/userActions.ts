@@ -1,0 +1,34 @@
+import {
+  fireEventAsync,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+
+const CONTROL_ROLE = /^(button|tab|radio|checkbox|link|menuitem)$/;
+
+/** Waits for an enabled control named `name` and presses it. Of several, it takes the last, which is topmost. */
+export async function press(name: string | RegExp): Promise<void> {
+  const controls = await screen.findAllByRole(CONTROL_ROLE, {
+    name,
+    disabled: false,
+  });
+  await userEvent.press(controls[controls.length - 1]);
+}
+
+/** Waits for the text field labelled `label` and replaces its text. */
+export async function fill(
+  label: string | RegExp,
+  text: string,
+): Promise<void> {
+  const fields = await screen.findAllByLabelText(label);
+  await userEvent.paste(fields[fields.length - 1], text);
+}
+
+/** Confirms `date`, as `YYYY-MM-DD`, in the open date picker. */
+export async function pickDate(date: string): Promise<void> {
+  await fireEventAsync(
+    await screen.findByTestId('date-picker'),
+    'confirm',
+    date,
+  );
+}
