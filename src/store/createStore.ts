@@ -2,6 +2,7 @@ import {
   configureStore,
   createListenerMiddleware,
   type Store,
+  weakMapMemoize,
 } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 import type { Services } from '../services/Services';
@@ -10,7 +11,9 @@ import {
   listenForDraftChanges,
   listenForReleasedPhotos,
 } from './editor/editorListeners';
+import { listenForBillPhotoChanges } from './photos/photoListeners';
 import { rootReducer, type RootState } from './rootReducer';
+import { listenForSyncTriggers } from './sync/syncScheduler';
 import type { AppDispatch, StoreDependencies } from './thunk';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -19,6 +22,7 @@ export function createStore(services: Services): AppStore {
   const dependencies: StoreDependencies = {
     ...services,
     storageMutex: new Mutex(),
+    getMutex: weakMapMemoize((_name: string) => new Mutex()),
   };
   const { middleware, startListening } = createListenerMiddleware<
     RootState,
@@ -27,6 +31,8 @@ export function createStore(services: Services): AppStore {
   >({ extra: dependencies });
   listenForDraftChanges(startListening);
   listenForReleasedPhotos(startListening);
+  listenForBillPhotoChanges(startListening);
+  listenForSyncTriggers(startListening);
 
   const store = configureStore({
     reducer: rootReducer,

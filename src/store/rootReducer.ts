@@ -4,6 +4,7 @@ import { deviceSlice } from './device/deviceSlice';
 import { editorSlice } from './editor/editorSlice';
 import { recordsReducer } from './records/recordsReducer';
 import { sessionSlice } from './session/sessionSlice';
+import { syncSlice } from './sync/syncSlice';
 
 export const rootReducer = combineReducers({
   accountValues: accountValuesSlice.reducer,
@@ -11,6 +12,7 @@ export const rootReducer = combineReducers({
   editor: editorSlice.reducer,
   records: recordsReducer,
   session: sessionSlice.reducer,
+  sync: syncSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,15 +1,17 @@
 import { watchDevice } from './device/watchDevice';
-import { userChanged } from './session/sessionSlice';
 import { loadActiveAccount } from './session/sessionThunks';
+import { watchAuth } from './session/watchAuth';
+import { startSync } from './sync/syncScheduler';
 import type { AppThunk } from './thunk';
 
 /** Loads local data and starts the subscriptions. Returns the function that stops them. */
 export function startApp(): AppThunk<() => void> {
-  return (dispatch, _, { auth }) => {
+  return dispatch => {
     dispatch(loadActiveAccount());
     const stopFunctions = [
       dispatch(watchDevice()),
-      auth.subscribe(user => dispatch(userChanged(user))),
+      dispatch(startSync()),
+      dispatch(watchAuth()),
     ];
     return () => stopFunctions.forEach(stop => stop());
   };

@@ -12,6 +12,8 @@ import type { RootState } from './rootReducer';
 export interface StoreDependencies extends Services {
   /** Held for each read-modify-write of local storage. */
   storageMutex: Mutex;
+  /** Returns the store's one mutex of that name, for work that must not overlap. */
+  getMutex(name: string): Mutex;
 }
 
 export type AppDispatch = ThunkDispatch<

@@ -2,9 +2,16 @@ import * as v from 'valibot';
 import { entitlementSchema } from '../../domain/entitlement';
 import { currencySchema } from '../../domain/records/fields';
 import { scanUsageSchema } from '../../domain/scanQuota';
+import {
+  DEFAULT_SESSION_VALUES,
+  sessionValuesSchema,
+} from '../session/sessionValues';
+import { DEFAULT_SYNC_VALUES, syncValuesSchema } from '../sync/syncValues';
 
 /** Values that belong to one account on one phone. Each has its own storage key, and none syncs. */
 export const accountValuesSchema = v.object({
+  ...sessionValuesSchema.entries,
+  ...syncValuesSchema.entries,
   /** The last entitlement that the server reported. */
   entitlement: v.nullable(entitlementSchema),
   /** The last scan count that the server reported. */
@@ -16,6 +23,8 @@ export const accountValuesSchema = v.object({
 export type AccountValues = v.InferOutput<typeof accountValuesSchema>;
 
 export const DEFAULT_ACCOUNT_VALUES: AccountValues = {
+  ...DEFAULT_SESSION_VALUES,
+  ...DEFAULT_SYNC_VALUES,
   entitlement: null,
   scanUsage: null,
   selectedCurrency: null,

@@ -1,8 +1,10 @@
 import { SIGNED_OUT_OWNER_ID } from '../../domain/records/collections';
 import { idSchema } from '../../domain/records/fields';
 import type { KeyValueStorage } from '../../services/storage';
-import { ACTIVE_OWNER_KEY } from './storageKeys';
+import type { PendingRemoval } from './pendingRemoval';
+import { ACTIVE_OWNER_KEY, PENDING_REMOVAL_KEY } from './storageKeys';
 import { parseStoredValue, serializeStoredValue } from './storedValue';
+import { type AccountChanges, serializeChanges } from './writeAccount';
 
 export async function readActiveOwnerId(
   storage: KeyValueStorage,
@@ -14,9 +16,16 @@ export async function readActiveOwnerId(
   );
 }
 
+/** Stores the active owner, `changes` to its namespace and the pending `removal` in one atomic write. */
 export function writeActiveOwnerId(
   storage: KeyValueStorage,
   ownerId: string,
+  changes: AccountChanges = {},
+  removal: PendingRemoval | null = null,
 ): Promise<void> {
-  return storage.setMany({ [ACTIVE_OWNER_KEY]: serializeStoredValue(ownerId) });
+  return storage.setMany({
+    ...serializeChanges(ownerId, changes),
+    [ACTIVE_OWNER_KEY]: serializeStoredValue(ownerId),
+    [PENDING_REMOVAL_KEY]: serializeStoredValue(removal),
+  });
 }

@@ -1,4 +1,5 @@
 import { accountValuesStored } from '../accountValues/accountValuesSlice';
+import { addPhotoOperations } from '../photos/photoOperations';
 import { recordsStored } from '../records/recordsReducer';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../thunk';
@@ -19,7 +20,11 @@ export function commitChanges(
       if (getState().session.ownerId !== ownerId) {
         return false;
       }
-      const changes = computeChanges(getState());
+      const { accountValues: values, records } = getState();
+      const changes = addPhotoOperations(
+        { ownerId, records, values },
+        computeChanges(getState()),
+      );
       await writeAccount(storage, ownerId, changes);
       if (changes.entries?.length) {
         dispatch(recordsStored(changes.entries));

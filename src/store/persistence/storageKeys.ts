@@ -4,6 +4,8 @@ import type { Collection } from '../../domain/records/collections';
 /** Holds the `ownerId` to display at start-up, so that start-up does not wait for Auth. */
 export const ACTIVE_OWNER_KEY = 'activeOwnerId';
 
+export const PENDING_REMOVAL_KEY = 'pendingRemoval';
+
 export function getAccountPrefix(ownerId: string): string {
   return `accounts/${ownerId}/`;
 }

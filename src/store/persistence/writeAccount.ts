@@ -13,11 +13,19 @@ export interface AccountChanges {
 }
 
 /** Writes all of `changes` to one account's namespace, or none. */
-export async function writeAccount(
+export function writeAccount(
   storage: KeyValueStorage,
   ownerId: string,
-  { entries = [], values = {}, draft }: AccountChanges,
+  changes: AccountChanges,
 ): Promise<void> {
+  return storage.setMany(serializeChanges(ownerId, changes));
+}
+
+/** Returns the text to store under each key that `changes` affects. */
+export function serializeChanges(
+  ownerId: string,
+  { entries = [], values = {}, draft }: AccountChanges,
+): Record<string, string> {
   const textByKey: Record<string, string> = {};
   for (const { collection, record } of entries) {
     textByKey[getRecordKey(ownerId, collection, record.id)] =
@@ -29,5 +37,5 @@ export async function writeAccount(
   if (draft !== undefined) {
     textByKey[getDraftKey(ownerId)] = serializeStoredValue(draft);
   }
-  await storage.setMany(textByKey);
+  return textByKey;
 }

@@ -1,76 +1,68 @@
-import {
-  COLLECTIONS,
-  type RecordEntry,
-  SIGNED_OUT_OWNER_ID,
-} from '../../domain/records/collections';
 import type { IdentityProvider } from '../../services/auth';
 import type { KeyValueStorage } from '../../services/storage';
-import {
-  readActiveOwnerId,
-  writeActiveOwnerId,
-} from '../persistence/activeOwner';
-import { readAccount } from '../persistence/readAccount';
-import { getRecordKey } from '../persistence/storageKeys';
+import { readActiveOwnerId } from '../persistence/activeOwner';
+import { attemptPendingRemoval } from '../persistence/pendingRemoval';
+import { readAccount, type StoredAccount } from '../persistence/readAccount';
 import { writeAccount } from '../persistence/writeAccount';
 import type { AppThunk } from '../thunk';
 import { accountLoaded } from './accountLoaded';
-import { accountLoadFailed } from './sessionSlice';
+import {
+  activateSignedOutAccount,
+  activateUserAccount,
+} from './accountTransitions';
+import { accountLoadFailed, userChanged } from './sessionSlice';
+import { applyChanges, SESSION_MUTEX } from './switchAccount';
 
-/** Loads the account that was active when the app last ran. */
+/** Loads the account that was active when the app last ran. It waits for neither Auth nor the network. */
 export function loadActiveAccount(): AppThunk<Promise<void>> {
-  return (dispatch, _, { storage, storageMutex }) =>
-    storageMutex.runExclusive(async () => {
-      try {
-        const ownerId = await readActiveOwnerId(storage);
-        dispatch(accountLoaded(await readAccount(storage, ownerId)));
-      } catch {
-        dispatch(accountLoadFailed());
+  return (dispatch, _, { getMutex, storage, storageMutex }) =>
+    getMutex(SESSION_MUTEX).runExclusive(() =>
+      storageMutex.runExclusive(async () => {
+        try {
+          await attemptPendingRemoval(storage);
+          const ownerId = await readActiveOwnerId(storage);
+          const account = await readAccount(storage, ownerId);
+          dispatch(accountLoaded(await resumeDeferredDraft(storage, account)));
+        } catch {
+          dispatch(accountLoadFailed());
+        }
+      }),
+    );
+}
+
+/** Resolves once the account is active. Its restore runs in the background. */
+export function signIn(provider: IdentityProvider): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { auth, getMutex, identity }) => {
+    const credential = await identity.requestCredential(provider);
+    await getMutex(SESSION_MUTEX).runExclusive(async () => {
+      const user = await auth.signIn(credential);
+      dispatch(userChanged(user));
+      // After an expired session, the account is already active.
+      if (getState().session.ownerId !== user.uid) {
+        await dispatch(activateUserAccount(user));
       }
     });
-}
-
-export function signIn(provider: IdentityProvider): AppThunk<Promise<void>> {
-  return async (dispatch, _, { auth, identity, storage, storageMutex }) => {
-    const { uid } = await auth.signIn(
-      await identity.requestCredential(provider),
-    );
-    await storageMutex.runExclusive(() => moveSignedOutRecords(storage, uid));
-    await dispatch(activateAccount(uid));
   };
 }
 
+/** The account's records stay in storage, unsynced edits included, for its next sign-in. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _, { auth }) => {
-    await auth.signOut();
-    await dispatch(activateAccount(SIGNED_OUT_OWNER_ID));
-  };
-}
-
-function activateAccount(ownerId: string): AppThunk<Promise<void>> {
-  return (dispatch, _, { storage, storageMutex }) =>
-    storageMutex.runExclusive(async () => {
-      const account = await readAccount(storage, ownerId);
-      await writeActiveOwnerId(storage, ownerId);
-      dispatch(accountLoaded(account));
+  return (dispatch, _, { auth, getMutex }) =>
+    getMutex(SESSION_MUTEX).runExclusive(async () => {
+      await dispatch(activateSignedOutAccount(null));
+      await auth.signOut();
     });
 }
 
-async function moveSignedOutRecords(
+async function resumeDeferredDraft(
   storage: KeyValueStorage,
-  ownerId: string,
-): Promise<void> {
-  const { records } = await readAccount(storage, SIGNED_OUT_OWNER_ID);
-  const entries = COLLECTIONS.flatMap(collection =>
-    [...records[collection].values()].map(
-      record => ({ collection, record: { ...record, ownerId } }) as RecordEntry,
-    ),
-  );
-  await writeAccount(storage, ownerId, {
-    entries: entries.filter(({ record }) => !record.deleted),
-  });
-  await storage.removeMany(
-    entries.map(({ collection, record }) =>
-      getRecordKey(SIGNED_OUT_OWNER_ID, collection, record.id),
-    ),
-  );
+  account: StoredAccount,
+): Promise<StoredAccount> {
+  const [draft, ...deferredDrafts] = account.values.deferredDrafts;
+  if (account.draft !== null || draft === undefined) {
+    return account;
+  }
+  const changes = { draft, values: { deferredDrafts } };
+  await writeAccount(storage, account.ownerId, changes);
+  return applyChanges(account, changes);
 }

@@ -1,0 +1,105 @@
+/** A sign-in, or two phones that were offline, can leave two records for one friend. */
+import { createSelector } from '@reduxjs/toolkit';
+import type { Person } from '../../domain/records/person';
+import { normalizeSearchText } from '../../domain/textSearch';
+import { selectBills } from '../bills/billSelectors';
+import { createBillEdits } from '../bills/billThunks';
+import { draftChanged } from '../editor/editorSlice';
+import { selectRepayments } from '../people/balanceSelectors';
+import { selectFriends } from '../people/peopleSelectors';
+import { commitChanges } from '../persistence/commitChanges';
+import { type RecordEdit, saveRecords } from '../records/saveRecords';
+import type { RootState } from '../rootReducer';
+import type { AppThunk } from '../thunk';
+import { replacePersonInBill, replacePersonInSplit } from './replacePerson';
+
+export interface DuplicateFriends {
+  /** The record that a merge retains. */
+  friend: Person;
+  duplicate: Person;
+}
+
+/** Empty until the restore ends, because a merge must rewrite every bill of the duplicate. */
+export const selectDuplicateFriends = createSelector(
+  selectFriends,
+  (state: RootState) => state.accountValues.hasRestored,
+  (state: RootState) => state.accountValues.dismissedMergeKeys,
+  (friends, hasRestored, dismissedMergeKeys): DuplicateFriends[] =>
+    hasRestored
+      ? findDuplicates(friends).filter(
+          pair => !dismissedMergeKeys.includes(getMergeKey(pair)),
+        )
+      : [],
+);
+
+/** Gives the duplicate's bills and repayments to the friend and deletes the duplicate, atomically. */
+export function mergeFriends({
+  friend,
+  duplicate,
+}: DuplicateFriends): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const replacement = { oldId: duplicate.id, newId: friend.id };
+    const billEdits = selectBills(getState())
+      .filter(bill => bill.personIds.includes(duplicate.id))
+      .flatMap(bill => createBillEdits(replacePersonInBill(bill, replacement)));
+    const repaymentEdits = selectRepayments(getState())
+      .filter(repayment => repayment.personId === duplicate.id)
+      .map((repayment): RecordEdit => ({
+        collection: 'repayments',
+        content: { ...repayment, personId: friend.id },
+      }));
+    const archived = friend.archived && duplicate.archived;
+    await dispatch(
+      saveRecords([
+        { collection: 'people', content: { ...friend, archived } },
+        { collection: 'people', content: { ...duplicate, deleted: true } },
+        ...billEdits,
+        ...repaymentEdits,
+      ]),
+    );
+
+    const { newBillDraft, savedBillDraft } = getState().editor;
+    for (const draft of [newBillDraft, savedBillDraft]) {
+      if (draft?.personIds.includes(duplicate.id)) {
+        dispatch(draftChanged(replacePersonInSplit(draft, replacement)));
+      }
+    }
+  };
+}
+
+/** Remembers, on this phone, that the two are different people. */
+export function dismissFriendMerge(
+  pair: DuplicateFriends,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(
+      commitChanges(getState().session.ownerId, ({ accountValues }) => ({
+        values: {
+          dismissedMergeKeys: [
+            ...accountValues.dismissedMergeKeys,
+            getMergeKey(pair),
+          ],
+        },
+      })),
+    );
+  };
+}
+
+/** Every phone retains the same record of a pair, so concurrent merges cannot delete both. */
+function findDuplicates(friends: Person[]): DuplicateFriends[] {
+  const orderedFriends = [...friends].sort(
+    (first, second) =>
+      first.colorIndex - second.colorIndex || (first.id < second.id ? -1 : 1),
+  );
+  const friendsByName = new Map<string, Person[]>();
+  return orderedFriends.flatMap(duplicate => {
+    const name = normalizeSearchText(duplicate.name);
+    const earlierFriends = friendsByName.get(name) ?? [];
+    friendsByName.set(name, [...earlierFriends, duplicate]);
+    return earlierFriends.map(friend => ({ friend, duplicate }));
+  });
+}
+
+function getMergeKey({ friend, duplicate }: DuplicateFriends): string {
+  return `${friend.id}/${duplicate.id}`;
+}

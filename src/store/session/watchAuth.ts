@@ -1,0 +1,34 @@
+import type { AppThunk } from '../thunk';
+import { closeDeletedAccount } from './accountTransitions';
+import { userChanged } from './sessionSlice';
+import { SESSION_MUTEX } from './switchAccount';
+
+/** Keeps `session.user` current. Returns the function that stops doing so. */
+export function watchAuth(): AppThunk<() => void> {
+  return (dispatch, _, { auth }) =>
+    auth.subscribe(user => {
+      dispatch(userChanged(user));
+      dispatch(reconcileSession()).catch(error =>
+        console.warn('Session reconciliation failed until next start', error),
+      );
+    });
+}
+
+/** Resolves a disagreement between Auth and the stored account. The stored account stays displayed. */
+function reconcileSession(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { auth, getMutex }) =>
+    getMutex(SESSION_MUTEX).runExclusive(async () => {
+      const { ownerId, status, user } = getState().session;
+      const { pendingDeletion } = getState().accountValues;
+      if (status !== 'ready' || user?.uid === ownerId) {
+        return;
+      }
+      if (pendingDeletion?.isCloudDataDeleted) {
+        // The app was killed between `deleteUser` and the deletion's local step.
+        await dispatch(closeDeletedAccount(pendingDeletion));
+      } else if (user !== null) {
+        // The keychain outlived a reinstall, or the app was killed during sign-in or sign-out.
+        await auth.signOut();
+      }
+    });
+}

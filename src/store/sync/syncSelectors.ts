@@ -1,0 +1,123 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { ServiceErrorCode } from '../../services/ServiceError';
+import { selectBills } from '../bills/billSelectors';
+import { selectIsOnline } from '../device/deviceSlice';
+import type { RootState } from '../rootReducer';
+import {
+  selectIsSessionExpired,
+  selectIsSignedIn,
+  selectUser,
+} from '../session/sessionSlice';
+import { listPendingRecords, listPushGroups } from './pendingRecords';
+
+export type BackupState =
+  | 'signedOut'
+  | 'sessionExpired'
+  | 'deletionPending'
+  | 'offline'
+  | 'restoring'
+  | 'syncing'
+  | 'error'
+  | 'synced';
+
+export interface BackupStatus {
+  state: BackupState;
+  /** Unsynced records, a bill and its expense counting as one, plus queued photos. */
+  pendingCount: number;
+  lastSyncedAt: number | null;
+  errorCode: ServiceErrorCode | null;
+}
+
+export interface RestoreProgress {
+  /** The number of bills on this phone so far. */
+  billCount: number;
+  /** From 0 to 1, or null until the total is known. */
+  fraction: number | null;
+}
+
+export function selectCanSync(state: RootState): boolean {
+  return (
+    selectUser(state) !== null &&
+    selectIsOnline(state) &&
+    state.accountValues.pendingDeletion === null
+  );
+}
+
+export function selectSyncErrorCode({
+  sync: { tasks },
+}: RootState): ServiceErrorCode | null {
+  return (
+    tasks.records.errorCode ??
+    tasks.serverValues.errorCode ??
+    tasks.photos.errorCode
+  );
+}
+
+export const selectBackupStatus = createSelector(
+  selectBackupState,
+  selectPendingCount,
+  (state: RootState) => state.accountValues.lastSyncedAt,
+  selectSyncErrorCode,
+  (state, pendingCount, lastSyncedAt, errorCode): BackupStatus => ({
+    state,
+    pendingCount,
+    lastSyncedAt,
+    errorCode,
+  }),
+);
+
+/** Null unless the account's first pull on this phone is unfinished. */
+export const selectRestoreProgress = createSelector(
+  (state: RootState) =>
+    selectIsRestoring(state) ? selectBills(state).length : null,
+  (state: RootState) =>
+    selectIsRestoring(state) ? selectRestoredFraction(state) : null,
+  (billCount, fraction): RestoreProgress | null =>
+    billCount === null ? null : { billCount, fraction },
+);
+
+function selectBackupState(state: RootState): BackupState {
+  if (!selectIsSignedIn(state)) {
+    return selectIsSessionExpired(state) ? 'sessionExpired' : 'signedOut';
+  }
+  if (state.accountValues.pendingDeletion !== null) {
+    return 'deletionPending';
+  }
+  if (!selectIsOnline(state)) {
+    return 'offline';
+  }
+  const isRunning = Object.values(state.sync.tasks).some(
+    task => task.isRunning,
+  );
+  if (!isRunning && selectSyncErrorCode(state) !== null) {
+    return 'error';
+  }
+  if (selectIsRestoring(state)) {
+    return 'restoring';
+  }
+  return isRunning || selectPendingCount(state) > 0 ? 'syncing' : 'synced';
+}
+
+function selectPendingCount({ accountValues, records }: RootState): number {
+  return (
+    listPushGroups(records).length +
+    Object.keys(accountValues.photoQueue).length
+  );
+}
+
+function selectIsRestoring(state: RootState): boolean {
+  return selectIsSignedIn(state) && !state.accountValues.hasRestored;
+}
+
+function selectRestoredFraction({ records, sync }: RootState): number | null {
+  if (sync.restoreTotal === null) {
+    return null;
+  }
+  const restoredCount = [records.bills, records.expenses].reduce(
+    (count, table) => count + table.size - listPendingRecords(table).length,
+    0,
+  );
+  return restoredCount >= sync.restoreTotal
+    ? 1
+    : restoredCount / sync.restoreTotal;
+}

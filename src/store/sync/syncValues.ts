@@ -1,0 +1,27 @@
+import * as v from 'valibot';
+import { COLLECTIONS } from '../../domain/records/collections';
+import { idSchema, timestampSchema } from '../../domain/records/fields';
+
+/** The account values that relate this phone's copy to the cloud's. */
+export const syncValuesSchema = v.object({
+  /** True once every collection has been pulled to its end. */
+  hasRestored: v.boolean(),
+  /** The deletion marker's time at the first sync: 0 if there was none, null before that sync. */
+  knownDeletionTime: v.nullable(timestampSchema),
+  lastSyncedAt: v.nullable(timestampSchema),
+  /** The outstanding cloud operation for each photo key. */
+  photoQueue: v.record(idSchema, v.picklist(['upload', 'delete'])),
+  pullCursors: v.record(v.picklist(COLLECTIONS), v.nullable(v.string())),
+});
+
+type SyncValues = v.InferOutput<typeof syncValuesSchema>;
+
+export type PhotoQueue = SyncValues['photoQueue'];
+
+export const DEFAULT_SYNC_VALUES: SyncValues = {
+  hasRestored: false,
+  knownDeletionTime: null,
+  lastSyncedAt: null,
+  photoQueue: {},
+  pullCursors: {},
+};
