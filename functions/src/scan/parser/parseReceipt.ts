@@ -4,11 +4,11 @@ import { detectCurrency } from './header/detectCurrency';
 import { findDate } from './header/findDate';
 import { findMerchant } from './header/findMerchant';
 import { buildItems } from './items/buildItems';
-import { chooseReading } from './reading/chooseReading';
+import { chooseLayout } from './reading/chooseLayout';
+import type { Entry } from './reading/ledger';
 import { summarizeReading } from './reading/summarizeReading';
 import { readLines } from './rows/lines';
-import { detectAmountFormat } from './rows/numerals';
-import { readRows } from './rows/receiptRows';
+import { getPriceCertainty } from './rows/receiptRow';
 
 export interface ParseOptions {
   /** Applies when the receipt gives no evidence of another currency. */
@@ -24,16 +24,28 @@ export function parseReceipt(
 ): ScannedReceipt {
   const lines = readLines(page);
   const currency = detectCurrency(lines, options.defaultCurrency);
-  const format = detectAmountFormat(lines, currency);
-  const rows = readRows(lines, format);
-  const reading = chooseReading(rows, format);
-  const firstItem = reading.entries.find(entry => entry.role === 'item');
+  const date = findDate(lines, currency, options.localDate);
+  const layout = chooseLayout(lines, currency);
+  const { rows } = layout;
+  const { entries } = layout.reading;
+  const firstItem = entries.find(entry => entry.role === 'item');
   return {
     merchant: findMerchant(rows, firstItem?.row.index ?? rows.length),
-    date: findDate(lines, currency, options.localDate),
+    date,
     currency,
-    items: buildItems(reading, rows, format, page),
-    ...summarizeReading(reading.entries, rows, currency),
+    items: isReceipt(entries, date) ? buildItems(layout, page) : [],
+    ...summarizeReading(entries, rows, currency),
     photoRotation: page.rotation,
   };
+}
+
+/** A menu or a label also has names and numbers, but neither a sum nor a date above its prices. */
+function isReceipt(entries: Entry[], date: string | null): boolean {
+  const clearItems = entries.filter(
+    ({ role, row }) => role === 'item' && getPriceCertainty(row) === 1,
+  );
+  return (
+    entries.some(({ role }) => role === 'subtotal' || role === 'total') ||
+    (date !== null && clearItems.length > 1)
+  );
 }

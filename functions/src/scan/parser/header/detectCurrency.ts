@@ -34,7 +34,7 @@ const CLUES_BY_CURRENCY: Record<string, CurrencyClues> = {
       /\.co\.uk|\bGB ?\d{3}|\b[A-Z]{1,2}\d\d?[A-Z]? \d[ABD-HJLNP-UW-Z]{2}$|London|Edinburgh|Glasgow|Manchester|\bVAT (?:No|Num|Reg)|\+44/,
   },
   MYR: {
-    mark: /\bRM(?![a-z])/i,
+    mark: /\bRM(?![A-Za-z])/,
     locale:
       /sdn\.? ?bhd|malaysia|kuala ?lumpur|selangor|johor|penang|\.com\.my|gst ?(?:id|summary)/i,
   },

@@ -1,27 +1,18 @@
-import {
-  MAX_AMOUNT,
-  MAX_ITEM_COUNT,
-  MAX_ITEM_NAME_LENGTH,
-} from '../../../../../src/domain/limits';
+import { MAX_AMOUNT, MAX_ITEM_COUNT } from '../../../../../src/domain/limits';
 import { computeUnitPrice } from '../../../../../src/domain/quantity';
 import type { BoundingBox } from '../../../../../src/domain/records/bill';
 import type { ScannedItem } from '../../../../../src/domain/scan';
 import type { OcrPage } from '../../ocrPage';
-import type { Reading } from '../reading/chooseReading';
-import type { AmountFormat } from '../rows/numerals';
-import type { ReceiptRow } from '../rows/receiptRows';
-import { cleanName, countLetters } from '../text';
+import type { Layout } from '../reading/chooseLayout';
+import type { ReceiptRow } from '../rows/receiptRow';
+
 import { findDoubtfulItems } from './findDoubtfulItems';
 import { groupItemRows } from './groupItemRows';
+import { cleanItemNames } from './itemName';
 import { findQuantity } from './quantity';
 
-/** A barcode anywhere, or a menu code such as `(T02)` before the name. */
-const PRODUCT_CODE = /\d{6,}|^\s*\([A-Z]{1,2}\d{1,3}\)/g;
-
 export function buildItems(
-  reading: Reading,
-  rows: ReceiptRow[],
-  format: AmountFormat,
+  { reading, rows, format }: Layout,
   page: OcrPage,
 ): ScannedItem[] {
   const items = groupItemRows(reading.entries, rows, format).map(group => {
@@ -36,28 +27,20 @@ export function buildItems(
       items.filter(item => item.unitPrice !== null).map(item => item.entry),
     ),
   );
-  return items.slice(0, MAX_ITEM_COUNT).map(item => ({
-    name: cleanItemName(item.remainder),
-    quantity: item.quantity,
-    unitPrice: Math.min(
-      item.unitPrice ?? computeUnitPrice(item.entry.amount, item.quantity),
-      MAX_AMOUNT,
-    ),
-    lineTotal: item.entry.amount,
-    needsReview: doubtfulItems.has(item.entry),
-    boundingBox: getBoundingBox(item.rows, page),
-  }));
-}
-
-/** Keeps the columns of `text` that hold words. */
-function cleanItemName(text: string): string {
-  const cells = text.replace(PRODUCT_CODE, '').split(/[\t\n]/);
-  return cleanName(
-    cells
-      .filter(cell => countLetters(cell) > 1 || /\p{Script=Han}/u.test(cell))
-      .join(' '),
-    MAX_ITEM_NAME_LENGTH,
-  );
+  const names = cleanItemNames(items.map(item => item.remainder));
+  return items
+    .slice(0, MAX_ITEM_COUNT)
+    .map((item, index) => ({
+      name: names[index],
+      quantity: item.quantity,
+      unitPrice: Math.min(
+        item.unitPrice ?? computeUnitPrice(item.entry.amount, item.quantity),
+        MAX_AMOUNT,
+      ),
+      lineTotal: item.entry.amount,
+      needsReview: doubtfulItems.has(item.entry),
+      boundingBox: getBoundingBox(item.rows, page),
+    }));
 }
 
 function getBoundingBox(rows: ReceiptRow[], page: OcrPage): BoundingBox {

@@ -1,7 +1,7 @@
 import type { Reading } from '../reading/chooseReading';
 import type { Entry } from '../reading/ledger';
 import { scoreRoles } from '../reading/roleScores';
-import { getLastBox } from '../rows/lines';
+import { getPriceBox, hasKind } from '../rows/receiptRow';
 
 /** A price whose reading presumes this much damage is reviewed even when the sums agree. */
 const MIN_DOUBTFUL_PENALTY = 2;
@@ -26,7 +26,7 @@ export function findDoubtfulItems(
   const unconfirmedItems = items.filter(item => !multipliedItems.has(item));
   const damagedItems = unconfirmedItems.filter(
     ({ row, penalty }) =>
-      penalty > 0 || getLastBox(row).confidence < MIN_PRICE_CONFIDENCE,
+      penalty > 0 || getPriceBox(row).confidence < MIN_PRICE_CONFIDENCE,
   );
   if (!hasTotal) {
     return new Set(items);
@@ -51,8 +51,9 @@ function findForcedItems(entries: Entry[], items: Entry[]): Entry[] {
     .filter(
       ({ row, role, penalty }) =>
         (role === 'item' && penalty >= MIN_DOUBTFUL_PENALTY) ||
-        (scoreRoles(row, 'items')[role] ?? -Infinity) <=
-          MAX_DOUBTFUL_ROLE_SCORE,
+        (!hasKind(row, 'subtotal', 'total') &&
+          (scoreRoles(row, 'items')[role] ?? -Infinity) <=
+            MAX_DOUBTFUL_ROLE_SCORE),
     )
     .flatMap(
       ({ row }) =>

@@ -1,9 +1,14 @@
 /** Attaches to each item's priced row the rows that hold its name, quantity or wrapped text. */
 import type { Entry } from '../reading/ledger';
-import { getHeight, getMainBox } from '../rows/lines';
+
 import type { AmountFormat } from '../rows/numerals';
-import { hasKind, type ReceiptRow } from '../rows/receiptRows';
-import { countLetters } from '../text';
+import type { ReceiptRow } from '../rows/receiptRow';
+import {
+  getNameLength,
+  isNameless,
+  isNameRow,
+  isWrappedName,
+} from './itemName';
 import { findProduct, findUnitPrice } from './quantity';
 
 export interface ItemGroup {
@@ -12,9 +17,6 @@ export interface ItemGroup {
   rows: ReceiptRow[];
 }
 
-/** Modifiers start with a bullet, a count or an instruction; wrapped names do not. */
-const MODIFIER_START =
-  /^(?:[-*+>:#•.]|\d+\s?\p{L}|(?:no|add|with|extra|less)\b|ไม่|เพิ่ม|หวาน)/iu;
 /** No receipt wraps its names at fewer characters. */
 const MIN_WRAP_LENGTH = 12;
 
@@ -55,77 +57,36 @@ export function groupItemRows(
     namelessGroups
       .map(group => getNeighbour(group, step))
       .filter(row => row && isNameRow(row)).length;
-  const nameStep = countNames(1) > countNames(-1) ? 1 : -1;
-  namelessGroups.forEach(group => attachNeighbour(group, nameStep, isNameRow));
+  const nameStep =
+    countNames(1) === namelessGroups.length &&
+    countNames(-1) < namelessGroups.length
+      ? 1
+      : -1;
+  for (const group of namelessGroups) {
+    // A code, variant or quantity can have a row of its own between the name and the price.
+    attachNeighbour(group, nameStep, isNameless);
+    attachNeighbour(group, nameStep, isNameRow);
+  }
 
   const wrapLength = Math.max(
     MIN_WRAP_LENGTH,
-    ...groups.flatMap(group => group.rows.map(row => getNameText(row).length)),
+    ...groups.flatMap(group => group.rows.map(getNameLength)),
   );
   for (const group of groups) {
     const isFactorRow = (row: ReceiptRow): boolean =>
       isNameless(row) &&
       (findProduct(row.text, group.entry.amount, format) ??
         findUnitPrice(row.text, group.entry.amount, format)) !== null;
-    attachNeighbour(group, 1, row =>
-      isWrappedName(row, group.rows[group.rows.length - 1], wrapLength),
+    attachNeighbour(
+      group,
+      1,
+      row =>
+        !row.text.includes('\t') &&
+        isWrappedName(group.rows[group.rows.length - 1], row, wrapLength),
     );
     if (!attachNeighbour(group, -1, isFactorRow)) {
       attachNeighbour(group, 1, isFactorRow);
     }
   }
   return groups;
-}
-
-/** True for a row of numbers, units and product codes. */
-function isNameless(row: ReceiptRow): boolean {
-  return (
-    hasKind(row, 'blank') ||
-    countLetters(
-      row.description.replace(
-        /\b[A-Z]{0,4}\d\w*|\b(?:x|each|qty?)\b/g,
-        match => (countLetters(match) > 4 ? match : ''),
-      ),
-    ) < 2
-  );
-}
-
-function isNameRow(row: ReceiptRow): boolean {
-  return hasKind(row, 'name', 'breakdown') && !isNameless(row);
-}
-
-function getNameText(row: ReceiptRow): string {
-  return row.description
-    .split('\t')
-    .reduce((longest, cell) =>
-      countLetters(cell) > countLetters(longest) ? cell : longest,
-    )
-    .replace(/\p{M}/gu, '');
-}
-
-/** True when `row` is aligned under the name in `rowAbove`, where its first word did not fit. */
-function isWrappedName(
-  row: ReceiptRow,
-  rowAbove: ReceiptRow,
-  wrapLength: number,
-): boolean {
-  if (
-    !isNameRow(row) ||
-    isNameless(rowAbove) ||
-    row.text.includes('\t') ||
-    MODIFIER_START.test(row.text)
-  ) {
-    return false;
-  }
-  const nameAbove = getNameText(rowAbove);
-  const boxAbove =
-    rowAbove.boxes.find(box => countLetters(box.text) > 1) ??
-    getMainBox(rowAbove);
-  const indent = row.boxes[0].left - boxAbove.left;
-  const hasLowerCase = (text: string): boolean => /[a-z]{2}/.test(text);
-  return (
-    indent < 0.4 * getHeight(boxAbove) &&
-    hasLowerCase(row.text) === hasLowerCase(nameAbove) &&
-    nameAbove.length + 1 + row.text.split(' ')[0].length > wrapLength
-  );
 }

@@ -34,7 +34,7 @@ const MARKED_QUANTITIES = [
 /** A count in a column of its own, or before the name. */
 const UNMARKED_QUANTITIES = [
   /\t(\d{1,2})(?:[.,]0+)?(?=$|[\t\n])/,
-  /^(\d{1,2})(?:[.,]0+)?(?:\s|(?=[\p{L}#+*(]))/u,
+  /^(\d{1,2})(?:[.,]0+)?(?:\s|\.?(?=[\p{L}#+*(]))/u,
 ];
 
 /** Finds the quantity in the text of an item, whose lines are separated by line feeds. */
@@ -72,7 +72,7 @@ export function findProduct(
   lineTotal: number,
   format: AmountFormat,
 ): QuantityMatch | null {
-  const numerals = findNumerals(text);
+  const numerals = findFactors(text);
   const matches = numerals.flatMap(quantityNumeral =>
     numerals.flatMap(priceNumeral => {
       const quantity =
@@ -119,7 +119,7 @@ export function findUnitPrice(
   lineTotal: number,
   format: AmountFormat,
 ): QuantityMatch | null {
-  for (const numeral of findNumerals(text).reverse()) {
+  for (const numeral of findFactors(text).reverse()) {
     const price = parseNumeral(numeral.text, format.exponent);
     const isPrice =
       /^\s*(?:$|\n)/.test(
@@ -145,6 +145,11 @@ export function findUnitPrice(
     }
   }
   return null;
+}
+
+/** Lists the numerals in `text`, except the parts of a fraction such as `1/4`. */
+function findFactors(text: string): Numeral[] {
+  return findNumerals(text.replace(/\b\d\/\d\b/g, '   '));
 }
 
 function removeFactors(text: string, factors: Numeral[]): string {

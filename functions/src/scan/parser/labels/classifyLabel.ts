@@ -8,54 +8,52 @@ interface Term {
   kinds: TermKind[];
   /** The number of misread characters that a match may contain. */
   maxErrorCount: number;
-  /** True for a short Latin term, which would occur by chance inside other words. */
-  isWholeWord: boolean;
+  /** What a match must span. Short Latin terms occur by chance inside words and names. */
+  scope: 'anywhere' | 'word' | 'label';
 }
 
-interface TermMatch {
-  term: Term;
-  startIndex: number;
-  endIndex: number;
-  errorCount: number;
+/** The best way to cover the start of a label with terms. */
+interface Cover {
+  kinds: TermKind[];
+  coveredLength: number;
+  score: number;
 }
 
 /** The shortest terms that tolerate one and two misread characters. */
 const FUZZY_TERM_LENGTHS = [5, 9];
+/** A term scores its length less these, so `subtotal` beats `subt` or `total`. */
+const ERROR_PENALTY = 2;
+const TERM_PENALTY = 0.5;
 /** Terms must explain this share of a label's letters, or it may be a name such as `Beef Tips`. */
 const MIN_COVERAGE = 0.7;
 /** Letters, with the digits that OCR puts inside words such as `T0TAL`. */
 const WORD = /[\p{L}\p{M}]+(?:[015][\p{L}\p{M}]+)*/gu;
 const LEADING_QUANTITY = /^\d{1,2}\s*\p{L}/u;
 
-const TERMS = compileTerms();
+const TERMS_BY_INITIAL = indexTerms();
 
-/** Returns every kind that the words of `label` suggest; never an empty list. */
+/** Returns every kind that the words of `label` suggest, in their order; never an empty list. */
 export function classifyLabel(label: string): LabelKind[] {
-  const words = (label.match(WORD) ?? []).map(foldText);
-  const text = words.join('');
-  const boundaries = [0];
-  words.forEach((word, index) =>
-    boundaries.push(boundaries[index] + word.length),
-  );
-
-  const matches = selectMatches(
-    TERMS.flatMap(term => findMatch(term, text, boundaries) ?? []),
-  );
-  const kinds: LabelKind[] = matches.flatMap(({ term }) => term.kinds);
-  const matchedLength = matches.reduce(
-    (sum, match) => sum + match.endIndex - match.startIndex,
-    0,
-  );
+  // OCR drops and inserts spaces, so terms are matched in the joined words.
+  let text = '';
+  const boundaries = new Set([0]);
+  for (const word of label.match(WORD) ?? []) {
+    text += foldText(word);
+    boundaries.add(text.length);
+  }
+  const cover = coverWithTerms(text, boundaries);
+  const kinds: LabelKind[] = [...new Set(cover.kinds)];
   if (
-    matchedLength < MIN_COVERAGE * text.length ||
+    cover.coveredLength < MIN_COVERAGE * text.length ||
     (kinds.length > 0 && LEADING_QUANTITY.test(label))
   ) {
     kinds.push('name');
   }
-  return kinds.length === 0 ? ['blank'] : [...new Set(kinds)];
+  return kinds.length === 0 ? ['blank'] : kinds;
 }
 
-function compileTerms(): Term[] {
+/** Indexes each term by its first two characters, since OCR may have misread or lost the first. */
+function indexTerms(): Map<string, Term[]> {
   const kindsByText = new Map<string, TermKind[]>();
   for (const [kind, list] of VOCABULARIES.flatMap(vocabulary =>
     Object.entries(vocabulary),
@@ -68,76 +66,90 @@ function compileTerms(): Term[] {
       );
     }
   }
-  return [...kindsByText].map(([text, kinds]) => {
-    const maxErrorCount = FUZZY_TERM_LENGTHS.filter(
-      length => text.length >= length,
-    ).length;
-    return {
-      text,
-      kinds,
-      maxErrorCount,
-      isWholeWord: maxErrorCount === 0 && /^[a-z]+$/.test(text),
-    };
-  });
+  const index = new Map<string, Term[]>();
+  for (const [text, kinds] of kindsByText) {
+    const term = createTerm(text, kinds);
+    for (const initial of new Set(
+      text.slice(0, term.maxErrorCount === 0 ? 1 : 2),
+    )) {
+      index.set(initial, [...(index.get(initial) ?? []), term]);
+    }
+  }
+  return index;
 }
 
-/** Finds `term` in `text` exactly, or else approximately from the start of a word. */
-function findMatch(
+function createTerm(text: string, kinds: TermKind[]): Term {
+  const maxErrorCount = FUZZY_TERM_LENGTHS.filter(
+    length => text.length >= length,
+  ).length;
+  if (maxErrorCount > 0 || !/^[a-z]+$/.test(text)) {
+    return { text, kinds, maxErrorCount, scope: 'anywhere' };
+  }
+  const isInitialism = text.length <= 2 && kinds.length > 0;
+  return { text, kinds, maxErrorCount, scope: isInitialism ? 'label' : 'word' };
+}
+
+/** Finds the best set of terms that do not overlap, by dynamic programming over end indexes. */
+function coverWithTerms(text: string, boundaries: Set<number>): Cover {
+  const covers: Cover[] = [{ kinds: [], coveredLength: 0, score: 0 }];
+  const offerCover = (endIndex: number, cover: Cover): void => {
+    if (cover.score > (covers[endIndex]?.score ?? -1)) {
+      covers[endIndex] = cover;
+    }
+  };
+  for (let startIndex = 0; startIndex < text.length; startIndex++) {
+    const cover = covers[startIndex];
+    offerCover(startIndex + 1, cover);
+    const initials = text.slice(
+      startIndex,
+      startIndex + (boundaries.has(startIndex) ? 2 : 1),
+    );
+    for (const initial of initials) {
+      for (const term of TERMS_BY_INITIAL.get(initial) ?? []) {
+        const match = matchTerm(term, text, startIndex, boundaries);
+        if (match) {
+          offerCover(match.endIndex, {
+            kinds: [...cover.kinds, ...term.kinds],
+            coveredLength: cover.coveredLength + match.endIndex - startIndex,
+            score:
+              cover.score +
+              term.text.length -
+              ERROR_PENALTY * match.errorCount -
+              TERM_PENALTY,
+          });
+        }
+      }
+    }
+  }
+  return covers[text.length];
+}
+
+/** Matches `term` exactly anywhere, or approximately at the start of a word. */
+function matchTerm(
   term: Term,
   text: string,
-  boundaries: number[],
-): TermMatch | null {
-  const { length } = term.text;
-  const exactIndex = term.isWholeWord
-    ? (boundaries.find(
-        index =>
-          text.startsWith(term.text, index) &&
-          boundaries.includes(index + length),
-      ) ?? -1)
-    : text.indexOf(term.text);
-  if (exactIndex >= 0) {
-    return {
-      term,
-      startIndex: exactIndex,
-      endIndex: exactIndex + length,
-      errorCount: 0,
-    };
+  startIndex: number,
+  boundaries: Set<number>,
+): { endIndex: number; errorCount: number } | null {
+  const exactEnd = startIndex + term.text.length;
+  if (text.startsWith(term.text, startIndex)) {
+    const isWord = boundaries.has(startIndex) && boundaries.has(exactEnd);
+    const isInScope = {
+      anywhere: true,
+      word: isWord,
+      label: text === term.text,
+    }[term.scope];
+    return isInScope ? { endIndex: exactEnd, errorCount: 0 } : null;
   }
-  if (term.maxErrorCount === 0) {
+  if (term.maxErrorCount === 0 || !boundaries.has(startIndex)) {
     return null;
   }
-  for (const startIndex of boundaries) {
-    const endIndex =
-      boundaries.find(index => Math.abs(index - startIndex - length) <= 1) ??
-      startIndex + length;
-    if (endIndex > text.length) {
-      break;
-    }
-    const errorCount = distance(term.text, text.slice(startIndex, endIndex));
-    if (errorCount <= term.maxErrorCount) {
-      return { term, startIndex, endIndex, errorCount };
-    }
-  }
-  return null;
-}
-
-/** Among overlapping matches keeps the longest and most exact: `subtotal` hides `total`. */
-function selectMatches(matches: TermMatch[]): TermMatch[] {
-  const getStrength = (match: TermMatch): number =>
-    match.term.text.length - 1.5 * match.errorCount;
-  const selected: TermMatch[] = [];
-  for (const match of matches.sort(
-    (first, second) => getStrength(second) - getStrength(first),
-  )) {
-    if (
-      selected.every(
-        other =>
-          other.endIndex <= match.startIndex ||
-          match.endIndex <= other.startIndex,
-      )
-    ) {
-      selected.push(match);
-    }
-  }
-  return selected;
+  const endIndex =
+    [exactEnd, exactEnd - 1, exactEnd + 1].find(index =>
+      boundaries.has(index),
+    ) ?? exactEnd;
+  const errorCount = distance(term.text, text.slice(startIndex, endIndex));
+  return endIndex <= text.length && errorCount <= term.maxErrorCount
+    ? { endIndex, errorCount }
+    : null;
 }

@@ -16,16 +16,20 @@ export type TermKind =
   /** Ids, counts, loyalty points, savings summaries and suggested tips. */
   | 'note'
   /** A column heading. */
-  | 'heading';
+  | 'heading'
+  /** An item's name. Also any text that no term explains, which may be a misread label. */
+  | 'name';
 
 export type LabelKind =
   | TermKind
-  /** Text that the vocabulary does not explain: an item's name, or a misread label. */
-  | 'name'
   /** No text, apart from units and currency marks. */
   | 'blank'
   /** A price with a minus sign or parentheses. */
-  | 'negative';
+  | 'negative'
+  /** A price that equals the sum of the rows directly above or below it. */
+  | 'groupSum'
+  /** A price to the left of the price column, such as a unit price under a name. */
+  | 'outsideColumn';
 
 /** Comma-separated terms for each kind. A `filler` accompanies labels and has no meaning itself. */
 export type Vocabulary = Partial<Record<TermKind | 'filler', string>>;

@@ -9,7 +9,7 @@ import {
   hasKind,
   type PricedRow,
   type ReceiptRow,
-} from '../rows/receiptRows';
+} from '../rows/receiptRow';
 import {
   appendEntry,
   EMPTY_LEDGER,
@@ -33,7 +33,9 @@ interface ScoredEntry {
   score: number;
 }
 
-const BEAM_WIDTH = 120;
+const BEAM_WIDTH = 100;
+/** No later checks can make up for more than this. */
+const MAX_RANK_DEFICIT = 18;
 /** For each printed sum that a reading reproduces, and once more if its total balances. */
 const CHECK_SCORE = 6;
 /** Breaks the tie between a rounding amount's printed sign and the opposite one. */
@@ -159,8 +161,9 @@ function applySign(entry: Entry, score: number): ScoredEntry[] {
 /** Keeps the `count` best ledgers, and only the best of those that later rows cannot tell apart. */
 function selectBest(ledgers: Ledger[], count: number): Ledger[] {
   const bestByState = new Map<string, Ledger>();
+  const minimumRank = Math.max(...ledgers.map(rankLedger)) - MAX_RANK_DEFICIT;
   const ranked = ledgers
-    .filter(ledger => ledger.score > -Infinity)
+    .filter(ledger => rankLedger(ledger) > minimumRank)
     .sort((first, second) => rankLedger(second) - rankLedger(first));
   for (const ledger of ranked) {
     const { section, itemSum, balance, checkedBalance, discrepancy } = ledger;

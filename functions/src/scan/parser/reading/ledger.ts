@@ -1,5 +1,5 @@
 import type { AmountCandidate } from '../rows/price';
-import { hasKind, type PricedRow } from '../rows/receiptRows';
+import { hasKind, type PricedRow } from '../rows/receiptRow';
 
 /** What a priced row contributes to the bill. */
 export type Role =

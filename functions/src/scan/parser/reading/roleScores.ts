@@ -3,7 +3,7 @@
  * an ordinary item earns 1, and a printed sum that a reading reproduces earns 6.
  */
 import type { LabelKind } from '../labels/labelKind';
-import { hasKind, type PricedRow } from '../rows/receiptRows';
+import { getPriceCertainty, hasKind, type PricedRow } from '../rows/receiptRow';
 import type { Ledger, Role } from './ledger';
 
 /** A role that is absent is impossible. */
@@ -12,12 +12,14 @@ export type RoleScores = Partial<Record<Role, number>>;
 const SCORES_BY_KIND: Record<LabelKind, RoleScores> = {
   name: { item: 1, ignored: -6, subtotal: -3, total: -3, discount: -8 },
   blank: { item: -0.5, ignored: -1, subtotal: -1, total: -2 },
-  negative: { discount: 3 },
+  negative: { discount: 1 },
+  groupSum: { ignored: -0.5 },
+  outsideColumn: { ignored: 1.25, discount: -2 },
   breakdown: { item: 0.5, ignored: 0, subtotal: -1, total: -2 },
-  subtotal: { subtotal: 0, total: 0, ignored: -2, item: -6 },
-  total: { total: 4, subtotal: 0, ignored: -3, item: -6 },
+  subtotal: { subtotal: 0, total: 0, ignored: -2 },
+  total: { total: 4, subtotal: 0, ignored: -3 },
   taxBase: { ignored: 0, subtotal: 0, total: -3, item: -0.5 },
-  tax: { tax: 2.25, ignored: 0, item: -4 },
+  tax: { tax: 1.5, ignored: 0, item: -4 },
   serviceCharge: { serviceCharge: 1.5, ignored: -1, item: -2 },
   discount: { discount: 1.5, ignored: -0.5, item: -2 },
   rounding: { rounding: 1.5, ignored: 0, total: 0, subtotal: -1, item: -4 },
@@ -38,28 +40,41 @@ const UNREAD_LABEL_SCORES: RoleScores = {
   item: -3,
 };
 
-/** Applies to a term inside longer text, as `tips` is in `Beef Tips`. */
-const PARTIAL_LABEL_PENALTY = 1;
+/** The terms of these kinds also occur in names, as `tips` does in `Beef Tips`. */
+const AMBIGUOUS_KINDS = new Set<LabelKind>([
+  'subtotal',
+  'total',
+  'serviceCharge',
+  'discount',
+  'rounding',
+  'payment',
+  'change',
+  'breakdown',
+  'note',
+  'heading',
+]);
+const AMBIGUOUS_TERM_PENALTY = 1;
+/** The first term leads: `Service charge incl. GST` is not tax. */
+const LATER_TERM_PENALTY = 0.05;
 /** A dash beside an item's price is sometimes a stain or a pen mark. */
-const NEGATIVE_ITEM_PENALTY = 3;
+const NEGATIVE_ITEM_PENALTY = 2.5;
 /** A voucher below the total is a means of payment. */
 const LATE_DISCOUNT_PENALTY = 4;
-/** Scales the cost of ignoring bare digits, which may not be an amount at all. */
-const BARE_PRICE_WEIGHT = 0.4;
 
 export function scoreRoles(
   row: PricedRow,
   section: Ledger['section'],
 ): RoleScores {
   const scores: RoleScores = {};
-  for (const kind of row.kinds) {
+  for (const [index, kind] of row.kinds.entries()) {
     const isUnexplained = kind === 'name' || kind === 'blank';
     const kindScores =
       isUnexplained && section !== 'items'
         ? UNREAD_LABEL_SCORES
         : SCORES_BY_KIND[kind];
+    const isAmbiguous = AMBIGUOUS_KINDS.has(kind) && hasKind(row, 'name');
     const penalty =
-      !isUnexplained && hasKind(row, 'name') ? PARTIAL_LABEL_PENALTY : 0;
+      AMBIGUOUS_TERM_PENALTY * Number(isAmbiguous) + LATER_TERM_PENALTY * index;
     for (const [role, score] of listRoleScores(kindScores)) {
       scores[role] = Math.max(scores[role] ?? -Infinity, score - penalty);
     }
@@ -70,18 +85,10 @@ export function scoreRoles(
   if (scores.discount !== undefined && section === 'totalled') {
     scores.discount -= LATE_DISCOUNT_PENALTY;
   }
-  scores.ignored = (scores.ignored ?? 0) * getPriceWeight(row);
+  scores.ignored = (scores.ignored ?? 0) * getPriceCertainty(row);
   return scores;
 }
 
 export function listRoleScores(scores: RoleScores): [Role, number][] {
   return Object.entries(scores) as [Role, number][];
-}
-
-/** Returns how surely the row's last numeral is an amount, from 0 to 1. */
-export function getPriceWeight({ price }: PricedRow): number {
-  if (price.candidates[0].penalty > 0) {
-    return 0;
-  }
-  return price.isBare ? BARE_PRICE_WEIGHT : 1;
 }

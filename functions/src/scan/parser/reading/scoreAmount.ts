@@ -1,6 +1,6 @@
 /** How well the size of an amount suits its role, given the rows above it. */
 import { type AmountFormat, getPrintedUnit } from '../rows/numerals';
-import { hasKind } from '../rows/receiptRows';
+import { hasKind } from '../rows/receiptRow';
 import type { Entry, Ledger } from './ledger';
 
 const IMPOSSIBLE = -Infinity;
@@ -13,6 +13,8 @@ const INEXACT_SUM_PENALTY = 3;
 const WRONG_SUBTOTAL_PENALTY = 1.5;
 /** No sales tax is above this share of the bill. */
 const MAX_TAX_SHARE = 0.35;
+/** Without this bound a tax base would pass for a discount, leaving the tax as the total. */
+const MAX_UNMARKED_DISCOUNT_SHARE = 0.6;
 /** Cash rounding is below one major unit, or below this share where prices run to thousands. */
 const MAX_ROUNDING_SHARE = 0.02;
 
@@ -39,8 +41,13 @@ export function scoreAmount(
         size < balance
         ? 0
         : IMPOSSIBLE;
-    case 'discount':
-      return size <= balance ? scoreRate(entry, ledger, tolerance) : IMPOSSIBLE;
+    case 'discount': {
+      const isMarked = hasKind(entry.row, 'discount', 'negative');
+      const isPlausible = isMarked
+        ? size <= balance
+        : size < MAX_UNMARKED_DISCOUNT_SHARE * balance;
+      return isPlausible ? scoreRate(entry, ledger, tolerance) : IMPOSSIBLE;
+    }
     case 'serviceCharge':
       return balance > 0 ? scoreRate(entry, ledger, tolerance) : IMPOSSIBLE;
     case 'tax':

@@ -3,12 +3,12 @@ import { sumAmounts } from '../../../../../src/domain/money';
 import type { ScannedReceipt } from '../../../../../src/domain/scan';
 import {
   getAmount,
+  getPriceCertainty,
   hasAmount,
   hasKind,
   type ReceiptRow,
-} from '../rows/receiptRows';
+} from '../rows/receiptRow';
 import type { Entry, Role } from './ledger';
-import { getPriceWeight } from './roleScores';
 
 type Summary = Pick<
   ScannedReceipt,
@@ -92,7 +92,7 @@ function findIncludedTax(rows: ReceiptRow[], total: number): number {
   const printedAmounts = new Set(rows.flatMap(row => row.amounts));
   const taxRows = rows
     .filter(hasAmount)
-    .filter(row => hasKind(row, 'tax') && getPriceWeight(row) > 0);
+    .filter(row => hasKind(row, 'tax') && getPriceCertainty(row) > 0);
   const amountsMatchingRate = rows
     .filter(row => !hasKind(row, 'serviceCharge', 'discount'))
     .flatMap(({ amounts, rate }) =>

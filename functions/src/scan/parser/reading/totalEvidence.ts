@@ -1,6 +1,10 @@
 /** What the rows below a candidate total say about it, whatever the items add up to. */
-import { getAmount, hasKind, type PricedRow } from '../rows/receiptRows';
-import { getPriceWeight } from './roleScores';
+import {
+  getAmount,
+  getPriceCertainty,
+  hasKind,
+  type PricedRow,
+} from '../rows/receiptRow';
 
 const PAID_AMOUNT_SCORE = 3;
 const REPEATED_AMOUNT_SCORE = 1;
@@ -54,7 +58,7 @@ function supersedesTotal(
     laterRow.price.candidates.some(candidate => candidate.amount === amount);
   if (
     repeatsAmount ||
-    getPriceWeight(laterRow) === 0 ||
+    getPriceCertainty(laterRow) === 0 ||
     hasKind(laterRow, 'taxBase', 'note')
   ) {
     return false;

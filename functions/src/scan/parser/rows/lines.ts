@@ -16,22 +16,26 @@ const MAX_LINE_LENGTH = 160;
 const MIN_SHORT_BOX_CONFIDENCE = 0.6;
 /** A gap above this many text heights separates two columns. */
 const MIN_COLUMN_GAP = 0.6;
-const DECIMAL_OR_GROUPED_NUMERAL = /\d[.,]\d\d/;
+const TRAILING_AMOUNT = /\d[.,]\d{2,3}[^\d%]{0,4}$/;
+/** Fewer amounts than this do not show where the price column is. */
+const MIN_COLUMN_SIZE = 3;
 
 export function readLines(page: OcrPage): Line[] {
-  const boxRows = page.rows
-    .slice(0, MAX_LINE_COUNT)
-    .map(row =>
-      row.boxes
-        .map(box => ({
-          ...box,
-          text: normalizeText(box.text.slice(0, MAX_LINE_LENGTH)),
-        }))
-        .filter(box => !isNoise(box)),
-    );
-  const rightMargin = findRightMargin(boxRows.flat());
+  const boxRows = page.rows.slice(0, MAX_LINE_COUNT).map(row =>
+    row.boxes
+      .map(box => ({
+        ...box,
+        text: normalizeText(box.text.slice(0, MAX_LINE_LENGTH)),
+      }))
+      .filter(box => !isNoise(box)),
+  );
+  const rightMargin = findRightMargin(boxRows);
   return boxRows
-    .map(boxes => boxes.filter(box => box.left < rightMargin))
+    .map(boxes =>
+      boxes.filter(
+        box => box.left < rightMargin || TRAILING_AMOUNT.test(box.text),
+      ),
+    )
     .filter(boxes => boxes.length > 0)
     .map(createLine);
 }
@@ -71,10 +75,11 @@ function isNoise({ text, confidence }: TextBox): boolean {
   );
 }
 
-/** Text that starts well to the right of every amount belongs to another object in the photo. */
-function findRightMargin(boxes: TextBox[]): number {
-  const margins = boxes
-    .filter(box => DECIMAL_OR_GROUPED_NUMERAL.test(box.text))
-    .map(box => box.right + 3 * getHeight(box));
-  return margins.length < 3 ? Infinity : Math.max(...margins);
+/** Text that starts to the right of the price column belongs to another object in the photo. */
+function findRightMargin(boxRows: TextBox[][]): number {
+  const margins = boxRows
+    .flatMap(boxes => boxes.slice(-1))
+    .filter(box => TRAILING_AMOUNT.test(box.text))
+    .map(box => box.right + getHeight(box) / 2);
+  return margins.length < MIN_COLUMN_SIZE ? Infinity : Math.max(...margins);
 }

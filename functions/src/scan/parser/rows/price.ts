@@ -43,13 +43,17 @@ const CURRENCY_WORD =
   /บาท|บ\.|baht|euro?|THB|USD|IDR|VND|CHF|kr|zł|Kč|[円元원đ]/giu;
 /** What may follow a price: a tax code such as `V`, `SR` or `T1`, and punctuation. */
 const TAX_CODE_SUFFIX = /^[^\p{L}\d%/]*(?:\p{L}{1,3}\d?|\d)?[^\p{L}\d%/]*$/u;
-const BARE_PRICE_SUFFIX = /^[^\p{L}\d%/]*[BNTV※軽内外]?$/u;
+const BARE_PRICE_SUFFIX = /^[^\p{L}\d%/]*(?:[BNTV※軽内外]|\s[A-Z]{1,3})?$/u;
 const UNIT_SUFFIX = /^\s*(?:[ap]\.?m|[km]?g|[mc]l|oz|lbs?|ea|pcs?)\b/i;
 /** A digit and then one of these precedes the last part of a date, phone number or id. */
 const ID_PREFIX = /(?:\d[-/]|#\s?|\b[xX])$/;
+/** A symbol or code, or up to two letters in the price's own column that OCR read for one. */
+const CURRENCY_PREFIX = String.raw`\p{Sc}|\b(?:Rp\.?|RM|THB|EUR|USD|HK\$)|(?:\b[BSfF]|(?<=\t-?)\p{L}{1,2}\.?)(?!\s)`;
 /** A sign and a currency mark, in either order, directly before the digits. */
-const PRICE_PREFIX =
-  /(?:(?<![\p{L}\d-])- ?|\()?(?:(?:\p{Sc}|\b(?:Rp\.?|RM|THB|EUR|USD|HK\$|[BSfF](?!\s)))\s?)?(?:(?<!-)-)?$/u;
+const PRICE_PREFIX = new RegExp(
+  String.raw`(?:(?<![\p{L}\d-])- ?|\()?(?:(?:${CURRENCY_PREFIX})\s?)?(?:(?<!-)-)?$`,
+  'u',
+);
 
 /** Finds the price that ends `text`, whose numerals must already be repaired. */
 export function findPrice(text: string, format: AmountFormat): Price | null {

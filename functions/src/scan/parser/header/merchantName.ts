@@ -1,0 +1,73 @@
+/** Tells a merchant's name from the other text in a receipt's header. */
+import { MAX_MERCHANT_LENGTH } from '../../../../../src/domain/limits';
+import { cleanName, countLetters, foldText } from '../text';
+
+const DOCUMENT_TITLE =
+  /rece?[io]+pt|inv[o0]ice|\btax|\b(?:vat|gst|pos|reg|bill|check|copy)\b|duplicate|reprint|rechnung|beleg|ใบเสร็จ|ใบก[ำา]กับ|ใบแจ้ง|ภาษี/i;
+const ORDER_DETAIL =
+  /\b(?:table|date|number|dine ?in|take ?(?:out|away)|pick ?up)\b|^store|order|guest|cashier|server|delivery|shipping|\d:\d\d|โต๊ะ|คิว|พนักงาน|วันที่|เลข|รหัส|รายการ|จัดส่ง/i;
+const COURTESY =
+  /welcome|thank|survey|feedback|chance to|\byour?\b|ขอบคุณ|ต้อนรับ/i;
+const STREET_ADDRESS =
+  /^\d{2,}[\s,/-]*[\p{L}\p{M}.]{2}.*\p{L}{2}|\p{L}[,. ]*\d{5}\b|\b(?:street|road|rd|ave|avenue|blvd|hwy|suite|floor|level|unit|lot|jalan|jln|soi)\b|\bno[.: ]+\d|ถนน|ซอย|แขวง|ตำบล|อำเภอ|ชั้น|ที่อยู่/iu;
+const CONTACT_DETAIL =
+  /\d{5}|\d{3}[-. ]\d{4}|www\.|\.com|@\w+\.|\b(?:tel|phone|fax)\b|โทร/i;
+
+/** What surrounds a trading name. Each is removed, in this order. */
+const NAME_AFFIXES = [
+  // A greeting: `Welcome to Noodle Bar`.
+  /^.*?(?:welcome ?to|thank ?you ?for ?(?:visiting|choosing|(?:dining|shopping) ?(?:at|with))|ยินดีต้อนรับสู่)/i,
+  // A leading or trailing legal form, or a labelled branch.
+  /^(?:สาขา|(?:ชื่อ)?[บม]ริษัท|บจก\.?|หจก\.?)/,
+  /(?<=.{3})(?:สาขา|จ[ำา]กัด|\((?:thailand|ประเทศไทย|branch)|\bco\.?,? ?ltd).*/i,
+  // A store or registration number.
+  /(?:#\s?\d+|\(#?\d[\w-]*\)|(?<=\p{L}) \d{3,})$/u,
+  // A branch after a dash, or in Thai after a Latin name.
+  /(?<=\w \w{3,}) ?- ?\p{L}{3,} \p{L}.*| - \p{L}.*/u,
+  /(?<=[A-Za-z]{3}) [ก-๎].*/,
+  // The operating company before a comma: `Siam Retail, Quick Mart`.
+  /^[A-Z ]{2,12}, ?(?!INC|LLC|LTD)(?=.*[a-z]{4})/,
+];
+
+/** Returns the trading name in a line, without its branch, store number or legal form. */
+export function extractTradingName(text: string): string {
+  const cell = text.split('\t').find(part => countLetters(part) >= 3) ?? text;
+  const name = NAME_AFFIXES.reduce(
+    (rest, affix) => rest.replace(affix, '').trim(),
+    cell,
+  );
+  return cleanName(name, MAX_MERCHANT_LENGTH);
+}
+
+export function isStreetAddress(name: string): boolean {
+  return (
+    STREET_ADDRESS.test(name) &&
+    !DOCUMENT_TITLE.test(name) &&
+    !ORDER_DETAIL.test(name)
+  );
+}
+
+export function isPlausibleName(name: string): boolean {
+  return (
+    countLetters(name) >= 3 &&
+    ![
+      DOCUMENT_TITLE,
+      ORDER_DETAIL,
+      COURTESY,
+      STREET_ADDRESS,
+      CONTACT_DETAIL,
+    ].some(pattern => pattern.test(name))
+  );
+}
+
+/** OCR often reads only part of a logo. Returns the word in `texts` that completes `name`, if any. */
+export function completeName(name: string, texts: string[]): string {
+  const fragment = foldText(name);
+  const words = texts.flatMap(text => text.match(/[A-Za-z']+/g) ?? []);
+  const completions = words.filter(
+    word => foldText(word).includes(fragment) && word.length <= name.length + 3,
+  );
+  return completions.some(word => foldText(word) === fragment)
+    ? name
+    : (completions[0] ?? name);
+}
