@@ -36,12 +36,16 @@ export function getRecordReference(
 }
 
 export function toDocument({ collection, record }: RecordEntry): DocumentData {
-  const document: DocumentData = { ...record, syncedAt: serverTimestamp() };
-  delete document.syncState;
-  if (collection === 'profiles') {
-    document.authId = record.ownerId;
-  }
-  return document;
+  // JSON omits `syncState` and turns -0, which the SDK would send as a double
+  // that the rules reject, into 0.
+  const fields = JSON.parse(
+    JSON.stringify({ ...record, syncState: undefined }),
+  );
+  return {
+    ...fields,
+    ...(collection === 'profiles' && { authId: record.ownerId }),
+    syncedAt: serverTimestamp(),
+  };
 }
 
 /**

@@ -1,0 +1,16 @@
+import type { PurchaseVerifier } from '../../functions/src/billing/PurchaseVerifier';
+import { parseTestPurchase } from '../testPurchase';
+
+/** Stands in for both stores: a test token states its own plan and expiry. */
+export const testPurchaseVerifier: PurchaseVerifier = {
+  getSubscriptionId: async token => token,
+
+  async getSubscription(token) {
+    const purchase = parseTestPurchase(token);
+    if (purchase === null) {
+      return null;
+    }
+    const { plan, expiresAt } = purchase;
+    return { entitlement: { active: true, plan, expiresAt } };
+  },
+};
