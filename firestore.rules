@@ -29,6 +29,10 @@ service cloud.firestore {
       allow get: if isOwner(ownerId);
     }
 
+    match /deletionMarkers/{ownerId} {
+      allow get: if isOwner(ownerId);
+    }
+
     // Access
 
     function isOwner(ownerId) {

@@ -19,7 +19,7 @@ const OWNER_OPERATIONS = [
   ['photos/{uid}/files/key', []],
   ['photos/{uid}/files/key/chunks/0', []],
   ['purchases/{uid}', []],
-  ['deletionMarkers/{uid}', []],
+  ['deletionMarkers/{uid}', ['get']],
   ['roles/{uid}', []],
   ['users/{uid}/roles/admin', []],
   ['users/{uid}/bills/bill/items/item', []],

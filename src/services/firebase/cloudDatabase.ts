@@ -2,6 +2,7 @@ import {
   doc,
   type DocumentReference,
   type Firestore,
+  getCount,
   getDoc,
   serverTimestamp,
   setDoc,
@@ -10,15 +11,19 @@ import {
 import * as v from 'valibot';
 import { entitlementSchema } from '../../domain/entitlement';
 import type { RecordEntry } from '../../domain/records/collections';
+import { timestampSchema } from '../../domain/records/fields';
 import { scanUsageSchema } from '../../domain/scanQuota';
 import type { CloudDatabase } from '../cloud';
 import { pullRecords } from './pullRecords';
 import {
+  getCollectionReference,
   getRecordReference,
   parseDocument,
   toDocument,
 } from './recordDocuments';
 import { runRequest, TRANSFER_TIMEOUT_MS } from './runRequest';
+
+const deletionMarkerSchema = v.object({ deletedAt: timestampSchema });
 
 function pushRecords(
   firestore: Firestore,
@@ -63,6 +68,22 @@ export function createCloudDatabase(firestore: Firestore): CloudDatabase {
           await getDoc(getRecordReference(firestore, ownerId, collection, id)),
         ),
       ),
+
+    countRecords: (ownerId, collection) =>
+      runRequest(async () => {
+        const snapshot = await getCount(
+          getCollectionReference(firestore, ownerId, collection),
+        );
+        return snapshot.data().count;
+      }),
+
+    async getDeletionTime(ownerId) {
+      const marker = await readDocument(
+        doc(firestore, 'deletionMarkers', ownerId),
+        deletionMarkerSchema,
+      );
+      return marker?.deletedAt ?? null;
+    },
 
     getEntitlement: ownerId =>
       readDocument(doc(firestore, 'entitlements', ownerId), entitlementSchema),
