@@ -62,7 +62,7 @@ export function Button({
       {!isLoading && icon && (
         <Icon
           icon={icon}
-          size={size === 'small' ? 18 : 22}
+          size={size === 'small' ? 18 : 20}
           color={foreground}
         />
       )}

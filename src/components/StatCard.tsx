@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
 import { Amount } from './Amount';
@@ -22,7 +22,7 @@ export function StatCard({
   ...amountProps
 }: StatCardProps): ReactNode {
   const card = (
-    <Card accessible={!onPress} style={[styles.card, !onPress && styles.cell]}>
+    <Card style={styles.card}>
       <Text variant="caption" color="onSurfaceVariant">
         {label}
       </Text>
@@ -34,7 +34,9 @@ export function StatCard({
       {card}
     </Touchable>
   ) : (
-    card
+    <View accessible style={styles.cell}>
+      {card}
+    </View>
   );
 }
 

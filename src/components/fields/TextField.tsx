@@ -44,6 +44,8 @@ export function TextField({
         {leading}
         <Input
           {...inputProps}
+          // While this is set, Android also selects at the next layout, so the next key would replace the text.
+          selectTextOnFocus={inputProps.selectTextOnFocus && !isFocused}
           style={styles.input}
           onFocus={event => {
             setIsFocused(true);

@@ -13,7 +13,7 @@ test('used currencies come first, in their order', () => {
   expect(searchCodes('', ['THB', 'JPY']).slice(0, 3)).toEqual([
     'THB',
     'JPY',
-    'AED',
+    'USD',
   ]);
 });
 

@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../tests/support/renderApp';
+import { press } from '../tests/support/userActions';
+import { createStore } from './store/createStore';
+import { savePreferences } from './store/preferences/preferenceThunks';
+
+test('a failed read of local data can be retried', async () => {
+  const { t, changeSettings } = await renderApp({
+    settings: { faults: { 'storage.getAllKeys': { code: 'unknown' } } },
+  });
+  expect(screen.getByText(t('loadFailure.title'))).toBeOnTheScreen();
+
+  await changeSettings({ faults: {} });
+  await press(t('actions.tryAgain'));
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test("the stored language overrides the phone's", async () => {
+  const { services, restart } = await renderApp({
+    settings: { language: 'en' },
+  });
+  await createStore(services).dispatch(savePreferences({ language: 'th' }));
+
+  await restart();
+
+  expect(await screen.findByRole('tab', { name: 'หน้าแรก' })).toBeSelected();
+});
