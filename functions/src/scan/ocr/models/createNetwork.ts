@@ -14,8 +14,8 @@ export async function createNetwork(
     // Input sizes vary, so a cached allocation plan would rarely be reused.
     enableMemPattern: false,
     logSeverityLevel: 3,
-    // An idle network must not spin on the core that the next one needs.
-    extra: { session: { force_spinning_stop: '1' } },
+    // Spinning threads make a scan several times slower when the cores are shared.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
   });
   const valueByLevel = Float32Array.from({ length: 256 }, (_, level) =>
     normalizeLevel(level),
