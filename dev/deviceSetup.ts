@@ -78,7 +78,11 @@ async function writeSetup(
   const premiumValues = setup.isPremium ? await purchasePremium(services) : {};
   await writeAccount(services.storage, ownerId, {
     entries,
-    values: { ...premiumValues, ...setup.values },
+    values: {
+      hasRestored: ownerId !== SIGNED_OUT_OWNER_ID,
+      ...premiumValues,
+      ...setup.values,
+    },
     draft: setup.draft,
   });
 

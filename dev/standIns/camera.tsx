@@ -41,18 +41,11 @@ export function createCameraStandIn(settings: Settings): Camera {
     return (
       <View testID="camera-preview" style={[styles.preview, style]}>
         {uri !== null && (
-          <View style={[StyleSheet.absoluteFill, !isFlashOn && styles.dimmed]}>
-            <Image
-              source={{ uri }}
-              blurRadius={24}
-              style={[StyleSheet.absoluteFill, styles.backdrop]}
-            />
-            <Image
-              source={{ uri }}
-              resizeMode="contain"
-              style={StyleSheet.absoluteFill}
-            />
-          </View>
+          <Image
+            source={{ uri }}
+            resizeMode="contain"
+            style={[StyleSheet.absoluteFill, !isFlashOn && styles.dimmed]}
+          />
         )}
       </View>
     );
@@ -64,7 +57,7 @@ export function createCameraStandIn(settings: Settings): Camera {
 }
 
 const styles = StyleSheet.create({
-  preview: { backgroundColor: '#000000', overflow: 'hidden' },
-  backdrop: { opacity: 0.3 },
+  // The colour at the edges of the sample receipts' photos.
+  preview: { backgroundColor: '#271D16' },
   dimmed: { opacity: 0.9 },
 });

@@ -32,6 +32,7 @@ export function createLocalFirebase(): FirebaseServices {
   return {
     auth: createMemoryAuth(),
     database: {
+      countRecords: rejectAsUnavailable,
       createFeedback: rejectAsUnavailable,
       getDeletionTime: rejectAsUnavailable,
       getEntitlement: rejectAsUnavailable,
