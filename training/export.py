@@ -1,0 +1,56 @@
+"""Exports a checkpoint as thai-recognizer.onnx and thai-alphabet.json."""
+
+import argparse
+import json
+from pathlib import Path
+
+import torch
+from torch import Tensor
+
+from alphabet import BASES, GROUP_SIZES, TONES, VOWELS
+from recognizer.network import Recognizer
+from synthesis.geometry import CROP_HEIGHT
+
+
+class InferenceRecognizer(Recognizer):
+    """Returns probabilities [1, frames, classes], with a softmax over each group of classes."""
+
+    def forward(self, images: Tensor) -> Tensor:
+        logits = super().forward(images).transpose(0, 1)
+        return torch.cat([group.softmax(2) for group in torch.split(logits, GROUP_SIZES, 2)], 2)
+
+
+def export_model(weights: dict[str, Tensor], path: Path) -> None:
+    network = InferenceRecognizer().eval()
+    network.load_state_dict(weights)
+    torch.onnx.export(
+        network,
+        (torch.zeros(1, 1, CROP_HEIGHT, 192),),
+        path,
+        input_names=["image"],
+        output_names=["probabilities"],
+        dynamic_axes={"image": {3: "width"}, "probabilities": {1: "frames"}},
+        opset_version=17,
+        dynamo=False,
+    )
+
+
+def export_alphabet(path: Path) -> None:
+    alphabet = {"bases": BASES, "vowels": VOWELS, "tones": TONES}
+    path.write_text(json.dumps(alphabet, ensure_ascii=False) + "\n", "utf-8")
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--checkpoint", type=Path, required=True)
+    parser.add_argument("--output-directory", type=Path, required=True)
+    arguments = parser.parse_args()
+
+    arguments.output_directory.mkdir(parents=True, exist_ok=True)
+    weights = torch.load(arguments.checkpoint)["network"]
+    export_model(weights, arguments.output_directory / "thai-recognizer.onnx")
+    export_alphabet(arguments.output_directory / "thai-alphabet.json")
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,1 @@
+"""The recognition network, its loss and its training state."""

@@ -1,0 +1,1 @@
+"""Synthetic crops of receipt lines, with their transcriptions."""
