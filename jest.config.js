@@ -3,7 +3,6 @@ const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
   '@dr.pogodin',
-  '@gorhom',
   '@invertase',
   '@reduxjs',
   '@shopify/flash-list',
