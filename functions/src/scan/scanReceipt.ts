@@ -11,19 +11,17 @@ import {
 } from '../../../src/domain/scan';
 import { getRemainingScanCount } from '../../../src/domain/scanQuota';
 import { getAccountReferences } from '../account/accountDocuments';
-import { runAccountTransaction } from '../account/deletionMarker';
 import { runWithDeadline } from '../deadline';
 import type { Dependencies } from '../Dependencies';
 import { type Caller, parseRequest } from '../request';
 import {
   countFreeScan,
-  getCurrentState,
-  type QuotaState,
   recordAttempt,
   releaseReservation,
   reserveFreeScan,
   type ScanAttempt,
 } from './quotaState';
+import { updateQuota } from './updateQuota';
 
 /** Leaves 5 s of the app's `SCAN_TIMEOUT_MS` for the transfer and the transactions. */
 const READ_TIMEOUT_MS = 25_000;
@@ -41,21 +39,6 @@ async function hasPremium(
   const snapshot = await getAccountReferences(firestore, uid).entitlement.get();
   const entitlement = snapshot.data() as Entitlement | undefined;
   return isEntitlementActive(entitlement ?? null, getTime());
-}
-
-function updateQuota(
-  { firestore, getTime }: Dependencies,
-  caller: Caller,
-  getNextState: (state: QuotaState, now: number) => QuotaState,
-): Promise<QuotaState> {
-  const { scanUsage } = getAccountReferences(firestore, caller.uid);
-  return runAccountTransaction(firestore, caller, async transaction => {
-    const snapshot = await transaction.get(scanUsage);
-    const now = getTime();
-    const state = getNextState(getCurrentState(snapshot.data(), now), now);
-    transaction.set(scanUsage, state);
-    return state;
-  });
 }
 
 function readRequestImage(
