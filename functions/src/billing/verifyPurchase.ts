@@ -23,7 +23,7 @@ const requestSchema = v.object({ proof: v.nullable(purchaseProofSchema) });
 
 /** Omits the error's nested request, which holds the purchase token. */
 function logStoreError(message: string, error: unknown): void {
-  logger.error(message, inspect(error, { depth: 0 }));
+  logger.error(message, inspect(error, { depth: 0, customInspect: false }));
 }
 
 async function verifyProof(

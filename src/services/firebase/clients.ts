@@ -1,6 +1,10 @@
 import { type FirebaseOptions, initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
-import { type Firestore, getFirestore } from 'firebase/firestore/lite';
+import {
+  type Firestore,
+  getFirestore,
+  setLogLevel,
+} from 'firebase/firestore/lite';
 import { type Functions, getFunctions } from 'firebase/functions';
 
 const FUNCTIONS_REGION = 'asia-southeast1';
@@ -28,6 +32,8 @@ export function createFirebaseClients({
   persistence,
   appName,
 }: FirebaseClientSettings): FirebaseClients {
+  // The SDK's warning for a failed request holds its body: the user's records.
+  setLogLevel('error');
   const app = initializeApp(options, appName);
   return {
     auth: initializeAuth(app, { persistence }),
