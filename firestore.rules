@@ -7,13 +7,16 @@ service cloud.firestore {
   match /databases/{database}/documents {
     match /users/{ownerId} {
       allow get: if isOwner(ownerId);
-      allow create, update: if isRecordWrite(ownerId, 'profile') && isProfile(request.resource.data);
+      allow create, update: if isNewer() && isRecordWrite(ownerId, 'profile') && isProfile(request.resource.data);
 
       // A record is deleted by setting `deleted`, so that other phones pull the deletion.
       match /{collection}/{id} {
         allow read: if isOwner(ownerId)
           && collection in ['bills', 'expenses', 'people', 'repayments', 'budgets', 'categories'];
-        allow create, update: if isRecordWrite(ownerId, id) && isRecordOf(collection, request.resource.data);
+        // A conditional rather than `&&`: the emulator evaluates large batches faster with it.
+        allow create, update: if isNewer()
+          ? isRecordWrite(ownerId, id) && isRecordOf(collection, request.resource.data)
+          : false;
       }
     }
 
@@ -54,8 +57,11 @@ service cloud.firestore {
         && isId(id)
         && data.deleted is bool
         && data.syncedAt == request.time
-        && isNonNegativeInteger(data.updatedAt)
-        && (resource == null || data.updatedAt > resource.data.updatedAt);
+        && isNonNegativeInteger(data.updatedAt);
+    }
+
+    function isNewer() {
+      return resource == null || request.resource.data.updatedAt > resource.data.updatedAt;
     }
 
     // Documents

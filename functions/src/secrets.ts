@@ -1,4 +1,4 @@
-/** The server's keys, held in Secret Manager. docs/server.md says where each comes from. */
+/** The server's keys, held in Secret Manager. docs/releasing.md says where each comes from. */
 import { defineSecret } from 'firebase-functions/params';
 import * as v from 'valibot';
 

@@ -1,9 +1,24 @@
 import { randomUUID } from 'node:crypto';
+import {
+  collectionGroup,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  where,
+} from 'firebase/firestore/lite';
 import { COLLECTIONS } from '../../src/domain/records/collections';
 import { buildDocument } from './documents';
-import { getOutcome, setUpRules } from './environment';
+import {
+  createClient,
+  getOutcome,
+  loadRules,
+  seedDocument,
+} from './environment';
 
-const { createClient, seedDocument } = setUpRules();
+beforeAll(loadRules);
 
 const SUBCOLLECTIONS = COLLECTIONS.filter(name => name !== 'profiles');
 const CLIENT_COLLECTIONS = [...COLLECTIONS, 'feedback'];
@@ -37,17 +52,17 @@ function buildTarget(target, ownerId) {
 /** Tries all five operations on a document of `ownerId`, and returns those that succeed. */
 async function listAllowedOperations(target, ownerId, callerId) {
   const { path, data } = buildTarget(target, ownerId);
-  const reference = createClient(callerId).doc(path);
+  const reference = doc(createClient(callerId), path);
   const edit = 'updatedAt' in data ? { ...data, updatedAt: 2 } : data;
 
-  const create = await getOutcome(reference.set(data));
+  const create = await getOutcome(setDoc(reference, data));
   await seedDocument(path, data);
   const outcomes = {
     create,
-    get: await getOutcome(reference.get()),
-    list: await getOutcome(reference.parent.get()),
-    update: await getOutcome(reference.set(edit)),
-    delete: await getOutcome(reference.delete()),
+    get: await getOutcome(getDoc(reference)),
+    list: await getOutcome(getDocs(reference.parent)),
+    update: await getOutcome(setDoc(reference, edit)),
+    delete: await getOutcome(deleteDoc(reference)),
   };
   return Object.keys(outcomes).filter(name => outcomes[name] === 'allowed');
 }
@@ -83,11 +98,12 @@ test.each([
   'denies a collection-group query on %s, even for own documents',
   async name => {
     const uid = randomUUID();
-    const query = createClient(uid)
-      .collectionGroup(name)
-      .where('ownerId', '==', uid);
+    const groupQuery = query(
+      collectionGroup(createClient(uid), name),
+      where('ownerId', '==', uid),
+    );
 
-    expect(await getOutcome(query.get())).toBe('denied');
+    expect(await getOutcome(getDocs(groupQuery))).toBe('denied');
   },
 );
 
@@ -105,7 +121,9 @@ describe.each(CLIENT_COLLECTIONS)(
         const { path, data } = buildDocument(collection, uid);
         const client = createClient(uid, { auth_time: authTime });
 
-        expect(await getOutcome(client.doc(path).set(data))).toBe(expected);
+        expect(await getOutcome(setDoc(doc(client, path), data))).toBe(
+          expected,
+        );
       },
     );
   },

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { serverTimestamp } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore/lite';
 import { toDocument } from '../../src/services/firebase/recordDocuments';
 import { buildEntry } from '../functions/support/entries';
 
@@ -24,6 +24,6 @@ export function buildDocument(collection, ownerId) {
       collection === 'profiles'
         ? `users/${ownerId}`
         : `users/${ownerId}/${collection}/${entry.record.id}`,
-    data: { ...toDocument(entry), syncedAt: serverTimestamp() },
+    data: toDocument(entry),
   };
 }

@@ -1,42 +1,53 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { setLogLevel } from 'firebase/firestore';
+import { initializeApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  setDoc,
+  setLogLevel,
+} from 'firebase/firestore/lite';
 import firebaseDevConfig from '../../firebase.dev.json';
 
-/** Loads firestore.rules into a project of its own for the calling test file. */
-export function setUpRules() {
-  let environment;
+const PROJECT_ID = 'demo-salueng-rules';
+/** The emulator applies no rules to a request with this token. */
+const ADMIN_TOKEN = 'owner';
 
-  beforeAll(async () => {
-    // The SDK logs every denial.
-    setLogLevel('silent');
-    environment = await initializeTestEnvironment({
-      projectId: 'demo-salueng-rules',
-      firestore: {
-        ...firebaseDevConfig.emulators.firestore,
-        rules: readFileSync(
-          path.join(__dirname, '../../firestore.rules'),
-          'utf8',
-        ),
-      },
-    });
+const { host, port } = firebaseDevConfig.emulators.firestore;
+
+/** Loads firestore.rules into a project that no other test uses. */
+export async function loadRules() {
+  // The SDK warns of every denial.
+  setLogLevel('error');
+  const rules = readFileSync(
+    path.join(__dirname, '../../firestore.rules'),
+    'utf8',
+  );
+  await initializeTestEnvironment({
+    projectId: PROJECT_ID,
+    firestore: { host, port, rules },
   });
-  afterAll(() => environment.cleanup());
+}
 
-  return {
-    /** Returns a client that is signed in as `uid`, or signed out if `uid` is null. */
-    createClient: (uid, claims = {}) =>
-      (uid === null
-        ? environment.unauthenticatedContext()
-        : environment.authenticatedContext(uid, claims)
-      ).firestore(),
+/** Uses the lite SDK, as the app does. */
+function connectClient(mockUserToken) {
+  const client = getFirestore(
+    initializeApp({ projectId: PROJECT_ID }, randomUUID()),
+  );
+  connectFirestoreEmulator(client, host, port, { mockUserToken });
+  return client;
+}
 
-    seedDocument: (documentPath, data) =>
-      environment.withSecurityRulesDisabled(context =>
-        context.firestore().doc(documentPath).set(data),
-      ),
-  };
+/** Returns a client that is signed in as `uid`, or signed out if `uid` is null. */
+export function createClient(uid, claims = {}) {
+  return connectClient(uid === null ? undefined : { sub: uid, ...claims });
+}
+
+export function seedDocument(documentPath, data) {
+  return setDoc(doc(connectClient(ADMIN_TOKEN), documentPath), data);
 }
 
 /** Resolves to `allowed` or `denied`. Any other failure rejects. */

@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { doc, setDoc } from 'firebase/firestore/lite';
 import * as limits from '../../src/domain/limits';
 import { FULL_RATE } from '../../src/domain/records/bill';
 import { COLLECTIONS } from '../../src/domain/records/collections';
 import { buildDocument } from './documents';
-import { getOutcome, setUpRules } from './environment';
+import {
+  createClient,
+  getOutcome,
+  loadRules,
+  seedDocument,
+} from './environment';
 
-const { createClient, seedDocument } = setUpRules();
+beforeAll(loadRules);
 
 /** Writes a valid document as its owner, with `changes` applied. An undefined value omits its field. */
 async function writeDocument(collection, changes, storedFields = null) {
@@ -18,7 +24,7 @@ async function writeDocument(collection, changes, storedFields = null) {
     ([, value]) => value !== undefined,
   );
   return getOutcome(
-    createClient(ownerId).doc(path).set(Object.fromEntries(fields)),
+    setDoc(doc(createClient(ownerId), path), Object.fromEntries(fields)),
   );
 }
 
@@ -135,4 +141,8 @@ test('allows a name of emoji that the app counts as the maximum length', async (
   const name = '😀'.repeat(limits.MAX_NAME_LENGTH / 2);
 
   expect(await writeDocument('people', { name })).toBe('allowed');
+});
+
+test('allows a new record whose updatedAt is 0', async () => {
+  expect(await writeDocument('people', { updatedAt: 0 })).toBe('allowed');
 });
