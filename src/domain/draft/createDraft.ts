@@ -148,6 +148,10 @@ function formatRate(rate: number | null): DraftCharge | null {
   return rate === null ? null : { unit: 'percent', text: String(rate / 100) };
 }
 
-function formatOptionalAmount(amount: number | null, currency: string): string {
+/** An optional field is empty rather than zero. */
+export function formatOptionalAmount(
+  amount: number | null,
+  currency: string,
+): string {
   return amount ? formatPlainAmount(amount, currency) : '';
 }

@@ -1,42 +1,27 @@
 import { computeSubtotal, computeTotal } from '../billTotals';
-import {
-  type DecimalErrorReason,
-  type DecimalResult,
-  multiplyByRatio,
-  parseDecimal,
-} from '../decimal';
-import {
-  MAX_AMOUNT,
-  MAX_ITEM_NAME_LENGTH,
-  MAX_MERCHANT_LENGTH,
-} from '../limits';
+import { multiplyByRatio, parseDecimal } from '../decimal';
+import { MAX_AMOUNT, MAX_MERCHANT_LENGTH } from '../limits';
 import { parseAmount } from '../money';
-import {
-  computeUnitPrice,
-  parseQuantity,
-  type QuantityErrorReason,
-} from '../quantity';
-import { type BillItem, FULL_RATE } from '../records/bill';
-import type { BillDraft, DraftCharge, DraftItem } from './billDraft';
+import { FULL_RATE } from '../records/bill';
+import type { BillDraft, DraftCharge } from './billDraft';
+import { type EvaluatedItem, evaluateItem, hasItemError } from './evaluateItem';
+import { type EvaluatedField, toOptionalField } from './optionalField';
 
-/** The value of an optional field: 0 when its text is empty or invalid. */
-export interface EvaluatedField {
-  amount: number;
-  error: DecimalErrorReason | null;
-}
+const AMOUNT_FIELD_NAMES = [
+  'discount',
+  'serviceCharge',
+  'tax',
+  'rounding',
+  'printedTotal',
+] as const;
+
+type BillFieldName = 'merchant' | (typeof AMOUNT_FIELD_NAMES)[number];
 
 export interface EvaluatedCharge extends EvaluatedField {
   /** In basis points, or null for a fixed amount. */
   rate: number | null;
-}
-
-export interface EvaluatedItem extends BillItem {
-  errors: {
-    name: 'tooLong' | null;
-    quantity: QuantityErrorReason | null;
-    unitPrice: DecimalErrorReason | null;
-    lineTotal: DecimalErrorReason | null;
-  };
+  /** The running total to which a rate applies. */
+  baseAmount: number;
 }
 
 /** Why a draft cannot be split yet. */
@@ -103,39 +88,6 @@ export function evaluateDraft(draft: BillDraft): EvaluatedDraft {
   return { ...evaluated, error: findDraftError(evaluated) };
 }
 
-/** An invalid quantity counts as 1 and an invalid line total as 0. */
-export function evaluateItem(item: DraftItem, currency: string): EvaluatedItem {
-  const name = item.name.trim();
-  const quantityResult = parseQuantity(item.quantityText);
-  const lineTotalResult = parseAmount(item.lineTotalText, currency);
-  const unitPriceField = toOptionalField(
-    parseAmount(item.unitPriceText, currency),
-  );
-  const quantity = quantityResult.ok ? quantityResult.quantity : 1;
-  const lineTotal = lineTotalResult.ok ? lineTotalResult.amount : 0;
-  const unitPrice =
-    unitPriceField.amount || computeUnitPrice(lineTotal, quantity);
-  return {
-    id: item.id,
-    name,
-    quantity,
-    unitPrice,
-    lineTotal,
-    assignments: item.assignments,
-    boundingBox: item.boundingBox,
-    errors: {
-      name: name.length > MAX_ITEM_NAME_LENGTH ? 'tooLong' : null,
-      quantity: quantityResult.ok ? null : quantityResult.reason,
-      unitPrice: unitPrice > MAX_AMOUNT ? 'tooLarge' : unitPriceField.error,
-      lineTotal: lineTotalResult.ok ? null : lineTotalResult.reason,
-    },
-  };
-}
-
-export function hasItemError({ errors }: EvaluatedItem): boolean {
-  return Object.values(errors).some(error => error !== null);
-}
-
 /** An included rate is part of `baseAmount`: 7% is 7/107 of it. */
 function evaluateCharge(
   charge: DraftCharge,
@@ -147,6 +99,7 @@ function evaluateCharge(
     return {
       ...toOptionalField(parseAmount(charge.text, currency)),
       rate: null,
+      baseAmount,
     };
   }
   const { amount: rate, error } = toOptionalField(
@@ -160,7 +113,7 @@ function evaluateCharge(
     rate,
     isIncluded ? FULL_RATE + rate : FULL_RATE,
   );
-  return { amount, error, rate };
+  return { amount, error, rate, baseAmount };
 }
 
 function evaluateRounding(draft: BillDraft): EvaluatedField {
@@ -173,28 +126,19 @@ function evaluateRounding(draft: BillDraft): EvaluatedField {
   };
 }
 
-function toOptionalField(result: DecimalResult): EvaluatedField {
-  if (result.ok) {
-    return { amount: result.amount, error: null };
-  }
-  return { amount: 0, error: result.reason === 'empty' ? null : result.reason };
+/** Returns the first invalid field that is not an item's, in the order of the form. */
+export function findInvalidField(
+  draft: Omit<EvaluatedDraft, 'error'>,
+): BillFieldName | undefined {
+  return draft.merchantError === null
+    ? AMOUNT_FIELD_NAMES.find(name => draft[name].error !== null)
+    : 'merchant';
 }
 
 function findDraftError(
   draft: Omit<EvaluatedDraft, 'error'>,
 ): DraftError | null {
-  const fields = [
-    draft.discount,
-    draft.serviceCharge,
-    draft.tax,
-    draft.rounding,
-    draft.printedTotal,
-  ];
-  if (
-    draft.merchantError !== null ||
-    draft.items.some(hasItemError) ||
-    fields.some(field => field.error !== null)
-  ) {
+  if (findInvalidField(draft) !== undefined || draft.items.some(hasItemError)) {
     return 'invalidField';
   }
   if (draft.subtotal === 0) {

@@ -1,16 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Header } from '../../components/layout/Header';
-import { Screen } from '../../components/layout/Screen';
-import type { StackScreenProps } from '../../navigation/routes';
+import { useActiveDraft } from '../shared/useActiveDraft';
+import { ReviewForm } from './ReviewForm';
 
-export function ReviewScreen({
-  navigation,
-}: StackScreenProps<'Review'>): ReactNode {
-  const { t } = useTranslation('review');
-  return (
-    <Screen>
-      <Header title={t('title')} onBack={navigation.goBack} />
-    </Screen>
-  );
+/** The first step of a scanned bill, a manual bill and an edit of a saved bill. */
+export function ReviewScreen(): ReactNode {
+  const draft = useActiveDraft();
+  return draft && <ReviewForm draft={draft} />;
 }

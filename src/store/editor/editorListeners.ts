@@ -1,9 +1,7 @@
-import { commitChanges } from '../persistence/commitChanges';
 import type { RootState } from '../rootReducer';
 import { accountLoaded } from '../session/accountLoaded';
 import type { StartListening } from '../thunk';
-import { selectUnfinishedDraft } from './editorSelectors';
-import { draftWriteSettled } from './editorSlice';
+import { writeDraft } from './writeDraft';
 
 /** Stores the new bill's draft after each change. */
 export function listenForDraftChanges(startListening: StartListening): void {
@@ -11,18 +9,7 @@ export function listenForDraftChanges(startListening: StartListening): void {
     predicate: (action, state, previousState) =>
       !accountLoaded.match(action) &&
       state.editor.newBillDraft !== previousState.editor.newBillDraft,
-    effect: async (_, { dispatch, getState }) => {
-      try {
-        await dispatch(
-          commitChanges(getState().session.ownerId, state => ({
-            draft: selectUnfinishedDraft(state),
-          })),
-        );
-        dispatch(draftWriteSettled({ hasFailed: false }));
-      } catch {
-        dispatch(draftWriteSettled({ hasFailed: true }));
-      }
-    },
+    effect: (_, { dispatch }) => dispatch(writeDraft()),
   });
 }
 

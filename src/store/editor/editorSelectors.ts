@@ -15,3 +15,19 @@ export function selectUnfinishedDraft({
     ? null
     : newBillDraft;
 }
+
+export function selectIsDraftActive(
+  state: RootState,
+  draftId: string,
+): boolean {
+  return selectActiveDraft(state)?.id === draftId;
+}
+
+export function selectIsEditingSavedBill({ editor }: RootState): boolean {
+  return editor.savedBillDraft !== null;
+}
+
+/** An edit of a saved bill is never stored as a draft, so it has no failed write. */
+export function selectHasDraftWriteFailed(state: RootState): boolean {
+  return state.editor.hasWriteFailed && !selectIsEditingSavedBill(state);
+}

@@ -11,7 +11,7 @@ import type { Bill } from '../../domain/records/bill';
 import { saveBill } from '../bills/billThunks';
 import { selectSelectedCurrency } from '../preferences/preferenceSelectors';
 import type { AppThunk } from '../thunk';
-import { selectActiveDraft } from './editorSelectors';
+import { selectActiveDraft, selectUnfinishedDraft } from './editorSelectors';
 import {
   draftChanged,
   draftClosed,
@@ -42,6 +42,15 @@ export function updateDraft(edit: (draft: BillDraft) => BillDraft): AppThunk {
     const draft = selectActiveDraft(getState());
     if (draft !== null) {
       dispatch(draftChanged(edit(draft)));
+    }
+  };
+}
+
+/** Closes an abandoned edit or an empty draft. An unfinished new bill stays, to be continued. */
+export function releaseDraft(draftId: string): AppThunk {
+  return (dispatch, getState) => {
+    if (selectUnfinishedDraft(getState())?.id !== draftId) {
+      dispatch(draftClosed(draftId));
     }
   };
 }

@@ -1,0 +1,85 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Header } from '../../components/layout/Header';
+import { useBottomPadding } from '../../components/layout/insets';
+import { Screen } from '../../components/layout/Screen';
+import { Spinner } from '../../components/Spinner';
+import { StatusMessage } from '../../components/StatusMessage';
+import { Text } from '../../components/Text';
+import type { StackScreenProps } from '../../navigation/routes';
+import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { useMeasuredPhoto } from '../shared/useMeasuredPhoto';
+import { ZoomablePhoto } from './ZoomablePhoto';
+
+const NEXT_ROTATION = { 0: 90, 90: 180, 180: 270, 270: 0 } as const;
+
+export function PhotoViewerScreen({
+  navigation,
+  route: { params },
+}: StackScreenProps<'PhotoViewer'>): ReactNode {
+  const { t } = useTranslation(['review', 'common']);
+  const paddingBottom = useBottomPadding();
+  const [rotation, setRotation] = useState(params.rotation);
+  const photo = useMeasuredPhoto(params.photoKey, rotation);
+  return (
+    <Screen>
+      <Header
+        title={t('photo.title')}
+        onClose={navigation.goBack}
+        trailing={
+          photo.status === 'ready' && (
+            <IconButton
+              icon={RotateCw}
+              label={t('viewer.rotate')}
+              onPress={() => setRotation(NEXT_ROTATION[rotation])}
+            />
+          )
+        }
+      />
+      <View style={[styles.content, { paddingBottom }]}>
+        {photo.status === 'loading' && (
+          <View style={styles.spinner}>
+            <Spinner size="large" />
+          </View>
+        )}
+        {photo.status === 'unavailable' && (
+          <StatusMessage
+            icon={ImageOff}
+            title={t('viewer.unavailableTitle')}
+            message={t('viewer.unavailableMessage')}
+            style={styles.message}
+          >
+            <Button
+              label={t('common:actions.tryAgain')}
+              variant="tonal"
+              onPress={photo.retry}
+            />
+          </StatusMessage>
+        )}
+        {photo.status === 'ready' && (
+          <>
+            <ZoomablePhoto
+              uri={photo.uri}
+              rotation={rotation}
+              aspectRatio={photo.aspectRatio}
+            />
+            <Text variant="caption" color="onSurfaceVariant" align="center">
+              {t('viewer.hint')}
+            </Text>
+          </>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, justifyContent: 'center', gap: SPACING.md },
+  spinner: { alignSelf: 'center' },
+  message: { paddingHorizontal: SCREEN_MARGIN },
+});

@@ -1,0 +1,89 @@
+import {
+  type NavigationAction,
+  useFocusEffect,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'react-redux';
+import { DiscardSheet } from '../../components/sheets/DiscardSheet';
+import { useSheet } from '../../components/sheets/useSheet';
+import type { BillDraft } from '../../domain/draft/billDraft';
+import { isDraftEmpty } from '../../domain/draft/draftStatus';
+import type { StackNavigation } from '../../navigation/routes';
+import { selectIsDraftActive } from '../../store/editor/editorSelectors';
+import { draftClosed } from '../../store/editor/editorSlice';
+import { releaseDraft } from '../../store/editor/editorThunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/rootReducer';
+import { KeepDraftSheet } from './KeepDraftSheet';
+
+interface LeaveGuardProps {
+  draft: BillDraft;
+  isSavedBill: boolean;
+}
+
+/**
+ * Asks before the screen is left with edits, by its header, Android's back or
+ * the iOS swipe, and releases the draft once the screen is gone.
+ */
+export function LeaveGuard({ draft, isSavedBill }: LeaveGuardProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  const navigation = useNavigation<StackNavigation>();
+  const sheet = useSheet<NavigationAction>();
+  const isActive = useAppSelector(state =>
+    selectIsDraftActive(state, draft.id),
+  );
+  const [initialJson] = useState(() => JSON.stringify(draft));
+  const hasEdits = isSavedBill
+    ? JSON.stringify(draft) !== initialJson
+    : !isDraftEmpty(draft);
+
+  usePreventRemove(isActive && hasEdits, ({ data: { action } }) => {
+    // Saving closes the draft and navigates before this component renders again.
+    if (!selectIsDraftActive(store.getState(), draft.id)) {
+      navigation.dispatch(action);
+      return;
+    }
+    if (!navigation.isFocused()) {
+      navigation.popTo('Review');
+    }
+    Keyboard.dismiss();
+    sheet.open(action);
+  });
+
+  useEffect(() => () => dispatch(releaseDraft(draft.id)), [dispatch, draft.id]);
+
+  // A change of account also closes the draft, which leaves nothing to edit.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isActive) {
+        navigation.goBack();
+      }
+    }, [isActive, navigation]),
+  );
+
+  function leaveScreen(): void {
+    sheet.close();
+    if (sheet.data !== undefined && navigation.isFocused()) {
+      navigation.dispatch(sheet.data);
+    }
+  }
+
+  function discardDraft(): void {
+    leaveScreen();
+    dispatch(draftClosed(draft.id));
+  }
+
+  return isSavedBill ? (
+    <DiscardSheet {...sheet.props} onConfirm={discardDraft} />
+  ) : (
+    <KeepDraftSheet
+      {...sheet.props}
+      onKeep={leaveScreen}
+      onDiscard={discardDraft}
+    />
+  );
+}

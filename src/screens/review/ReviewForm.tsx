@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { useSheet } from '../../components/sheets/useSheet';
+import { Text } from '../../components/Text';
+import type { BillDraft } from '../../domain/draft/billDraft';
+import type { StackNavigation } from '../../navigation/routes';
+import { selectIsEditingSavedBill } from '../../store/editor/editorSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { MismatchSheet } from './footer/MismatchSheet';
+import { ReviewFooter } from './footer/ReviewFooter';
+import { ItemSheet } from './items/ItemSheet';
+import { useItemEditor } from './items/useItemEditor';
+import { LeaveGuard } from './LeaveGuard';
+import { ReviewList } from './ReviewList';
+import { useDraftForm } from './useDraftForm';
+import { WriteFailureBanner } from './WriteFailureBanner';
+
+export function ReviewForm({ draft }: { draft: BillDraft }): ReactNode {
+  const { t } = useTranslation('review');
+  const navigation = useNavigation<StackNavigation>();
+  // The initial value, so that the title stays while the screen animates out.
+  const [isSavedBill] = useState(useAppSelector(selectIsEditingSavedBill));
+  const mode = isSavedBill ? 'edit' : draft.source;
+  const form = useDraftForm(draft);
+  const editor = useItemEditor(form);
+  const mismatchSheet = useSheet();
+  const printedTotalRef = useRef<TextInput>(null);
+
+  function openSplit(): void {
+    Keyboard.dismiss();
+    navigation.navigate('Split');
+  }
+
+  return (
+    <Screen
+      footer={
+        <ReviewFooter
+          form={form}
+          onOpenItem={editor.openItem}
+          onOpenFixes={mismatchSheet.open}
+          onContinue={openSplit}
+        />
+      }
+    >
+      <Header
+        title={t(`titles.${mode}`)}
+        onBack={mode === 'scan' ? navigation.goBack : undefined}
+        onClose={mode === 'scan' ? undefined : navigation.goBack}
+        trailing={
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={1.2}
+          >
+            {t('step')}
+          </Text>
+        }
+      />
+      <WriteFailureBanner style={styles.writeFailure} />
+      <ReviewList
+        form={form}
+        editor={editor}
+        printedTotalRef={printedTotalRef}
+      />
+      {editor.item && (
+        <ItemSheet form={form} editor={editor} item={editor.item} />
+      )}
+      <MismatchSheet
+        {...mismatchSheet.props}
+        form={form}
+        onEditPrintedTotal={() => printedTotalRef.current?.focus()}
+      />
+      <LeaveGuard draft={draft} isSavedBill={isSavedBill} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  writeFailure: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
+});

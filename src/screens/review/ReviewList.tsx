@@ -1,0 +1,77 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactNode, type RefObject, useCallback, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { ScreenScroll } from '../../components/layout/ScreenScroll';
+import type { DraftItem } from '../../domain/draft/billDraft';
+import { canAddItem } from '../../domain/draft/itemEdits';
+import { ChargesCard } from './charges/ChargesCard';
+import { DetailsCard } from './details/DetailsCard';
+import { AddItemRow } from './items/AddItemRow';
+import { ItemRow } from './items/ItemRow';
+import { NoItemsCard } from './items/NoItemsCard';
+import type { ItemEditor } from './items/useItemEditor';
+import type { DraftForm } from './useDraftForm';
+
+/** With anchoring, a first row that Undo restores would appear above the viewport. */
+const SCROLL_ANCHORING = { disabled: true };
+
+interface ReviewListProps {
+  form: DraftForm;
+  editor: ItemEditor;
+  printedTotalRef: RefObject<TextInput | null>;
+}
+
+function getItemKey(item: DraftItem): string {
+  return item.id;
+}
+
+/** The form's scrolling body: virtualised item rows between the details and the charges. */
+export function ReviewList({
+  form,
+  editor: { openItem, openNewItem },
+  printedTotalRef,
+}: ReviewListProps): ReactNode {
+  const { items, currency, source } = form.draft;
+  const [isEmptyScan] = useState(source === 'scan' && items.length === 0);
+  const renderItem = useCallback<ListRenderItem<DraftItem>>(
+    ({ item, index }) => (
+      <ItemRow
+        item={item}
+        index={index}
+        currency={currency}
+        onPress={openItem}
+      />
+    ),
+    [currency, openItem],
+  );
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      renderScrollComponent={ScreenScroll}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<DetailsCard form={form} />}
+      ListFooterComponent={
+        <>
+          {items.length === 0 ? (
+            <NoItemsCard
+              form={form}
+              isEmptyScan={isEmptyScan}
+              onAddItem={openNewItem}
+            />
+          ) : (
+            <AddItemRow
+              isAtLimit={!canAddItem(form.draft)}
+              onPress={openNewItem}
+            />
+          )}
+          <ChargesCard form={form} printedTotalRef={printedTotalRef} />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 0 } });

@@ -1,0 +1,117 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  AmountField,
+  type AmountFieldProps,
+} from '../../../components/fields/AmountField';
+import { FieldError } from '../../../components/fields/FieldError';
+import { useAmountErrorFormatter } from '../../../components/fields/useAmountErrorFormatter';
+import { Row } from '../../../components/layout/Row';
+import { Text } from '../../../components/Text';
+import type { DecimalErrorReason } from '../../../domain/decimal';
+import { formatOptionalAmount } from '../../../domain/draft/createDraft';
+import type { EvaluatedField } from '../../../domain/draft/optionalField';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
+import {
+  MAX_FONT_SCALE,
+  MONO_CHARACTER_WIDTH,
+  TYPE_SCALE,
+} from '../../../theme/typography';
+
+/** The field grows with its text from this many characters. */
+const MIN_CHARACTER_COUNT = 8;
+/** The field's padding, border and caret, in points. */
+const FIELD_INSET = 34;
+
+interface AmountRowProps extends Pick<
+  AmountFieldProps,
+  'ref' | 'nextRef' | 'label' | 'currency' | 'value' | 'autoFocus'
+> {
+  /** The parsed `value`. */
+  field: EvaluatedField;
+  isPercent?: boolean;
+  /** Follows the label. */
+  detail?: ReactNode;
+  /** Precedes the field. */
+  control?: ReactNode;
+  onChangeText(text: string): void;
+}
+
+/** A row of the charges card: a label and an optional amount, which is formatted when its field blurs. */
+export function AmountRow({
+  field,
+  isPercent = false,
+  detail,
+  control,
+  ...fieldProps
+}: AmountRowProps): ReactNode {
+  const { label, currency, value, onChangeText } = fieldProps;
+  const { t } = useTranslation('review');
+  const formatAmountError = useAmountErrorFormatter();
+  const fontSize =
+    TYPE_SCALE.amount.fontSize *
+    Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const width =
+    Math.max(value.length, MIN_CHARACTER_COUNT) *
+      MONO_CHARACTER_WIDTH *
+      fontSize +
+    FIELD_INSET;
+
+  function formatError(reason: DecimalErrorReason): string {
+    if (!isPercent) {
+      return formatAmountError(reason, currency);
+    }
+    return t(
+      reason === 'tooLarge'
+        ? 'errors.percentTooLarge'
+        : 'errors.percentInvalid',
+    );
+  }
+
+  function formatValue(): void {
+    if (!isPercent && field.error === null) {
+      onChangeText(formatOptionalAmount(Math.abs(field.amount), currency));
+    }
+  }
+
+  const percentProps = isPercent && {
+    placeholder: '0',
+    trailing: (
+      <Text variant="amount" color="onSurfaceVariant">
+        %
+      </Text>
+    ),
+  };
+  return (
+    <View style={styles.row}>
+      <Row>
+        <Row canWrap style={styles.label}>
+          <Text style={styles.labelText}>{label}</Text>
+          {detail}
+        </Row>
+        {control}
+        <AmountField
+          {...fieldProps}
+          {...percentProps}
+          isLabelHidden
+          isInvalid={field.error !== null}
+          align="right"
+          returnKeyType={fieldProps.nextRef ? 'next' : 'done'}
+          onBlur={formatValue}
+          style={[styles.field, { width }]}
+          boxStyle={styles.box}
+        />
+      </Row>
+      <FieldError message={field.error && formatError(field.error)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  label: { flex: 1 },
+  labelText: { flexShrink: 1 },
+  field: { maxWidth: '50%' },
+  box: { minHeight: MIN_TOUCH_SIZE, gap: 2 },
+});

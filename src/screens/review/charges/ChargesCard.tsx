@@ -1,0 +1,138 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, type RefObject, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput, View } from 'react-native';
+import { Amount } from '../../../components/Amount';
+import { Chip } from '../../../components/Chip';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/layout/Row';
+import { ListCard } from '../../../components/lists/ListCard';
+import { ListRow } from '../../../components/lists/ListRow';
+import { SwitchRow } from '../../../components/lists/SwitchRow';
+import { SPACING } from '../../../theme/metrics';
+import type { DraftForm } from '../useDraftForm';
+import { AmountRow } from './AmountRow';
+import { ChargeRow } from './ChargeRow';
+import { useOptionalRow } from './useOptionalRow';
+
+interface ChargesCardProps {
+  form: DraftForm;
+  printedTotalRef: RefObject<TextInput | null>;
+}
+
+/** Everything between the items and the total, in the order in which it applies. */
+export function ChargesCard({
+  form,
+  printedTotalRef,
+}: ChargesCardProps): ReactNode {
+  const { draft, evaluated, setFields } = form;
+  const { currency, isRoundingNegative } = draft;
+  const { t } = useTranslation(['review', 'common']);
+  const discountRef = useRef<TextInput>(null);
+  const serviceChargeRef = useRef<TextInput>(null);
+  const taxRef = useRef<TextInput>(null);
+  const optionalRows = {
+    rounding: useOptionalRow(draft.roundingText),
+    printedTotal: useOptionalRow(
+      draft.printedTotalText,
+      draft.photoKey !== null,
+    ),
+  };
+  const hiddenRowNames = (['rounding', 'printedTotal'] as const).filter(
+    name => !optionalRows[name].isVisible,
+  );
+  const hasItems = draft.items.length > 0;
+
+  return (
+    <View style={styles.section}>
+      <ListCard>
+        {hasItems && (
+          <ListRow
+            title={t('charges.subtotal')}
+            titleVariant="body"
+            titleColor="onSurfaceVariant"
+            trailing={
+              <Amount
+                amount={evaluated.subtotal}
+                currency={currency}
+                hasSymbol={false}
+              />
+            }
+          />
+        )}
+        <ChargeRow
+          form={form}
+          name="discount"
+          inputRef={discountRef}
+          nextRef={serviceChargeRef}
+        />
+        <ChargeRow
+          form={form}
+          name="serviceCharge"
+          inputRef={serviceChargeRef}
+          nextRef={taxRef}
+        />
+        <ChargeRow form={form} name="tax" inputRef={taxRef} />
+        <SwitchRow
+          title={t('charges.taxIncluded')}
+          titleVariant="body"
+          isOn={draft.isTaxIncluded}
+          onChange={isTaxIncluded => setFields({ isTaxIncluded })}
+        />
+        {optionalRows.rounding.isVisible && (
+          <AmountRow
+            label={t('fields.rounding')}
+            currency={currency}
+            value={draft.roundingText}
+            field={evaluated.rounding}
+            autoFocus={optionalRows.rounding.isRequested}
+            onChangeText={roundingText => setFields({ roundingText })}
+            control={
+              <IconButton
+                variant="tonal"
+                icon={isRoundingNegative ? Minus : Plus}
+                label={t(
+                  isRoundingNegative
+                    ? 'charges.roundedDown'
+                    : 'charges.roundedUp',
+                )}
+                onPress={() =>
+                  setFields({ isRoundingNegative: !isRoundingNegative })
+                }
+              />
+            }
+          />
+        )}
+        {optionalRows.printedTotal.isVisible && (
+          <AmountRow
+            ref={printedTotalRef}
+            label={t('fields.printedTotal')}
+            currency={currency}
+            value={draft.printedTotalText}
+            field={evaluated.printedTotal}
+            autoFocus={optionalRows.printedTotal.isRequested}
+            onChangeText={printedTotalText => setFields({ printedTotalText })}
+          />
+        )}
+      </ListCard>
+      {hasItems && (
+        <Row canWrap>
+          {hiddenRowNames.map(name => (
+            <Chip
+              key={name}
+              icon={Plus}
+              label={t(`fields.${name}`)}
+              fieldLabel={t('common:actions.add')}
+              onPress={optionalRows[name].show}
+            />
+          ))}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm, marginTop: SPACING.md },
+});

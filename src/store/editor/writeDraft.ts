@@ -1,0 +1,20 @@
+import { commitChanges } from '../persistence/commitChanges';
+import type { AppThunk } from '../thunk';
+import { selectUnfinishedDraft } from './editorSelectors';
+import { draftWriteSettled } from './editorSlice';
+
+/** Stores the new bill's draft. A failure sets `hasWriteFailed`, which Review displays. */
+export function writeDraft(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    try {
+      await dispatch(
+        commitChanges(getState().session.ownerId, state => ({
+          draft: selectUnfinishedDraft(state),
+        })),
+      );
+      dispatch(draftWriteSettled({ hasFailed: false }));
+    } catch {
+      dispatch(draftWriteSettled({ hasFailed: true }));
+    }
+  };
+}
