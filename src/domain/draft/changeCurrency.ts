@@ -8,15 +8,7 @@ import { setLineTotal } from './itemEdits';
  */
 export function changeCurrency(draft: BillDraft, currency: string): BillDraft {
   function convertText(text: string): string {
-    const original = parseAmount(text, draft.currency);
-    if (!original.ok) {
-      return text;
-    }
-    // A fourth decimal prevents KWD `1.234` from being parsed as VND 1234.
-    const numeral = formatPlainAmount(original.amount, draft.currency).replace(
-      /\.\d{3}$/,
-      fraction => `${fraction}0`,
-    );
+    const numeral = formatUnambiguousNumeral(text, draft.currency);
     const converted = parseAmount(numeral, currency);
     return converted.ok
       ? formatPlainAmount(converted.amount, currency)
@@ -48,4 +40,15 @@ export function changeCurrency(draft: BillDraft, currency: string): BillDraft {
     roundingText: convertText(draft.roundingText),
     printedTotalText: convertText(draft.printedTotalText),
   };
+}
+
+/** Gives three decimals a fourth, as VND would parse KWD `1.234` as 1234. Invalid `text` is returned as it is. */
+function formatUnambiguousNumeral(text: string, currency: string): string {
+  const result = parseAmount(text, currency);
+  return result.ok
+    ? formatPlainAmount(result.amount, currency).replace(
+        /\.\d{3}$/,
+        fraction => `${fraction}0`,
+      )
+    : text;
 }

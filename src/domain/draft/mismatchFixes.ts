@@ -97,8 +97,10 @@ function solveForAmount(
   applyAmount: AmountEdit,
 ): Omit<MismatchFix, 'kind'> {
   const direction = Math.sign(computeShortfall(draft));
+  const mergedDraft = mergeItems(draft);
   const nearestAmount = findLargestAmount(
-    amount => direction * computeShortfall(applyAmount(draft, amount)) >= 0,
+    amount =>
+      direction * computeShortfall(applyAmount(mergedDraft, amount)) >= 0,
   );
   const nearestDraft = applyAmount(draft, nearestAmount);
   const remainder = Math.abs(computeShortfall(nearestDraft));
@@ -125,6 +127,15 @@ function findLargestAmount(isAccepted: (amount: number) => boolean): number {
     }
   }
   return low;
+}
+
+/** Replaces the items with one for their sum, so that each step of a search takes constant time. */
+function mergeItems(draft: BillDraft): BillDraft {
+  const lineTotalText = formatPlainAmount(
+    evaluateDraft(draft).subtotal,
+    draft.currency,
+  );
+  return { ...draft, items: [{ ...createEmptyItem(), lineTotalText }] };
 }
 
 function convertRatesToAmounts(draft: BillDraft): BillDraft {
