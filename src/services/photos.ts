@@ -40,7 +40,8 @@ export interface PhotoPicker {
 export interface PhotoEncoder {
   /**
    * Returns the image at `uri` as an upright JPEG in base64, within
-   * `MAX_PHOTO_SIDE`. Rejects with `invalidImage` if it cannot be decoded.
+   * `MAX_PHOTO_SIDE`, and removes the temporary file at `uri`. Rejects with
+   * `invalidImage` if it cannot be decoded.
    */
   encodePhoto(uri: string): Promise<string>;
 }

@@ -2,7 +2,7 @@
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** Writes all of `entries` or none. */
+  /** Writes `entries` in order, in transactions of up to 999 entries. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }
