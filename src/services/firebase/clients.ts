@@ -32,8 +32,9 @@ export function createFirebaseClients({
   persistence,
   appName,
 }: FirebaseClientSettings): FirebaseClients {
-  // The SDK's warning for a failed request holds its body: the user's records.
-  setLogLevel('error');
+  // The SDK would log the body of a failed request, which holds the user's
+  // records. The caller still receives the error.
+  setLogLevel('silent');
   const app = initializeApp(options, appName);
   return {
     auth: initializeAuth(app, { persistence }),
