@@ -24,7 +24,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   SignIn: { reason: SignInReason };
   Capture: undefined;
-  Scanning: { photoUri: string };
+  Scanning: undefined;
   Review: undefined;
   Split: undefined;
   PhotoViewer: { photoKey: string; rotation: PhotoRotation };

@@ -3,6 +3,7 @@ import { accountValuesSlice } from './accountValues/accountValuesSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { editorSlice } from './editor/editorSlice';
 import { recordsReducer } from './records/recordsReducer';
+import { scanSlice } from './scan/scanSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { syncSlice } from './sync/syncSlice';
 
@@ -11,6 +12,7 @@ export const rootReducer = combineReducers({
   device: deviceSlice.reducer,
   editor: editorSlice.reducer,
   records: recordsReducer,
+  scan: scanSlice.reducer,
   session: sessionSlice.reducer,
   sync: syncSlice.reducer,
 });

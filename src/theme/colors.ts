@@ -113,3 +113,15 @@ export function getCategoryColor(colorIndex: number): string {
 export function getTintColor(color: string): string {
   return `${color}21`;
 }
+
+/** The colours that Apple and Google require for their sign-in buttons. */
+export const PROVIDER_BUTTON_COLORS = {
+  apple: {
+    light: { background: '#000000', border: '#000000', text: '#FFFFFF' },
+    dark: { background: '#FFFFFF', border: '#FFFFFF', text: '#000000' },
+  },
+  google: {
+    light: { background: '#FFFFFF', border: '#747775', text: '#1F1F1F' },
+    dark: { background: '#131314', border: '#8E918F', text: '#E3E3E3' },
+  },
+};

@@ -10,13 +10,15 @@ import { FOOTER_OVERLAP, useBottomPadding } from './insets';
 export const FooterHeightContext = createContext<number | null>(null);
 
 interface ScreenProps {
+  /** An absolutely positioned camera or photo, which also extends under the status bar. */
+  backdrop?: ReactNode;
   /** The content of the bottom action panel, which stays above the keyboard and the safe area. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
 /** The root of every screen: the background, with content clear of the status bar. */
-export function Screen({ footer, children }: ScreenProps): ReactNode {
+export function Screen({ backdrop, footer, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
@@ -24,6 +26,7 @@ export function Screen({ footer, children }: ScreenProps): ReactNode {
   const paddingBehindKeyboard = paddingBottom - SPACING.md;
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
+      {backdrop}
       <FooterHeightContext value={footer ? footerHeight : null}>
         <View style={styles.content}>{children}</View>
       </FooterHeightContext>
@@ -44,7 +47,7 @@ export function Screen({ footer, children }: ScreenProps): ReactNode {
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flex: 1 },
+  content: { flex: 1, pointerEvents: 'box-none' },
   footer: {
     gap: SPACING.md,
     marginTop: -FOOTER_OVERLAP,
