@@ -6,8 +6,8 @@ CONSONANTS = "กขคฆงจฉชซฌญฎฏฐฑฒณดตถทธ
 THAI_DIGITS = "๐๑๒๓๔๕๖๗๘๙"
 VOWEL_MARKS = "ัิีึืุู็"
 TONE_MARKS = "่้๊๋์"
-ASCII_CHARACTERS = "".join(map(chr, range(32, 127)))
-UNMARKED_BASES = ASCII_CHARACTERS + "ฯะาำเแโใไๆ฿" + THAI_DIGITS
+LATIN_CHARACTERS = "".join(map(chr, range(32, 127))) + "£€"
+UNMARKED_BASES = LATIN_CHARACTERS + "ฯะาำเแโใไๆ฿" + THAI_DIGITS
 
 # Index 0 is the CTC blank in BASES, and the absence of a mark in VOWELS and TONES.
 BASES = ("", *UNMARKED_BASES, *CONSONANTS)

@@ -28,7 +28,7 @@ DEBIAN_THAI_FAMILIES = {
 }
 DEBIAN_LATIN_FAMILIES = {
     "dejavu/DejaVuSans": 1.0,
-    "dejavu/DejaVuSansMono": 1.0,
+    "dejavu/DejaVuSansMono": 1.5,
     "noto/NotoSans-Regular": 1.0,
 }
 FONTSOURCE_FAMILIES = {
@@ -56,7 +56,14 @@ THAI_BITMAP_FONTS = {
     "thai8x16": 1,
     "thai7x18": 0.6,
 }
-LATIN_BITMAP_FONTS = {"12x24": 2.5, "10x20": 1, "ter-u24n_unicode": 1, "ter-u24b_unicode": 1}
+LATIN_BITMAP_FONTS = {
+    "12x24": 2.5,
+    "10x20": 1,
+    "8x16": 0.5,
+    "6x10": 0.8,
+    "ter-u24n_unicode": 1,
+    "ter-u24b_unicode": 1,
+}
 
 # The files of one font. Fontsource ships the Thai and Latin subsets separately.
 type FontPaths = tuple[str, ...]

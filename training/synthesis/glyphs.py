@@ -45,8 +45,8 @@ def open_face(path: str) -> freetype.Face:
 def get_glyph_index(face: freetype.Face, character: str) -> int:
     """Return 0 for a missing glyph. Bitmap fonts that are not Unicode are encoded in TIS-620."""
     is_unicode = face.charmap.encoding == freetype.FT_ENCODING_UNICODE
-    code = ord(character) if is_unicode else character.encode("tis-620")[0]
-    return int(face.get_char_index(code))
+    code = ord(character) if is_unicode else int.from_bytes(character.encode("tis-620", "ignore"))
+    return face.get_char_index(code) if code else 0
 
 
 def rasterize_glyph(face: freetype.Face, glyph_index: int, is_binary: bool) -> Glyph:

@@ -11,8 +11,10 @@ MONTH_NAMES = (
     "มกราคม กุมภาพันธ์ มีนาคม เมษายน พฤษภาคม มิถุนายน กรกฎาคม สิงหาคม กันยายน ตุลาคม พฤศจิกายน ธันวาคม"
 ).split()
 UNITS = "กรัม กรัม ก. ก กก. มล. มล ลิตร ออนซ์ นิ้ว ซม. ชิ้น ขวด ที่ บาท บ. g G kg ml ML L oz % %".split()
+PRICE_TEMPLATES = ("฿{}", "฿{}", "${}", "${}", "${}", "£{}", "€{}", "{} €", "@{}", "-{}")
+DECIMAL_COMMA_TABLE = str.maketrans(".,", ",.")
 THAI_DIGIT_TABLE = str.maketrans(digits, THAI_DIGITS)
-THAI_DIGIT_PROBABILITY = 0.04
+THAI_DIGIT_PROBABILITY = 0.03
 
 
 def sample_count(rng: Random) -> str:
@@ -21,9 +23,14 @@ def sample_count(rng: Random) -> str:
 
 
 def sample_price(rng: Random) -> str:
-    fraction = rng.choice((0, 0, 0, 50, rng.randrange(100), rng.randrange(100)))
-    template = rng.choice(("{}", "{}", "{}", "{}", "฿{}", "@{}", "-{}"))
-    return template.format(f"{int(sample_log_uniform(rng, 0.7, 9000)):,}.{fraction:02}")
+    if rng.random() < 0.2:
+        amount = f"{int(sample_log_uniform(rng, 2, 900)) * rng.choice((100, 500, 1000)):,}"
+    else:
+        fraction = rng.choice((0, rng.randrange(0, 100, 5), rng.randrange(100)))
+        amount = f"{int(sample_log_uniform(rng, 0.5, 4000)):,}.{fraction:02}"
+    if rng.random() < 0.2:
+        amount = amount.translate(DECIMAL_COMMA_TABLE)
+    return rng.choice(PRICE_TEMPLATES).format(amount) if rng.random() < 0.45 else amount
 
 
 def sample_size(rng: Random) -> str:
@@ -46,8 +53,11 @@ def sample_time(rng: Random) -> str:
 
 
 def sample_code(rng: Random) -> str:
-    prefix = rng.choices(ascii_uppercase, k=rng.randint(0, 2))
-    return "".join(prefix + rng.choices(digits, k=rng.randint(1, 5)))
+    if rng.random() < 0.2:
+        groups = [f"{rng.randrange(60):02}" for _ in range(rng.randint(2, 3))]
+        return rng.choice("/:-").join(groups)
+    prefix = rng.choices(ascii_uppercase, k=rng.choice((0, 0, 0, 1, 2)))
+    return "".join(prefix + rng.choices(digits, k=rng.choice((1, 1, 2, 3, 4, 6))))
 
 
 def sample_numeral(rng: Random) -> str:

@@ -5,7 +5,7 @@ from random import Random
 import cv2
 import numpy as np
 
-from alphabet import TONE_MARKS
+from alphabet import LATIN_CHARACTERS, TONE_MARKS
 from synthesis.glyphs import MASTER_BODY_HEIGHT, Glyph
 from synthesis.typeface import Typeface, select_glyph_set
 
@@ -54,7 +54,7 @@ def shape_base(rng: Random, typeface: Typeface, character: str) -> Glyph:
     glyph = source.glyphs[character]
     scale_x = typeface.body_width / source.body_width
     scale_y = typeface.body_height / source.body_height
-    if character.isascii():
+    if character in LATIN_CHARACTERS:
         thai = typeface.thai
         aspect = (typeface.body_width / thai.body_width) / (typeface.body_height / thai.body_height)
         scale_y = typeface.digit_height / len(source.glyphs["0"].bitmap)

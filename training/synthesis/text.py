@@ -4,7 +4,7 @@ from collections.abc import Callable
 from random import Random
 from string import ascii_uppercase, punctuation
 
-from synthesis.numerals import sample_numeral
+from synthesis.numerals import sample_code, sample_numeral, sample_price
 from synthesis.sampling import sample_weighted
 from synthesis.spelling import sample_syllable, swap_lookalike
 from synthesis.vocabulary import Vocabulary
@@ -14,12 +14,12 @@ LINE_PROFILES = (
     {"staple": 23, "item": 33, "word": 19, "syllable": 8, "latin": 4, "numeral": 10, "symbol": 3},
     {"label": 58, "item": 2, "word": 13, "latin": 5, "numeral": 15, "symbol": 7},
     {"word": 62, "syllable": 18, "item": 8, "latin": 3, "numeral": 6, "symbol": 3},
-    {"latin": 55, "numeral": 35, "symbol": 10},
+    {"latin": 52, "price": 24, "code": 17, "symbol": 7},
 )
-LINE_PROFILE_WEIGHTS = (55, 16, 21, 8)
+LINE_PROFILE_WEIGHTS = (53, 14, 18, 15)
 THAI_TOKEN_KINDS = {"staple", "item", "label", "word", "syllable"}
 # Indexed by how many of the two adjacent tokens are Thai, which is written without spaces.
-SPACE_PROBABILITIES = (0.88, 0.5, 0.13)
+SPACE_PROBABILITIES = (0.92, 0.5, 0.13)
 LOOKALIKE_PROBABILITY = 0.025
 
 
@@ -27,7 +27,9 @@ def sample_latin_word(rng: Random, vocabulary: Vocabulary) -> str:
     if rng.random() < 0.25:
         return "".join(rng.choices(ascii_uppercase, k=rng.randint(1, 3)))
     word = rng.choice(rng.choice(vocabulary.english_dictionaries))
-    return rng.choice((word.upper(), word.title(), word.title(), word.lower()))
+    if rng.random() < 0.12:
+        word += rng.choice(("'s", "!", ":", ":", ",", "."))
+    return rng.choice((word.upper(), word.upper(), word.capitalize(), word.capitalize(), word))
 
 
 def sample_token(rng: Random, vocabulary: Vocabulary, kind: str) -> str:
@@ -38,6 +40,8 @@ def sample_token(rng: Random, vocabulary: Vocabulary, kind: str) -> str:
         "word": lambda: rng.choice(rng.choice(vocabulary.thai_dictionaries)),
         "syllable": lambda: sample_syllable(rng),
         "latin": lambda: sample_latin_word(rng, vocabulary),
+        "price": lambda: sample_price(rng),
+        "code": lambda: sample_code(rng),
         "numeral": lambda: sample_numeral(rng),
         "symbol": lambda: rng.choice("::--//..,()*&+#_ๆ" if rng.random() < 0.85 else punctuation),
     }

@@ -3,11 +3,13 @@
 from dataclasses import dataclass, replace
 from random import Random
 
+from alphabet import LATIN_CHARACTERS
 from synthesis.fonts import OUTLINE_DIRECTORY, FontCatalog
 from synthesis.glyphs import GlyphSet, load_glyph_set
 from synthesis.sampling import sample_weighted
 
-FALLBACK_FONT = (f"{OUTLINE_DIRECTORY}/tlwg/Garuda.ttf",)
+THAI_FALLBACK_FONT = (f"{OUTLINE_DIRECTORY}/tlwg/Garuda.ttf",)
+LATIN_FALLBACK_FONT = (f"{OUTLINE_DIRECTORY}/dejavu/DejaVuSansMono.ttf",)
 
 
 @dataclass(frozen=True)
@@ -34,7 +36,7 @@ class Typeface:
 def create_typeface(rng: Random, fonts: FontCatalog, thai: GlyphSet, body_height: int) -> Typeface:
     """Scale `thai` to `body_height`, and pair it with its own or another font's Latin glyphs."""
     scale = body_height / thai.body_height
-    if "x" in thai.glyphs and rng.random() < 0.55:
+    if "x" in thai.glyphs and rng.random() < 0.5:
         latin = thai
         digit_height = len(thai.glyphs["0"].bitmap) * scale
     else:
@@ -111,8 +113,10 @@ def sample_typeface(rng: Random, fonts: FontCatalog) -> Typeface:
 
 
 def select_glyph_set(rng: Random, typeface: Typeface, character: str) -> GlyphSet:
-    if character.isascii():
+    if character in LATIN_CHARACTERS:
         glyph_set = typeface.latin
+        fallback_font = LATIN_FALLBACK_FONT
     else:
         glyph_set = typeface.alternate_thai if rng.random() < 0.4 else typeface.thai
-    return glyph_set if character in glyph_set.glyphs else load_glyph_set(FALLBACK_FONT)
+        fallback_font = THAI_FALLBACK_FONT
+    return glyph_set if character in glyph_set.glyphs else load_glyph_set(fallback_font)
