@@ -1,5 +1,5 @@
 import type { GreyImage } from './greyImage';
-import { getPointAt, type OrientedBox } from './orientedBox';
+import { getBendAt, toImagePoint, type OrientedBox } from './orientedBox';
 
 const MAX_SAMPLES_PER_SIDE = 4;
 
@@ -24,7 +24,7 @@ function countSamples(pixelSize: number): number {
 }
 
 /**
- * Resamples `box` into an upright image of `width` by `height` pixels. When it
+ * Resamples `box` into a straight image of `width` by `height` pixels. When it
  * shrinks, each pixel averages a grid of samples, so that thin strokes survive.
  */
 export function cropBox(
@@ -37,21 +37,19 @@ export function cropBox(
   const rowSampleCount = countSamples(box.height / height);
   const columnStep = box.width / (width * columnSampleCount);
   const rowStep = box.height / (height * rowSampleCount);
-  const stepX = columnStep * Math.cos(box.angle);
-  const stepY = columnStep * Math.sin(box.angle);
+  const stepX = -rowStep * Math.sin(box.angle);
+  const stepY = rowStep * Math.cos(box.angle);
   const sampleWeight = 1 / (columnSampleCount * rowSampleCount);
   const levels = new Float32Array(width * height);
 
-  for (let row = 0; row < height * rowSampleCount; row++) {
-    const offset = Math.floor(row / rowSampleCount) * width;
-    let { x, y } = getPointAt(
-      box,
-      (columnStep - box.width) / 2,
-      (row + 0.5) * rowStep - box.height / 2,
-    );
-    for (let column = 0; column < width; column++) {
-      for (let sample = 0; sample < columnSampleCount; sample++) {
-        levels[offset + column] += sampleWeight * sampleLevel(image, x, y);
+  for (let index = 0; index < width * columnSampleCount; index++) {
+    const column = Math.floor(index / columnSampleCount);
+    const along = (index + 0.5) * columnStep - box.width / 2;
+    const top = getBendAt(box, along) + (rowStep - box.height) / 2;
+    let { x, y } = toImagePoint(box, { x: along, y: top });
+    for (let row = 0; row < height; row++) {
+      for (let sample = 0; sample < rowSampleCount; sample++) {
+        levels[row * width + column] += sampleWeight * sampleLevel(image, x, y);
         x += stepX;
         y += stepY;
       }

@@ -1,9 +1,12 @@
-export interface DecodedClass {
-  classIndex: number;
-  /** The frame in which the class was most probable. */
-  frameIndex: number;
-  confidence: number;
-}
+import {
+  addCandidate,
+  createGlyph,
+  type Candidates,
+  type Glyph,
+} from './glyph';
+
+const BLANK_INDEX = 0;
+const MIN_CANDIDATE_PROBABILITY = 0.005;
 
 export function splitFrames(
   output: Float32Array,
@@ -24,18 +27,46 @@ export function findMaxIndex(values: Float32Array): number {
   return maxIndex;
 }
 
-/** Greedy CTC decoding: merges repeats of each frame's best class and drops the blank, class 0. */
-export function decodeFrames(frames: Float32Array[]): DecodedClass[] {
-  const runs: DecodedClass[] = [];
-  frames.forEach((frame, frameIndex) => {
-    const classIndex = findMaxIndex(frame);
-    const decoded = { classIndex, frameIndex, confidence: frame[classIndex] };
-    const previous = runs.at(-1);
-    if (previous?.classIndex !== classIndex) {
-      runs.push(decoded);
-    } else if (decoded.confidence > previous.confidence) {
-      runs[runs.length - 1] = decoded;
+/** Returns, for each run of frames with the same best character, the index of its most confident frame. */
+function findPeakIndexes(frames: Float32Array[], alphabet: string[]): number[] {
+  const peakIndexes: number[] = [];
+  let previousClass = BLANK_INDEX;
+  frames.forEach((frame, index) => {
+    const bestClass = findMaxIndex(frame.subarray(0, alphabet.length));
+    if (bestClass !== BLANK_INDEX) {
+      const last = peakIndexes.length - 1;
+      if (bestClass !== previousClass) {
+        peakIndexes.push(index);
+      } else if (frame[bestClass] > frames[peakIndexes[last]][bestClass]) {
+        peakIndexes[last] = index;
+      }
     }
+    previousClass = bestClass;
   });
-  return runs.filter(run => run.classIndex !== 0);
+  return peakIndexes;
+}
+
+/**
+ * Greedy CTC decoding. Each frame starts with the probabilities of `alphabet`,
+ * and together the frames span `length` box heights. `addMarks` completes a
+ * character from the rest of its frame.
+ */
+export function decodeFrames(
+  frames: Float32Array[],
+  alphabet: string[],
+  length: number,
+  addMarks?: (character: string, frame: Float32Array) => string,
+): Glyph[] {
+  return findPeakIndexes(frames, alphabet).map(frameIndex => {
+    const frame = frames[frameIndex];
+    const candidates: Candidates = new Map();
+    alphabet.forEach((character, index) => {
+      if (index !== BLANK_INDEX && frame[index] >= MIN_CANDIDATE_PROBABILITY) {
+        const text = addMarks?.(character, frame) ?? character;
+        addCandidate(candidates, text, frame[index]);
+      }
+    });
+    const fraction = (frameIndex + 0.5) / frames.length;
+    return createGlyph(candidates, (fraction - 0.5) * length);
+  });
 }

@@ -1,62 +1,42 @@
+import type { Region } from 'sharp';
+import { InvalidImageError } from '../InvalidImageError';
+import { buildBoxes } from './buildBoxes';
 import { findRegions } from './findRegions';
-import { resizeImage, type GreyImage } from './greyImage';
+import { resizeArea, type GreyImage } from './greyImage';
 import type { Network } from './models/ocrModels';
-import {
-  computeAxisAngle,
-  fitBox,
-  type OrientedBox,
-  type Point,
-} from './orientedBox';
-import { estimateTextAngle, hasReliableAngle } from './textAngle';
+import type { OrientedBox } from './orientedBox';
 
-const LONG_SIDE = 960;
 const SIDE_MULTIPLE = 32;
 const PIXEL_THRESHOLD = 0.3;
-const REGION_THRESHOLD = 0.5;
-const MIN_REGION_PIXEL_COUNT = 8;
-const UNCLIP_RATIO = 1.6;
+const MIN_REGION_PIXEL_COUNT = 4;
+/** Bounds the later steps, which compare pairs of boxes. */
+const MAX_REGION_COUNT = 1500;
 
-/** The detector marks only the core of each run of text; this restores its full size. */
-function unclipBox(core: OrientedBox, pixelSize: number): OrientedBox {
-  const width = core.width + pixelSize;
-  const height = core.height + pixelSize;
-  const margin = (UNCLIP_RATIO * width * height) / (width + height);
-  return { ...core, width: width + margin, height: height + margin };
-}
-
+/** Finds the text in `area`, which the detector sees scaled to about `pixelCount` pixels. */
 export async function detectBoxes(
   detector: Network,
   image: GreyImage,
+  area: Region,
+  pixelCount: number,
 ): Promise<OrientedBox[]> {
-  const scale = LONG_SIDE / Math.max(image.width, image.height);
-  const [width, height] = [image.width, image.height].map(
-    side =>
-      Math.max(1, Math.round((side * scale) / SIDE_MULTIPLE)) * SIDE_MULTIPLE,
-  );
-  const scores = await detector(await resizeImage(image, width, height));
-  const pixelWidth = image.width / width;
-  const pixelHeight = image.height / height;
-  const isText = (region: Point[]): boolean =>
-    region.length >= MIN_REGION_PIXEL_COUNT &&
-    region.reduce((sum, { x, y }) => sum + scores[y * width + x], 0) >=
-      REGION_THRESHOLD * region.length;
-  const regions = findRegions(scores, width, PIXEL_THRESHOLD)
-    .filter(isText)
+  const scale = Math.sqrt(pixelCount / (area.width * area.height));
+  const [width, height] = [area.width, area.height].map(side => {
+    const length = Math.min(side * scale, pixelCount / SIDE_MULTIPLE);
+    return SIDE_MULTIPLE * Math.max(1, Math.round(length / SIDE_MULTIPLE));
+  });
+  const scores = await detector(await resizeArea(image, area, width, height));
+  const cores = findRegions(scores, width, PIXEL_THRESHOLD)
+    .filter(region => region.length >= MIN_REGION_PIXEL_COUNT)
     .map(region =>
       region.map(({ x, y }) => ({
-        x: (x + 0.5) * pixelWidth,
-        y: (y + 0.5) * pixelHeight,
+        x: area.left + ((x + 0.5) * area.width) / width,
+        y: area.top + ((y + 0.5) * area.height) / height,
       })),
     );
-  const boxes = regions.map(region =>
-    unclipBox(fitBox(region, computeAxisAngle(region)), pixelHeight),
-  );
-  return boxes.map((box, index) =>
-    hasReliableAngle(box) || box.height > 2 * box.width
-      ? box
-      : unclipBox(
-          fitBox(regions[index], estimateTextAngle(boxes, box)),
-          pixelHeight,
-        ),
-  );
+  if (cores.length > MAX_REGION_COUNT) {
+    throw new InvalidImageError(
+      `The image has ${cores.length} text regions; the limit is ${MAX_REGION_COUNT}.`,
+    );
+  }
+  return buildBoxes(cores, area.height / height);
 }

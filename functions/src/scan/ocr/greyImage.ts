@@ -1,4 +1,4 @@
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Region, type Sharp } from 'sharp';
 
 // Each image is processed once, so the operation cache would only retain memory.
 sharp.cache(false);
@@ -22,12 +22,16 @@ function toPipeline({ data, width, height }: GreyImage): Sharp {
   return sharp(data, { raw: { width, height, channels: 1 } });
 }
 
-export function resizeImage(
+/** Stretches `area` of the image to `width` by `height` pixels. */
+export function resizeArea(
   image: GreyImage,
+  area: Region,
   width: number,
   height: number,
 ): Promise<GreyImage> {
-  return toGreyImage(toPipeline(image).resize(width, height, { fit: 'fill' }));
+  return toGreyImage(
+    toPipeline(image).extract(area).resize(width, height, { fit: 'fill' }),
+  );
 }
 
 /** Rotates clockwise by `degrees`. */

@@ -1,59 +1,108 @@
-import type { OrientedBox } from './orientedBox';
-import { computeMean } from './statistics';
-import { estimateTextAngle } from './textAngle';
+import { findBestMatching, type Match } from './findBestMatching';
+import {
+  getCenterLinePoint,
+  getLeft,
+  getRight,
+  type OrientedBox,
+  type Point,
+} from './orientedBox';
+import { createSlopeField, traceLine, type SlopeField } from './slopeField';
+import { splitColumns } from './splitColumns';
+import { computeMean, computeMedian } from './statistics';
 
-/** In box heights. */
-const MAX_ROW_OFFSET = 0.5;
-const DISTANCE_COST = 0.01;
+/** A box that may continue a row. */
+interface Link extends Match {
+  box: OrientedBox;
+  /** How far the box is below the row's extension, in box heights. */
+  offset: number;
+}
 
-function isStacked(a: OrientedBox, b: OrientedBox): boolean {
-  const overlap = (a.width + b.width) / 2 - Math.abs(a.x - b.x);
+/** Lengths are in box heights. The allowed offset grows with the gap that a link crosses. */
+const MAX_ADJACENT_OFFSET = 0.5;
+const MAX_OFFSET_PER_GAP = 0.04;
+const MAX_OFFSET = 0.85;
+const ANCHOR_INSET = 1.5;
+/** The vertical distance over which a fold displaces rows alike. */
+const FOLD_LENGTH = 8;
+const LINK_REWARD = 0.45;
+const OFFSET_PENALTY = 0.3;
+
+/** Returns a point on the centre line near the left (-1) or right (1) end. */
+function getAnchor(box: OrientedBox, side: -1 | 1): Point {
+  const reach = Math.max(0, box.width / 2 - ANCHOR_INSET * box.height);
+  return getCenterLinePoint(box, side * reach);
+}
+
+function sortBy<Item>(items: Item[], getKey: (item: Item) => number): Item[] {
+  return items
+    .map(item => ({ item, key: getKey(item) }))
+    .sort((a, b) => a.key - b.key)
+    .map(({ item }) => item);
+}
+
+/**
+ * A fold between two columns shifts neighbouring rows by the same amount, so an
+ * offset that repeats the previous link's costs little.
+ */
+function scoreLink({ box, offset }: Link, previous?: Link): number {
+  const expectedOffset = previous
+    ? previous.offset *
+      Math.exp(-Math.abs(box.y - previous.box.y) / (FOLD_LENGTH * box.height))
+    : 0;
   return (
-    overlap > 0.7 * Math.min(a.width, b.width) ||
-    overlap > 1.2 * Math.max(a.height, b.height)
+    LINK_REWARD - OFFSET_PENALTY * offset ** 2 - (offset - expectedOffset) ** 2
   );
 }
 
-/** Groups boxes into rows along the local text angle, from top to bottom. */
-export function groupRows<Box extends OrientedBox>(boxes: Box[]): Box[][] {
-  const links = boxes.flatMap(left =>
-    boxes
-      .filter(
-        right =>
-          right.x > left.x &&
-          Math.abs(right.y - left.y) < right.x - left.x + left.height,
-      )
-      .map(right => {
-        const [dx, dy] = [right.x - left.x, right.y - left.y];
-        const angle = estimateTextAngle(boxes, {
-          x: left.x + dx / 2,
-          y: left.y + dy / 2,
-        });
-        const height = (left.height + right.height) / 2;
-        const offset =
-          Math.abs(dy * Math.cos(angle) - dx * Math.sin(angle)) / height;
-        return {
-          left,
-          right,
-          offset,
-          cost: offset + (DISTANCE_COST * dx) / height,
-        };
-      })
-      .filter(link => link.offset < MAX_ROW_OFFSET),
+/** Appends each box of `column` to a row, in order, or starts a new row with it. */
+function appendColumn<Box extends OrientedBox>(
+  rows: Box[][],
+  column: Box[],
+  getSlope: SlopeField,
+): Box[][] {
+  const x = computeMedian(column.map(box => getAnchor(box, -1).x));
+  const rowEnds = sortBy(
+    rows.map(row => {
+      const box = row[row.length - 1];
+      return { row, box, y: traceLine(getSlope, getAnchor(box, 1), x) };
+    }),
+    end => end.y,
   );
-  const rows = boxes.map(box => [box]);
-  for (const { left, right } of links.sort((a, b) => a.cost - b.cost)) {
-    const leftRow = rows[rows.findIndex(row => row.includes(left))];
-    const rightRow = rows[rows.findIndex(row => row.includes(right))];
-    if (!leftRow.some(a => rightRow.some(b => isStacked(a, b)))) {
-      leftRow.push(...rightRow.splice(0));
-    }
-  }
+  const starts = sortBy(
+    column.map(box => ({ box, y: traceLine(getSlope, getAnchor(box, -1), x) })),
+    start => start.y,
+  );
+  const candidates = rowEnds.flatMap((end, firstIndex) =>
+    starts.flatMap(({ box, y }, secondIndex) => {
+      const height = (end.box.height + box.height) / 2;
+      const gap = (getLeft(box) - getRight(end.box)) / height;
+      const offset = (y - end.y) / height;
+      const maxOffset = Math.min(
+        MAX_OFFSET,
+        MAX_ADJACENT_OFFSET + MAX_OFFSET_PER_GAP * gap,
+      );
+      return Math.abs(offset) < maxOffset
+        ? [{ firstIndex, secondIndex, box, offset }]
+        : [];
+    }),
+  );
+  const links = findBestMatching(candidates, scoreLink);
+  links.forEach(link => rowEnds[link.firstIndex].row.push(link.box));
+  const unlinkedBoxes = column.filter(
+    box => !links.some(link => link.box === box),
+  );
+  return [...rows, ...unlinkedBoxes.map(box => [box])];
+}
+
+/** Groups boxes into printed lines, from top to bottom, following the paper's tilt and curl. */
+export function groupRows<Box extends OrientedBox>(boxes: Box[]): Box[][] {
+  const getSlope = createSlopeField(boxes);
+  const rows = splitColumns(boxes).reduce<Box[][]>(
+    (partialRows, column) => appendColumn(partialRows, column, getSlope),
+    [],
+  );
   const centerX = computeMean(boxes.map(box => box.x));
-  const getCenterY = ([box]: Box[]): number =>
-    box.y + (centerX - box.x) * Math.tan(estimateTextAngle(boxes, box));
-  return rows
-    .filter(row => row.length > 0)
-    .map(row => row.sort((a, b) => a.x - b.x))
-    .sort((a, b) => getCenterY(a) - getCenterY(b));
+  return sortBy(rows, row =>
+    computeMean(row.map(box => traceLine(getSlope, box, centerX))),
+  );
 }

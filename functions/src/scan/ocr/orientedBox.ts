@@ -1,59 +1,65 @@
+import { computeMedian } from './statistics';
+
 export interface Point {
   x: number;
   y: number;
 }
 
-/** A rectangle centred on (x, y), rotated clockwise by `angle` radians. */
-export interface OrientedBox extends Point {
-  width: number;
-  height: number;
+/** An origin, with axes rotated clockwise by `angle` radians. */
+interface Axes extends Point {
   angle: number;
 }
 
-/** Returns the smallest box at `angle` that contains `points`. */
-export function fitBox(points: Point[], angle: number): OrientedBox {
-  const cos = Math.cos(angle);
-  const sin = Math.sin(angle);
-  let [left, right, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
-  for (const { x, y } of points) {
-    const along = x * cos + y * sin;
-    const across = y * cos - x * sin;
-    left = Math.min(left, along);
-    right = Math.max(right, along);
-    top = Math.min(top, across);
-    bottom = Math.max(bottom, across);
-  }
-  const origin = { x: 0, y: 0, angle };
-  return {
-    ...getPointAt(origin, (left + right) / 2, (top + bottom) / 2),
-    width: right - left,
-    height: bottom - top,
-    angle,
-  };
+/** A run of text, centred on the origin of its own axes. */
+export interface OrientedBox extends Axes {
+  width: number;
+  height: number;
+  /** The text's centre line on curled paper, in local coordinates from left to right. Empty if straight. */
+  bend: Point[];
 }
 
-/** Returns the point `along` pixels right of and `across` pixels below the centre, in the box's own axes. */
-export function getPointAt(
-  { x, y, angle }: Point & { angle: number },
-  along: number,
-  across: number,
-): Point {
-  return {
-    x: x + along * Math.cos(angle) - across * Math.sin(angle),
-    y: y + along * Math.sin(angle) + across * Math.cos(angle),
-  };
+export function toImagePoint(axes: Axes, { x, y }: Point): Point {
+  const cos = Math.cos(axes.angle);
+  const sin = Math.sin(axes.angle);
+  return { x: axes.x + x * cos - y * sin, y: axes.y + x * sin + y * cos };
 }
 
-/** Returns the direction of the long or short axis of `points`, whichever is within 45° of horizontal. */
-export function computeAxisAngle(points: Point[]): number {
-  const meanX = points.reduce((sum, { x }) => sum + x, 0) / points.length;
-  const meanY = points.reduce((sum, { y }) => sum + y, 0) / points.length;
-  let covariance = 0;
-  let varianceDifference = 0;
-  for (const { x, y } of points) {
-    covariance += (x - meanX) * (y - meanY);
-    varianceDifference += (x - meanX) ** 2 - (y - meanY) ** 2;
+export function toLocalPoint(axes: Axes, point: Point): Point {
+  const cos = Math.cos(axes.angle);
+  const sin = Math.sin(axes.angle);
+  const x = point.x - axes.x;
+  const y = point.y - axes.y;
+  return { x: x * cos + y * sin, y: y * cos - x * sin };
+}
+
+/** Returns the local y of the centre line at the local `x`, extending its end segments. */
+export function getBendAt({ bend }: OrientedBox, x: number): number {
+  if (bend.length < 2) {
+    return 0;
   }
-  const angle = Math.atan2(2 * covariance, varianceDifference) / 2;
-  return angle - Math.round(angle / (Math.PI / 2)) * (Math.PI / 2);
+  let index = 1;
+  while (index < bend.length - 1 && bend[index].x < x) {
+    index++;
+  }
+  const start = bend[index - 1];
+  const end = bend[index];
+  return start.y + ((end.y - start.y) * (x - start.x)) / (end.x - start.x);
+}
+
+/** Returns the image point on the centre line at the local `x`. */
+export function getCenterLinePoint(box: OrientedBox, x: number): Point {
+  return toImagePoint(box, { x, y: getBendAt(box, x) });
+}
+
+export function getLeft(box: OrientedBox): number {
+  return box.x - box.width / 2;
+}
+
+export function getRight(box: OrientedBox): number {
+  return box.x + box.width / 2;
+}
+
+/** Returns the typical height of a line of text, also in a sideways photo. */
+export function measureTextHeight(boxes: OrientedBox[]): number {
+  return computeMedian(boxes.map(box => Math.min(box.width, box.height)));
 }

@@ -1,39 +1,70 @@
+import { applyContext } from './applyContext';
+import {
+  computeConfidence,
+  isThaiGlyph,
+  isVisible,
+  joinGlyphs,
+  type Glyph,
+} from './glyph';
 import type { GreyImage } from './greyImage';
+import { mergeGlyphs } from './mergeGlyphs';
 import type { OcrModels } from './models/ocrModels';
 import type { OrientedBox } from './orientedBox';
-import type { Reading } from './reading';
-import { readLatin } from './readLatin';
-import { readThai } from './readThai';
+import { recognizeLatin, recognizeThai } from './recognizers';
+import { computeMean } from './statistics';
 
-const MAX_UNREAD_SPAN = 0.9;
-const MIN_GLYPH_CONFIDENCE = 0.8;
+const POSSIBLE_AMOUNT = /\d[.,]\d|\d$/;
+/** A second reading of a shorter text costs too little to save. */
+const MIN_SKIPPED_LENGTH = 12;
+const CERTAIN_CONFIDENCE = 0.9;
+const MIN_THAI_LETTER_COUNT = 2;
 const MIN_THAI_CONFIDENCE = 0.7;
-const THAI_LOOKALIKE_PATTERN = /[ nual]/;
-const THAI_LETTER_PATTERN = /[ก-ะาำเ-ไ]/g;
+/** In box heights. */
+const MAX_RIVAL_DISTANCE = 0.25;
 
-/** Returns the longest stretch of the box, in box heights, with no trustworthy Latin glyph. */
-function measureUnreadSpan(latin: Reading, box: OrientedBox): number {
-  const positions = latin.glyphs
-    .filter(glyph => glyph.confidence >= MIN_GLYPH_CONFIDENCE)
-    .filter(glyph => !THAI_LOOKALIKE_PATTERN.test(glyph.text))
-    .map(glyph => glyph.position);
-  const ends = [...positions, box.width / box.height];
-  return Math.max(...ends.map((end, index) => end - (ends[index - 1] ?? 0)));
+function needsSecondReading(thai: Glyph[]): boolean {
+  const text = joinGlyphs(thai);
+  return (
+    text.length < MIN_SKIPPED_LENGTH ||
+    POSSIBLE_AMOUNT.test(text) ||
+    computeConfidence(thai) < CERTAIN_CONFIDENCE ||
+    thai.some(
+      glyph =>
+        isVisible(glyph) &&
+        !isThaiGlyph(glyph) &&
+        glyph.confidence < CERTAIN_CONFIDENCE,
+    )
+  );
 }
 
+/** True if the Thai letters are more confident than what PP-OCR read at their positions. */
+function isThaiLine(latin: Glyph[], thai: Glyph[]): boolean {
+  const letters = thai.filter(isThaiGlyph);
+  const rivalConfidences = letters.map(letter =>
+    computeConfidence(
+      latin.filter(
+        glyph =>
+          Math.abs(glyph.position - letter.position) < MAX_RIVAL_DISTANCE,
+      ),
+    ),
+  );
+  return (
+    letters.length >= MIN_THAI_LETTER_COUNT &&
+    computeConfidence(letters) >
+      Math.max(MIN_THAI_CONFIDENCE, computeMean(rivalConfidences))
+  );
+}
+
+/** Reads with the faster Thai recogniser, and also with PP-OCR for amounts and doubtful text. */
 export async function readBox(
   models: OcrModels,
   image: GreyImage,
   box: OrientedBox,
-): Promise<Reading> {
-  const latin = await readLatin(models, image, box);
-  if (measureUnreadSpan(latin, box) <= MAX_UNREAD_SPAN) {
-    return latin;
+): Promise<Glyph[]> {
+  const thai = await recognizeThai(models, image, box);
+  if (!needsSecondReading(thai)) {
+    return thai;
   }
-  const thai = await readThai(models, image, box);
-  const letterCount = thai.text.match(THAI_LETTER_PATTERN)?.length ?? 0;
-  return letterCount >= 2 &&
-    thai.confidence > Math.max(MIN_THAI_CONFIDENCE, latin.confidence)
-    ? thai
-    : latin;
+  const latin = await recognizeLatin(models, image, box);
+  return applyContext(mergeGlyphs(latin, thai, isThaiLine(latin, thai)));
 }

@@ -1,44 +1,76 @@
+import { InvalidImageError } from '../InvalidImageError';
 import type { OcrPage, TextBox } from '../ocrPage';
 import { decodeImage } from './decodeImage';
-import { detectBoxes } from './detectBoxes';
-import { findRotation } from './findRotation';
-import { rotateImage } from './greyImage';
+import { dropBackgroundText } from './dropBackgroundText';
+import { computeConfidence, isVisible, joinGlyphs, type Glyph } from './glyph';
 import { groupRows } from './groupRows';
+import { listAlternatives } from './listAlternatives';
+import { locateText } from './locateText';
 import type { OcrModels } from './models/ocrModels';
-import type { OrientedBox } from './orientedBox';
+import { getLeft, getRight, type OrientedBox } from './orientedBox';
 import { readBox } from './readBox';
-import type { Reading } from './reading';
 
-function toTextBox(box: OrientedBox & Reading): TextBox {
+interface ReadBox extends OrientedBox {
+  glyphs: Glyph[];
+}
+
+/** In box heights, to which recognition time is proportional: about 250 full rows. */
+const MAX_TEXT_LENGTH = 4500;
+/** In box heights. Fewer glyphs than this spacing implies come from a logo, barcode or rule. */
+const MAX_GLYPH_SPACING = 3;
+const MIN_BOX_CONFIDENCE = 0.5;
+
+function checkTextLength(boxes: OrientedBox[]): void {
+  const length = boxes.reduce((sum, box) => sum + box.width / box.height, 0);
+  if (length > MAX_TEXT_LENGTH) {
+    throw new InvalidImageError(
+      `The image has ${Math.round(length)} line heights of text; the limit is ${MAX_TEXT_LENGTH}.`,
+    );
+  }
+}
+
+function isText({ glyphs, width, height }: ReadBox): boolean {
+  return (
+    computeConfidence(glyphs) >= MIN_BOX_CONFIDENCE &&
+    glyphs.filter(isVisible).length * MAX_GLYPH_SPACING >= width / height
+  );
+}
+
+function toTextBox(box: ReadBox): TextBox {
   return {
-    text: box.text,
-    confidence: box.confidence,
-    left: Math.round(box.x - box.width / 2),
+    text: joinGlyphs(box.glyphs),
+    alternatives: listAlternatives(box.glyphs),
+    confidence: computeConfidence(box.glyphs),
+    left: Math.round(getLeft(box)),
     top: Math.round(box.y - box.height / 2),
-    right: Math.round(box.x + box.width / 2),
+    right: Math.round(getRight(box)),
     bottom: Math.round(box.y + box.height / 2),
   };
 }
 
+/**
+ * Reads the rows of text in a photo.
+ * @throws InvalidImageError, also for more text than a receipt can hold.
+ */
 export async function readPage(
   models: OcrModels,
   bytes: Buffer,
   signal?: AbortSignal,
 ): Promise<OcrPage> {
-  let image = await decodeImage(bytes);
-  let boxes = await detectBoxes(models.detector, image);
-  const rotation = await findRotation(models, image, boxes);
-  if (rotation !== 0) {
-    image = await rotateImage(image, rotation);
-    boxes = await detectBoxes(models.detector, image);
-  }
-  const readBoxes = [];
-  for (const box of boxes) {
+  const photo = await decodeImage(bytes);
+  signal?.throwIfAborted();
+  const { image, rotation, boxes } = await locateText(models, photo);
+  checkTextLength(boxes);
+  const readBoxes: ReadBox[] = [];
+  for (const box of dropBackgroundText(image, boxes)) {
     signal?.throwIfAborted();
-    readBoxes.push({ ...box, ...(await readBox(models, image, box)) });
+    readBoxes.push({ ...box, glyphs: await readBox(models, image, box) });
   }
-  const rows = groupRows(readBoxes.filter(box => box.text !== '')).map(row => ({
-    boxes: row.map(toTextBox),
-  }));
-  return { width: image.width, height: image.height, rotation, rows };
+  const rows = groupRows(readBoxes.filter(isText));
+  return {
+    width: image.width,
+    height: image.height,
+    rotation,
+    rows: rows.map(row => ({ boxes: row.map(toTextBox) })),
+  };
 }

@@ -1,0 +1,74 @@
+import {
+  getCenterLinePoint,
+  type OrientedBox,
+  type Point,
+} from './orientedBox';
+import { computeMedian } from './statistics';
+
+/** Returns the slope, dy/dx, of the printed lines at a point of curled or tilted paper. */
+export type SlopeField = (point: Point) => number;
+
+interface SlopeSample extends Point {
+  slope: number;
+  weight: number;
+}
+
+/** A box that is less elongated than this has no reliable angle of its own. */
+const MIN_ASPECT_RATIO = 1.8;
+/** The remaining lengths are in box heights. */
+const SAMPLE_LENGTH = 4;
+const HORIZONTAL_REACH = 3;
+const VERTICAL_REACH = 3;
+const WEIGHT_POWER = 2;
+const FALL_POWER = 2;
+
+function sampleSlopes(box: OrientedBox): SlopeSample[] {
+  const sampleCount = Math.ceil(box.width / (SAMPLE_LENGTH * box.height));
+  const length = box.width / sampleCount;
+  return Array.from({ length: sampleCount }, (_, index) => {
+    const start = getCenterLinePoint(box, index * length - box.width / 2);
+    const end = getCenterLinePoint(box, (index + 1) * length - box.width / 2);
+    return {
+      x: (start.x + end.x) / 2,
+      y: (start.y + end.y) / 2,
+      slope: (end.y - start.y) / (end.x - start.x),
+      weight: (length / box.height) ** WEIGHT_POWER,
+    };
+  });
+}
+
+/** The slope at a point is a mean in which near and long pieces of text weigh most. */
+export function createSlopeField(boxes: OrientedBox[]): SlopeField {
+  const samples = boxes
+    .filter(box => box.width >= MIN_ASPECT_RATIO * box.height)
+    .flatMap(sampleSlopes);
+  const textHeight = computeMedian(boxes.map(box => box.height));
+  return point => {
+    let slopeSum = 0;
+    let weightSum = 0;
+    for (const sample of samples) {
+      const dx = (sample.x - point.x) / (HORIZONTAL_REACH * textHeight);
+      const dy = (sample.y - point.y) / (VERTICAL_REACH * textHeight);
+      const weight = sample.weight / (1 + dx * dx + dy * dy) ** FALL_POWER;
+      slopeSum += weight * sample.slope;
+      weightSum += weight;
+    }
+    return weightSum === 0 ? 0 : slopeSum / weightSum;
+  };
+}
+
+const TRACE_STEP_COUNT = 4;
+
+/** Follows the printed line through `start` and returns its y at `x`. */
+export function traceLine(
+  getSlope: SlopeField,
+  start: Point,
+  x: number,
+): number {
+  const step = (x - start.x) / TRACE_STEP_COUNT;
+  let { y } = start;
+  for (let index = 0; index < TRACE_STEP_COUNT; index++) {
+    y += step * getSlope({ x: start.x + (index + 0.5) * step, y });
+  }
+  return y;
+}
