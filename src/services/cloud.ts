@@ -34,6 +34,13 @@ export interface CloudDatabase {
     collection: Collection,
     id: string,
   ): Promise<RecordEntry | null>;
+  /** Counts tombstones too. */
+  countRecords(
+    ownerId: string,
+    collection: 'bills' | 'expenses',
+  ): Promise<number>;
+  /** Returns the time of the account's deletion marker, or null if it has none. */
+  getDeletionTime(ownerId: string): Promise<number | null>;
   getEntitlement(ownerId: string): Promise<Entitlement | null>;
   getScanUsage(ownerId: string): Promise<ScanUsage | null>;
   createFeedback(feedback: Feedback): Promise<void>;

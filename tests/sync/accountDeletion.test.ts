@@ -12,6 +12,7 @@ import { listAccountKeys } from '../../src/store/persistence/readAccount';
 import { selectWasAccountDeletedElsewhere } from '../../src/store/session/sessionSlice';
 import { signIn, signOut } from '../../src/store/session/sessionThunks';
 import { signInPhone } from '../functions/support/phone';
+import { TEST_NOW } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 import {
   dropNextResponse,
@@ -82,6 +83,18 @@ test("keeping first downloads another phone's bill and photo", async () => {
     { id, ownerId: 'signed-out', syncState: 'local' },
   ]);
   expect(await hasLocalPhoto(first, photoKey)).toBe(true);
+});
+
+test('a long last pull is followed by a second reauthentication', async () => {
+  const phone = await startPhone();
+  const reauthenticate = jest.spyOn(phone.services.auth, 'reauthenticate');
+  runBeforeNextResponse(phone.services.database, 'pullRecords', () =>
+    phone.settings.set({ now: TEST_NOW + 5 * 60_000 }),
+  );
+
+  await runDeletion(phone, true);
+
+  expect(reauthenticate).toHaveBeenCalledTimes(2);
 });
 
 test('reauthenticating as another user deletes nothing', async () => {

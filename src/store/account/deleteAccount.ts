@@ -13,6 +13,9 @@ import { getSyncScope } from '../sync/syncScope';
 import { syncCancelled } from '../sync/syncSlice';
 import type { AppThunk } from '../thunk';
 
+/** `deleteAccount`, and `deleteUser` after it, each require a sign-in within five minutes. */
+const MAX_CREDENTIAL_AGE_MS = 3 * 60_000;
+
 /** Set while a deletion runs and after it was interrupted. Sync is stopped meanwhile. */
 export function selectPendingDeletion(
   state: RootState,
@@ -30,10 +33,7 @@ export function deleteAccount({
     getMutex(SESSION_MUTEX).runExclusive(async () => {
       const isResumed = selectPendingDeletion(getState())?.isCloudDataDeleted;
       if (!isResumed || !(await dispatch(retryUserDeletion()))) {
-        const credential = await dispatch(reauthenticateUser());
-        if (keepLocalData) {
-          await dispatch(downloadAccount());
-        }
+        const credential = await dispatch(prepareDeletion(keepLocalData));
         await dispatch(
           savePendingDeletion({ keepLocalData, isCloudDataDeleted: false }),
         );
@@ -56,6 +56,22 @@ export function cancelAccountDeletion(): AppThunk<Promise<void>> {
     getMutex(SESSION_MUTEX).runExclusive(() =>
       dispatch(savePendingDeletion(null)),
     );
+}
+
+/** Reauthenticates and, with `keepLocalData`, downloads the account. Returns a recent credential. */
+function prepareDeletion(
+  keepLocalData: boolean,
+): AppThunk<Promise<IdentityCredential>> {
+  return async (dispatch, _, { clock }) => {
+    const credential = await dispatch(reauthenticateUser());
+    const signedInAt = clock.now();
+    if (keepLocalData) {
+      await dispatch(downloadAccount());
+    }
+    return clock.now() - signedInAt > MAX_CREDENTIAL_AGE_MS
+      ? dispatch(reauthenticateUser())
+      : credential;
+  };
 }
 
 function reauthenticateUser(): AppThunk<Promise<IdentityCredential>> {

@@ -62,6 +62,7 @@ function pullCollection(
   collection: Collection,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {
+    const usedCursors = new Set<string | null>();
     let hasNextPage = true;
     while (hasNextPage) {
       assertScopeCurrent(getState(), scope);
@@ -71,7 +72,7 @@ function pullCollection(
         collection,
         cursor,
       );
-      if (page.cursor === cursor) {
+      if (page.cursor === cursor && page.entries.length === 0) {
         return;
       }
       await dispatch(
@@ -84,7 +85,9 @@ function pullCollection(
           return { entries, values: { ...values, pullCursors } };
         }),
       );
-      hasNextPage = page.hasNextPage;
+      // A cursor can rewind. A second rewind to one position is left to the next sync, so that this loop ends.
+      usedCursors.add(cursor);
+      hasNextPage = page.hasNextPage && !usedCursors.has(page.cursor);
     }
   };
 }

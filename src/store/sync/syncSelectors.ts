@@ -8,7 +8,7 @@ import {
   selectIsSignedIn,
   selectUser,
 } from '../session/sessionSlice';
-import { listPendingRecords, listPushGroups } from './pendingRecords';
+import { countPendingChanges, listPendingRecords } from './pendingRecords';
 
 export type BackupState =
   | 'signedOut'
@@ -100,8 +100,7 @@ function selectBackupState(state: RootState): BackupState {
 
 function selectPendingCount({ accountValues, records }: RootState): number {
   return (
-    listPushGroups(records).length +
-    Object.keys(accountValues.photoQueue).length
+    countPendingChanges(records) + Object.keys(accountValues.photoQueue).length
   );
 }
 
