@@ -12,6 +12,7 @@ import {
   listenForReleasedPhotos,
 } from './editor/editorListeners';
 import { listenForBillPhotoChanges } from './photos/photoListeners';
+import { listenForEntitlementTriggers } from './premium/premiumListeners';
 import { rootReducer, type RootState } from './rootReducer';
 import { listenForSyncTriggers } from './sync/syncScheduler';
 import type { AppDispatch, StoreDependencies } from './thunk';
@@ -33,6 +34,7 @@ export function createStore(services: Services): AppStore {
   listenForReleasedPhotos(startListening);
   listenForBillPhotoChanges(startListening);
   listenForSyncTriggers(startListening);
+  listenForEntitlementTriggers(startListening);
 
   const store = configureStore({
     reducer: rootReducer,

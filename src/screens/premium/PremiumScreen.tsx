@@ -1,16 +1,24 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Header } from '../../components/layout/Header';
-import { Screen } from '../../components/layout/Screen';
+import { type ReactNode, useState } from 'react';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsPremium } from '../../store/premium/premiumSelectors';
+import { PremiumOffer } from './PremiumOffer';
+import { SubscriptionDetails } from './SubscriptionDetails';
 
 export function PremiumScreen({
   navigation,
+  route,
 }: StackScreenProps<'Premium'>): ReactNode {
-  const { t } = useTranslation('premium');
-  return (
-    <Screen>
-      <Header title={t('title')} onClose={navigation.goBack} />
-    </Screen>
+  const reason = route.params?.reason;
+  const isPremium = useAppSelector(selectIsPremium);
+  const [wasPremium] = useState(isPremium);
+  return isPremium ? (
+    <SubscriptionDetails
+      reason={reason}
+      isNew={!wasPremium}
+      onClose={navigation.goBack}
+    />
+  ) : (
+    <PremiumOffer reason={reason} onClose={navigation.goBack} />
   );
 }
