@@ -22,7 +22,7 @@ interface ToastBarProps {
 }
 
 export function ToastBar({
-  toast: { message, action },
+  toast: { message, action, bottomOffset = 0 },
   edge,
 }: ToastBarProps): ReactNode {
   const styles = useStyles();
@@ -32,7 +32,9 @@ export function ToastBar({
   );
   const top = useSafeAreaInsets().top + SPACING.sm;
   const bottom =
-    Math.max(useBottomPadding(), keyboardHeight) + BOTTOM_CLEARANCE;
+    Math.max(useBottomPadding(), keyboardHeight) +
+    BOTTOM_CLEARANCE +
+    bottomOffset;
   const opacity = useAnimatedNumber(1, 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (

@@ -17,6 +17,8 @@ export interface Toast {
   message: string;
   /** Such as Undo. Pressing it also hides the toast. */
   action?: TextAction;
+  /** Raises the toast by this many points, to clear a taller footer than usual. */
+  bottomOffset?: number;
 }
 
 interface ToastControls {

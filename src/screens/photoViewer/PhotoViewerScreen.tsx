@@ -1,5 +1,5 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,8 +12,11 @@ import { Spinner } from '../../components/Spinner';
 import { StatusMessage } from '../../components/StatusMessage';
 import { Text } from '../../components/Text';
 import type { StackScreenProps } from '../../navigation/routes';
+import { selectActiveDraft } from '../../store/editor/editorSelectors';
+import { useAppSelector } from '../../store/hooks';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { useMeasuredPhoto } from '../shared/useMeasuredPhoto';
+import { DraftPhotoActions } from './DraftPhotoActions';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 const NEXT_ROTATION = { 0: 90, 90: 180, 180: 270, 270: 0 } as const;
@@ -26,6 +29,14 @@ export function PhotoViewerScreen({
   const paddingBottom = useBottomPadding();
   const [rotation, setRotation] = useState(params.rotation);
   const photo = useMeasuredPhoto(params.photoKey, rotation);
+  const draft = useAppSelector(selectActiveDraft);
+
+  function closeIfFocused(): void {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   return (
     <Screen>
       <Header
@@ -34,7 +45,7 @@ export function PhotoViewerScreen({
         trailing={
           photo.status === 'ready' && (
             <IconButton
-              icon={RotateCw}
+              icon={RotateCwSquare}
               label={t('viewer.rotate')}
               onPress={() => setRotation(NEXT_ROTATION[rotation])}
             />
@@ -72,6 +83,9 @@ export function PhotoViewerScreen({
               {t('viewer.hint')}
             </Text>
           </>
+        )}
+        {draft?.photoKey === params.photoKey && (
+          <DraftPhotoActions draftId={draft.id} onChanged={closeIfFocused} />
         )}
       </View>
     </Screen>

@@ -20,7 +20,7 @@ export function KeepDraftSheet({
   onDiscard,
   ...sheetProps
 }: KeepDraftSheetProps): ReactNode {
-  const { t } = useTranslation(['review', 'common']);
+  const { t } = useTranslation('review');
   return (
     <Sheet
       {...sheetProps}
@@ -28,7 +28,7 @@ export function KeepDraftSheet({
         <>
           <Button label={t('leave.keep')} onPress={onKeep} />
           <Button
-            label={t('common:discard.cancel')}
+            label={t('leave.stay')}
             variant="tonal"
             onPress={sheetProps.onClose}
           />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { Header } from '../../components/layout/Header';
@@ -27,6 +27,8 @@ export function ReviewForm({ draft }: { draft: BillDraft }): ReactNode {
   const [isSavedBill] = useState(useAppSelector(selectIsEditingSavedBill));
   const mode = isSavedBill ? 'edit' : draft.source;
   const form = useDraftForm(draft);
+  // The list behind the item sheet renders after a keystroke instead of delaying it.
+  const deferredForm = useDeferredValue(form);
   const editor = useItemEditor(form);
   const mismatchSheet = useSheet();
   const printedTotalRef = useRef<TextInput>(null);
@@ -63,9 +65,10 @@ export function ReviewForm({ draft }: { draft: BillDraft }): ReactNode {
       />
       <WriteFailureBanner style={styles.writeFailure} />
       <ReviewList
-        form={form}
-        editor={editor}
+        form={editor.isVisible ? deferredForm : form}
         printedTotalRef={printedTotalRef}
+        onOpenItem={editor.openItem}
+        onAddItem={editor.openNewItem}
       />
       {editor.item && (
         <ItemSheet form={form} editor={editor} item={editor.item} />

@@ -1,5 +1,11 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactNode, type RefObject, useCallback, useState } from 'react';
+import {
+  memo,
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useState,
+} from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
 import type { DraftItem } from '../../domain/draft/billDraft';
@@ -9,7 +15,6 @@ import { DetailsCard } from './details/DetailsCard';
 import { AddItemRow } from './items/AddItemRow';
 import { ItemRow } from './items/ItemRow';
 import { NoItemsCard } from './items/NoItemsCard';
-import type { ItemEditor } from './items/useItemEditor';
 import type { DraftForm } from './useDraftForm';
 
 /** With anchoring, a first row that Undo restores would appear above the viewport. */
@@ -17,8 +22,9 @@ const SCROLL_ANCHORING = { disabled: true };
 
 interface ReviewListProps {
   form: DraftForm;
-  editor: ItemEditor;
   printedTotalRef: RefObject<TextInput | null>;
+  onOpenItem(item: DraftItem): void;
+  onAddItem(): void;
 }
 
 function getItemKey(item: DraftItem): string {
@@ -26,10 +32,11 @@ function getItemKey(item: DraftItem): string {
 }
 
 /** The form's scrolling body: virtualised item rows between the details and the charges. */
-export function ReviewList({
+export const ReviewList = memo(function ReviewListContent({
   form,
-  editor: { openItem, openNewItem },
   printedTotalRef,
+  onOpenItem,
+  onAddItem,
 }: ReviewListProps): ReactNode {
   const { items, currency, source } = form.draft;
   const [isEmptyScan] = useState(source === 'scan' && items.length === 0);
@@ -39,10 +46,10 @@ export function ReviewList({
         item={item}
         index={index}
         currency={currency}
-        onPress={openItem}
+        onPress={onOpenItem}
       />
     ),
-    [currency, openItem],
+    [currency, onOpenItem],
   );
   return (
     <FlashList
@@ -59,12 +66,12 @@ export function ReviewList({
             <NoItemsCard
               form={form}
               isEmptyScan={isEmptyScan}
-              onAddItem={openNewItem}
+              onAddItem={onAddItem}
             />
           ) : (
             <AddItemRow
               isAtLimit={!canAddItem(form.draft)}
-              onPress={openNewItem}
+              onPress={onAddItem}
             />
           )}
           <ChargesCard form={form} printedTotalRef={printedTotalRef} />
@@ -72,6 +79,6 @@ export function ReviewList({
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ content: { gap: 0 } });

@@ -17,21 +17,20 @@ export interface DraftForm {
 
 export function useDraftForm(draft: BillDraft): DraftForm {
   const dispatch = useAppDispatch();
-  const evaluated = useMemo(() => evaluateDraft(draft), [draft]);
-
-  function editDraft(edit: (current: BillDraft) => BillDraft): void {
-    // A field can blur after `draft` is closed, when another draft is active.
-    dispatch(
-      updateDraft(current =>
-        current.id === draft.id ? edit(current) : current,
-      ),
-    );
-  }
-
-  return {
-    draft,
-    evaluated,
-    editDraft,
-    setFields: fields => editDraft(current => ({ ...current, ...fields })),
-  };
+  return useMemo(() => {
+    function editDraft(edit: (current: BillDraft) => BillDraft): void {
+      // A field can blur after `draft` is closed, when another draft is active.
+      dispatch(
+        updateDraft(current =>
+          current.id === draft.id ? edit(current) : current,
+        ),
+      );
+    }
+    return {
+      draft,
+      evaluated: evaluateDraft(draft),
+      editDraft,
+      setFields: fields => editDraft(current => ({ ...current, ...fields })),
+    };
+  }, [dispatch, draft]);
 }

@@ -4,8 +4,11 @@ import type { AppThunk } from '../thunk';
 import { selectIsDraftActive } from './editorSelectors';
 import { updateDraft } from './editorThunks';
 
-/** Opens the photo picker, and gives the draft `draftId` the chosen photo in place of any other. */
-export function attachPhoto(draftId: string): AppThunk<Promise<void>> {
+/**
+ * Opens the photo picker, and gives the draft `draftId` the chosen photo in place
+ * of any other. Resolves to false if the user cancels or the draft is closed.
+ */
+export function attachPhoto(draftId: string): AppThunk<Promise<boolean>> {
   return async (
     dispatch,
     getState,
@@ -13,15 +16,16 @@ export function attachPhoto(draftId: string): AppThunk<Promise<void>> {
   ) => {
     const uri = await photoPicker.pickPhoto();
     if (uri === null) {
-      return;
+      return false;
     }
     const photoKey = await dispatch(
       storePhoto(await photoEncoder.encodePhoto(uri)),
     );
-    if (selectIsDraftActive(getState(), draftId)) {
-      dispatch(updateDraft(draft => setPhoto(draft, photoKey)));
-    } else {
+    if (!selectIsDraftActive(getState(), draftId)) {
       await photoStore.remove(photoKey);
+      return false;
     }
+    dispatch(updateDraft(draft => setPhoto(draft, photoKey)));
+    return true;
   };
 }

@@ -19,7 +19,7 @@ import {
   TYPE_SCALE,
 } from '../../../theme/typography';
 
-/** The field grows with its text from this many characters. */
+/** The field grows from this many characters, to fit its text and a sign. */
 const MIN_CHARACTER_COUNT = 8;
 /** The field's padding, border and caret, in points. */
 const FIELD_INSET = 34;
@@ -31,6 +31,8 @@ interface AmountRowProps extends Pick<
   /** The parsed `value`. */
   field: EvaluatedField;
   isPercent?: boolean;
+  /** Displays a minus sign before a value. */
+  isSubtracted?: boolean;
   /** Follows the label. */
   detail?: ReactNode;
   /** Precedes the field. */
@@ -42,6 +44,7 @@ interface AmountRowProps extends Pick<
 export function AmountRow({
   field,
   isPercent = false,
+  isSubtracted = false,
   detail,
   control,
   ...fieldProps
@@ -53,7 +56,7 @@ export function AmountRow({
     TYPE_SCALE.amount.fontSize *
     Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const width =
-    Math.max(value.length, MIN_CHARACTER_COUNT) *
+    Math.max(value.length + 1, MIN_CHARACTER_COUNT) *
       MONO_CHARACTER_WIDTH *
       fontSize +
     FIELD_INSET;
@@ -70,18 +73,15 @@ export function AmountRow({
   }
 
   function formatValue(): void {
-    if (!isPercent && field.error === null) {
-      onChangeText(formatOptionalAmount(Math.abs(field.amount), currency));
+    const text = formatOptionalAmount(Math.abs(field.amount), currency);
+    if (!isPercent && field.error === null && text !== value) {
+      onChangeText(text);
     }
   }
 
   const percentProps = isPercent && {
     placeholder: '0',
-    trailing: (
-      <Text variant="amount" color="onSurfaceVariant">
-        %
-      </Text>
-    ),
+    trailing: renderAffix('%'),
   };
   return (
     <View style={styles.row}>
@@ -94,6 +94,7 @@ export function AmountRow({
         <AmountField
           {...fieldProps}
           {...percentProps}
+          leading={isSubtracted && value !== '' && renderAffix('−')}
           isLabelHidden
           isInvalid={field.error !== null}
           align="right"
@@ -108,8 +109,16 @@ export function AmountRow({
   );
 }
 
+function renderAffix(symbol: string): ReactNode {
+  return (
+    <Text variant="amount" color="onSurfaceVariant">
+      {symbol}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: 6 },
   label: { flex: 1 },
   labelText: { flexShrink: 1 },
   field: { maxWidth: '50%' },

@@ -64,7 +64,10 @@ export function ChargeRow({
       charge,
       name === 'tax' && draft.isTaxIncluded,
     );
-    return percent !== null && <Badge label={`${percent}%`} />;
+    return (
+      evaluated.subtotal > 0 &&
+      percent !== null && <Badge label={`${percent}%`} />
+    );
   }
 
   function renderUnitChip(): ReactNode {
@@ -101,6 +104,7 @@ export function ChargeRow({
       value={text}
       field={charge}
       isPercent={unit === 'percent'}
+      isSubtracted={name === 'discount'}
       detail={renderDetail()}
       control={renderUnitChip()}
       onChangeText={changedText => changeCharge({ unit, text: changedText })}

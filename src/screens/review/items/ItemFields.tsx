@@ -14,6 +14,7 @@ import {
 } from '../../../domain/draft/itemEdits';
 import { SPACING } from '../../../theme/metrics';
 import { useItemErrorFormatter } from './useItemErrorFormatter';
+import { useSelectAllOnChange } from './useSelectAllOnChange';
 
 interface ItemFieldsProps {
   item: DraftItem;
@@ -38,6 +39,7 @@ export function ItemFields({
   const formatItemError = useItemErrorFormatter();
   const quantityRef = useRef<TextInput>(null);
   const unitPriceRef = useRef<TextInput>(null);
+  const lineTotalSelection = useSelectAllOnChange(item.id, item.lineTotalText);
   const { errors } = evaluateItem(item, currency);
   // An amount that is not typed yet is an error only in the list.
   const numberErrors = {
@@ -91,6 +93,7 @@ export function ItemFields({
             returnKeyType="next"
             submitBehavior="submit"
             value={item.lineTotalText}
+            selection={lineTotalSelection}
             isInvalid={numberErrors.lineTotal !== null}
             onChangeText={text => onChange(setLineTotal(item, text, currency))}
             onSubmitEditing={onSubmit}

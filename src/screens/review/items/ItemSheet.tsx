@@ -50,6 +50,7 @@ export function ItemSheet({ form, editor, item }: ItemSheetProps): ReactNode {
       nameRef.current?.focus();
     } else {
       editor.openItem(nextItem);
+      lineTotalRef.current?.focus();
     }
   }
 

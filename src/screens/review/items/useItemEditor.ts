@@ -13,12 +13,15 @@ import {
 } from '../../../domain/draft/itemEdits';
 import type { DraftForm } from '../useDraftForm';
 
+/** With its margin. Deleting an item of a receipt makes the banner appear in the footer. */
+const MISMATCH_BANNER_HEIGHT = 80;
+
 export interface ItemEditor {
   /** Undefined until the editor first opens. A new item joins the draft at its first change. */
   item: DraftItem | undefined;
   isNew: boolean;
   isVisible: boolean;
-  /** Stable across renders. */
+  /** Stable across renders, as `openNewItem` is. */
   openItem(item: DraftItem): void;
   openNewItem(): void;
   finishItem(item: DraftItem): void;
@@ -43,11 +46,11 @@ export function useItemEditor({ draft, editDraft }: DraftForm): ItemEditor {
   // Undo ends with this screen's focus: Split can remove a person to whom the item was assigned.
   useFocusEffect(useCallback(() => hideToast, [hideToast]));
 
-  function openNewItem(): void {
-    // The new item may take the last free position, which Undo would need.
+  const openNewItem = useCallback(() => {
+    // The new item can reach the item limit, after which Undo would be refused.
     hideToast();
     open({ item: createEmptyItem(), isNew: true });
-  }
+  }, [hideToast, open]);
 
   function deleteItem(item: DraftItem): void {
     const index = draft.items.indexOf(item);
@@ -59,6 +62,7 @@ export function useItemEditor({ draft, editDraft }: DraftForm): ItemEditor {
     const name = item.name.trim() || t('items.untitled', { number: index + 1 });
     showToast({
       message: t('items.deleted', { name }),
+      bottomOffset: draft.printedTotalText === '' ? 0 : MISMATCH_BANNER_HEIGHT,
       action: {
         label: t('common:actions.undo'),
         onPress: () => editDraft(current => upsertItem(current, item, index)),
