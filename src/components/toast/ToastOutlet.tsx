@@ -7,5 +7,7 @@ import { VisibleToastContext } from './ToastProvider';
 export function ToastOutlet({ edge }: { edge: ToastEdge }): ReactNode {
   const toast = useContext(VisibleToastContext);
   const isCovered = useSheetQueue().sheetIds.length > 0;
-  return toast && !isCovered && <ToastBar toast={toast} edge={edge} />;
+  return (
+    toast && !isCovered && <ToastBar toast={toast} edge={toast.edge ?? edge} />
+  );
 }

@@ -19,6 +19,8 @@ export interface Toast {
   action?: TextAction;
   /** Raises the toast by this many points, to clear a taller footer than usual. */
   bottomOffset?: number;
+  /** Moves the toast off a footer whose controls it would cover. */
+  edge?: 'top';
 }
 
 interface ToastControls {
