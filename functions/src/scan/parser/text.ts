@@ -18,6 +18,8 @@ const FOLDED_CHARACTERS = new Map(
   ),
 );
 
+export const LEADING_QUANTITY = /^\d{1,2}\s*\p{L}/u;
+
 /** Converts Thai and full-width digits, dashes and white space to their ASCII forms. */
 export function normalizeText(text: string): string {
   return (

@@ -36,11 +36,12 @@ const CLUES_BY_CURRENCY: Record<string, CurrencyClues> = {
   MYR: {
     mark: /\bRM(?![A-Za-z])/,
     locale:
-      /sdn\.? ?bhd|malaysia|kuala ?lumpur|selangor|johor|penang|\.com\.my|gst ?(?:id|summary)/i,
+      /sdn\.? ?bhd|malaysia|kuala ?lumpur|selangor|jalan|johor|penang|\.com\.my|gst ?(?:id|summary)/i,
   },
   IDR: {
     mark: /\bRp(?![a-z])/i,
-    locale: /indonesia|jakarta|\bbali\b|npwp|\bppn\b|\bpb-?1|pajak|kembali/i,
+    locale:
+      /indonesia|jalan|jakarta|\bbali\b|npwp|\bppn\b|\bpb-?1|pajak|kembali/i,
   },
   CAD: {
     mark: /\bCA?\$/,
@@ -55,7 +56,10 @@ const CLUES_BY_CURRENCY: Record<string, CurrencyClues> = {
   },
   NZD: { mark: /NZ\$/, locale: /auckland|\.co\.nz/i },
   JPY: { mark: /[¥円]/, locale: /[ぁ-ヿ]{2}|消費税|\.jp\b/ },
-  CNY: { mark: /\bRMB\b|人民币/, locale: /合计|总计|金额|微信|支付宝|\.cn\b/ },
+  CNY: {
+    mark: /¥|\bRMB\b|人民币/,
+    locale: /合计|总计|金额|微信|支付宝|\.cn\b/,
+  },
   TWD: { mark: /NT\$/, locale: /taipei|統一編號/i },
   KRW: { mark: /₩|\d원/, locale: /[가-힣]{2}|\.kr\b/ },
   VND: { mark: /₫|\dđ/, locale: /ha ?noi|ho chi minh|t[oổ]ng c[oộ]ng|\.vn\b/i },

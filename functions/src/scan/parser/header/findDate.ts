@@ -17,9 +17,9 @@ const MONTH_FIRST_CURRENCIES = new Set(['USD', 'CAD', 'PHP']);
 const YEAR_FIRST_CURRENCIES = new Set(['JPY', 'CNY', 'KRW', 'TWD']);
 
 /** OCR often joins the time to the date, so a date ends before a non-digit or a time. */
-const DATE_END = String.raw`(?=$|[^\d:]|\d{1,2}:\d\d)`;
+const DATE_END = String.raw`(?=$|[^\d:'’]|\d{1,3}:\d\d)`;
 const YEAR = String.raw`(?<year>2[05]\d\d|\d\d)${DATE_END}`;
-const MONTH_NAME = String.raw`(?<month>0ct|[\p{L}][\p{L}\p{M}.]{1,10}?|[ก-๎]{1,2}\. [ก-๎]\.)`;
+const MONTH_NAME = String.raw`(?<month>0ct|Ju1|[\p{L}][\p{L}\p{M}.]{1,10}?|[ก-๎]{1,2}\. [ก-๎]\.)`;
 const NUMERIC_DATE = new RegExp(
   String.raw`(\d{1,2}) ?([-/.]) ?(\d{1,2}) ?\2 ?${YEAR}(?![-/.]\d+[-/.])`,
   'g',
@@ -29,6 +29,8 @@ const UNAMBIGUOUS_DATES = [
   String.raw`(?<year>2[05]\d\d) ?[-/.年] ?(?<month>\d{1,2}) ?[-/.月] ?(?<day>\d{1,2})`,
   String.raw`(?<day>\d{1,2})(?:st|nd|rd|th)?[-/.\s]*${MONTH_NAME}[-/.,'\s]*(?:[พค]\.?ศ\.? ?)?${YEAR}`,
   String.raw`(?<!\p{L})${MONTH_NAME}[-/.\s]*(?<day>\d{1,2})(?:st|nd|rd|th)?[-/.,'’\s]+${YEAR}`,
+  // `Jul10'18` without its apostrophe.
+  String.raw`(?<![\p{L}\d])${MONTH_NAME}(?!20\d\d)(?<day>\d\d)${YEAR}`,
 ].map(source => new RegExp(source, 'giu'));
 
 const DATE_LABEL = /date|datum|tanggal|tarikh|fecha|วันที่/i;

@@ -7,6 +7,7 @@ import {
   extractTradingName,
   isPlausibleName,
   isStreetAddress,
+  removeLocality,
 } from './merchantName';
 
 interface Candidate {
@@ -19,7 +20,7 @@ const BUSINESS_WORDS = String.raw`restaurants?|restoran|ristorante|caf[eé]|coff
 const BUSINESS_WORD = new RegExp(BUSINESS_WORDS, 'i');
 /** A line that cannot stand alone, and so ends the name above it: `of Windsor`, `Bar & Grill`. */
 const NAME_CONTINUATION = new RegExp(
-  String.raw`^(?:(?:of|and|&) .*|(?:\W*(?:and|${BUSINESS_WORDS}))+\W*)$`,
+  String.raw`^(?:(?:of|and|&) .*|(?:[\s&]*(?:and|${BUSINESS_WORDS}))+\.?)$`,
   'i',
 );
 
@@ -33,6 +34,8 @@ const SCORES = {
   businessWord: 1,
   /** The name recurs on the receipt, as in a web address or a farewell. */
   repetition: 1.5,
+  /** The name spells out a logo of several lines above it. */
+  logoTranscript: 4,
   aboveAddress: 0.75,
   belowAddress: -2,
 };
@@ -62,12 +65,16 @@ export function findMerchant(
     const isRepeated = foldedTexts.some(
       (text, index) => index !== row.index && text.includes(foldedName),
     );
+    const logoLineCount = foldedTexts
+      .slice(0, row.index)
+      .filter(text => text.length > 3 && foldedName.includes(text)).length;
     return (
       SCORES.position * position +
       SCORES.height * Math.min(getHeight(box) / medianHeight, 2) +
       SCORES.confidence * box.confidence +
       SCORES.businessWord * Number(BUSINESS_WORD.test(row.text)) +
       SCORES.repetition * Number(isRepeated) +
+      SCORES.logoTranscript * Number(logoLineCount > 1) +
       SCORES.aboveAddress * Number(row.index === addressIndex - 1) +
       SCORES.belowAddress * Number(row.index > addressIndex)
     );
@@ -85,7 +92,16 @@ export function findMerchant(
     }))
     .sort((first, second) => second.score - first.score)
     .at(0);
-  return best ? getFullName(best, rows) : null;
+  if (best === undefined) {
+    return null;
+  }
+  const address = header
+    .flatMap(({ row, name }) => (isStreetAddress(name) ? row.text : []))
+    .join(' ');
+  return getFullName(
+    { row: best.row, name: removeLocality(best.name, address) },
+    rows,
+  );
 }
 
 function getFullName({ row, name }: Candidate, rows: ReceiptRow[]): string {

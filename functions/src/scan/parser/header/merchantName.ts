@@ -5,9 +5,9 @@ import { cleanName, countLetters, foldText } from '../text';
 const DOCUMENT_TITLE =
   /rece?[io]+pt|inv[o0]ice|\btax|\b(?:vat|gst|pos|reg|bill|check|copy)\b|duplicate|reprint|rechnung|beleg|ใบเสร็จ|ใบก[ำา]กับ|ใบแจ้ง|ภาษี/i;
 const ORDER_DETAIL =
-  /\b(?:table|date|number|dine ?in|take ?(?:out|away)|pick ?up)\b|^store|order|guest|cashier|server|delivery|shipping|\d:\d\d|โต๊ะ|คิว|พนักงาน|วันที่|เลข|รหัส|รายการ|จัดส่ง/i;
+  /\b(?:table|date|number|dine ?in|take ?(?:out|away)|pick ?up)\b|^store|order|guest|cashier|server|delivery|shipping|\d:\d\d|\d[-/]\d+[-/]\d|โต๊ะ|คิว|พนักงาน|วันที่|เลข|รหัส|รายการ|จัดส่ง/i;
 const COURTESY =
-  /welcome|thank|survey|feedback|chance to|\byour?\b|ขอบคุณ|ต้อนรับ/i;
+  /welcome|information|thank|survey|feedback|chance to|\byour?\b|ขอบคุณ|ต้อนรับ/i;
 const STREET_ADDRESS =
   /^\d{2,}[\s,/-]*[\p{L}\p{M}.]{2}.*\p{L}{2}|\p{L}[,. ]*\d{5}\b|\b(?:street|road|rd|ave|avenue|blvd|hwy|suite|floor|level|unit|lot|jalan|jln|soi)\b|\bno[.: ]+\d|ถนน|ซอย|แขวง|ตำบล|อำเภอ|ชั้น|ที่อยู่/iu;
 const CONTACT_DETAIL =
@@ -19,22 +19,31 @@ const NAME_AFFIXES = [
   /^.*?(?:welcome ?to|thank ?you ?for ?(?:visiting|choosing|(?:dining|shopping) ?(?:at|with))|ยินดีต้อนรับสู่)/i,
   // A leading or trailing legal form, or a labelled branch.
   /^(?:สาขา|(?:ชื่อ)?[บม]ริษัท|บจก\.?|หจก\.?)/,
-  /(?<=.{3})(?:สาขา|จ[ำา]กัด|\((?:thailand|ประเทศไทย|branch)|\bco\.?,? ?ltd).*/i,
+  /(?<=.{3})(?:สาขา|จ[ำา]กัด|\((?:thai|ประเทศไทย|branch)|\bco\.?,? ?ltd).*/i,
   // A store or registration number.
   /(?:#\s?\d+|\(#?\d[\w-]*\)|(?<=\p{L}) \d{3,})$/u,
   // A branch after a dash, or in Thai after a Latin name.
   /(?<=\w \w{3,}) ?- ?\p{L}{3,} \p{L}.*| - \p{L}.*/u,
   /(?<=[A-Za-z]{3}) [ก-๎].*/,
   // The operating company before a comma: `Siam Retail, Quick Mart`.
-  /^[A-Z ]{2,12}, ?(?!INC|LLC|LTD)(?=.*[a-z]{4})/,
+  /^[A-Z][A-Z\d ]{1,11}, ?(?!INC|LLC|LTD)(?=.*[a-z]{4})/,
 ];
 
 /** Returns the trading name in a line, without its branch, store number or legal form. */
 export function extractTradingName(text: string): string {
-  const cell = text.split('\t').find(part => countLetters(part) >= 3) ?? text;
+  // Widely spaced words are one name, but a date or an order number beside it is not.
+  const [firstCell = text, ...otherCells] = text
+    .split('\t')
+    .filter(cell => countLetters(cell) >= 3);
+  const words = [
+    firstCell,
+    ...otherCells.filter(
+      cell => /^[\p{L}' ]{4}[^:]*$/u.test(cell) && isPlausibleName(cell),
+    ),
+  ];
   const name = NAME_AFFIXES.reduce(
     (rest, affix) => rest.replace(affix, '').trim(),
-    cell,
+    words.join(' '),
   );
   return cleanName(name, MAX_MERCHANT_LENGTH);
 }
@@ -70,4 +79,16 @@ export function completeName(name: string, texts: string[]): string {
   return completions.some(word => foldText(word) === fragment)
     ? name
     : (completions[0] ?? name);
+}
+
+/** Removes a branch that `address` repeats: `Blue Heron Dover` at `1 Mill Lane, Dover`. */
+export function removeLocality(name: string, address: string): string {
+  const words = name.split(' ');
+  const localityIndex = words.findIndex(
+    (word, index) =>
+      index >= 2 &&
+      countLetters(word) >= 4 &&
+      foldText(address).includes(foldText(word)),
+  );
+  return localityIndex < 0 ? name : words.slice(0, localityIndex).join(' ');
 }

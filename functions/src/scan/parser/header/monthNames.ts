@@ -18,11 +18,16 @@ const MONTH_NAMES = [
 
 const MONTH_BY_NAME = new Map(
   MONTH_NAMES.flatMap((names, index) =>
-    names.split(' ').map(name => [foldText(name), index + 1] as const),
+    names.split(' ').map(name => [getMonthKey(name), index + 1] as const),
   ),
 );
 
 /** Returns the month's number from 1 to 12, or null if `name` is not a month. */
 export function parseMonthName(name: string): number | null {
-  return MONTH_BY_NAME.get(foldText(name)) ?? null;
+  return MONTH_BY_NAME.get(getMonthKey(name)) ?? null;
+}
+
+/** Folding drops the vowel mark that alone tells มี.ค. (March) from ม.ค. (January). */
+function getMonthKey(name: string): string {
+  return foldText(name.replace(/^ม[ิีึื]/, 'มม'));
 }

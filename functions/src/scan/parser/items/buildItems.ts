@@ -7,20 +7,23 @@ import type { Layout } from '../reading/chooseLayout';
 import type { ReceiptRow } from '../rows/receiptRow';
 
 import { findDoubtfulItems } from './findDoubtfulItems';
-import { groupItemRows } from './groupItemRows';
+import { groupItemRows, type ItemGroup } from './groupItemRows';
 import { cleanItemNames } from './itemName';
 import { findQuantity } from './quantity';
+
+/** Shorter sequences occur by chance among quantities. */
+const MIN_NUMBERED_COUNT = 4;
 
 export function buildItems(
   { reading, rows, format }: Layout,
   page: OcrPage,
 ): ScannedItem[] {
-  const items = groupItemRows(reading.entries, rows, format).map(group => {
-    const text = group.rows
-      .map(row => (row === group.entry.row ? row.description : row.text))
-      .join('\n');
-    return { ...group, ...findQuantity(text, group.entry.amount, format) };
-  });
+  const groups = groupItemRows(reading.entries, rows, format);
+  const texts = removeLineNumbers(groups.map(getItemText));
+  const items = groups.map((group, index) => ({
+    ...group,
+    ...findQuantity(texts[index], group.entry.amount, format),
+  }));
   const doubtfulItems = findDoubtfulItems(
     reading,
     new Set(
@@ -28,19 +31,36 @@ export function buildItems(
     ),
   );
   const names = cleanItemNames(items.map(item => item.remainder));
-  return items
-    .slice(0, MAX_ITEM_COUNT)
-    .map((item, index) => ({
-      name: names[index],
-      quantity: item.quantity,
-      unitPrice: Math.min(
-        item.unitPrice ?? computeUnitPrice(item.entry.amount, item.quantity),
-        MAX_AMOUNT,
-      ),
-      lineTotal: item.entry.amount,
-      needsReview: doubtfulItems.has(item.entry),
-      boundingBox: getBoundingBox(item.rows, page),
-    }));
+  return items.slice(0, MAX_ITEM_COUNT).map((item, index) => ({
+    name: names[index],
+    quantity: item.quantity,
+    unitPrice: Math.min(
+      item.unitPrice ?? computeUnitPrice(item.entry.amount, item.quantity),
+      MAX_AMOUNT,
+    ),
+    lineTotal: item.entry.amount,
+    needsReview: doubtfulItems.has(item.entry) || names[index] === '',
+    boundingBox: getBoundingBox(item.rows, page),
+  }));
+}
+
+/** Returns the item's rows without its line total, separated by line feeds. */
+function getItemText({ entry, rows }: ItemGroup): string {
+  return rows
+    .map(row => (row === entry.row ? row.description : row.text))
+    .join('\n');
+}
+
+/** Removes `1.`, `2.`, `3.` from a numbered list, where they would pass for quantities. */
+function removeLineNumbers(texts: string[]): string[] {
+  const numberedCount = texts.filter(
+    (text, index) => parseInt(text, 10) === index + 1,
+  ).length;
+  const isNumbered =
+    numberedCount >= MIN_NUMBERED_COUNT && numberedCount > texts.length / 2;
+  return isNumbered
+    ? texts.map(text => text.replace(/^\d{1,3}[.,)]?\s*/, ''))
+    : texts;
 }
 
 function getBoundingBox(rows: ReceiptRow[], page: OcrPage): BoundingBox {

@@ -1,12 +1,9 @@
+import { distance } from 'fastest-levenshtein';
 import type { Reading } from '../reading/chooseReading';
+import { findForcedEntries } from '../reading/findForcedEntries';
 import type { Entry } from '../reading/ledger';
-import { scoreRoles } from '../reading/roleScores';
-import { getPriceBox, hasKind } from '../rows/receiptRow';
+import { getPriceBox } from '../rows/receiptRow';
 
-/** A price whose reading presumes this much damage is reviewed even when the sums agree. */
-const MIN_DOUBTFUL_PENALTY = 2;
-/** A role that scores this low contradicts its row's label. */
-const MAX_DOUBTFUL_ROLE_SCORE = -2;
 const MIN_PRICE_CONFIDENCE = 0.9;
 
 /**
@@ -14,69 +11,40 @@ const MIN_PRICE_CONFIDENCE = 0.9;
  * `multipliedItems` are those whose printed quantity × unit price confirms them.
  */
 export function findDoubtfulItems(
-  { entries, isBalanced }: Reading,
+  reading: Reading,
   multipliedItems: Set<Entry>,
 ): Set<Entry> {
+  const { entries, areItemsConfirmed, discrepancy } = reading;
   const items = entries.filter(({ role }) => role === 'item');
-  const forcedItems = findForcedItems(entries, items);
-  const hasTotal = entries.some(({ role }) => role === 'total');
-  if (isBalanced || (hasTotal && matchesSubtotal(entries))) {
+  if (!entries.some(({ role }) => role === 'total')) {
+    return new Set(items);
+  }
+  // A row that was left out or made a discount has no flag of its own, so the item above takes it.
+  const forcedItems = findForcedEntries(entries).flatMap(
+    ({ row }) =>
+      items.findLast(item => item.row.index <= row.index) ?? items.slice(0, 1),
+  );
+  if (areItemsConfirmed) {
     return new Set(forcedItems);
   }
   const unconfirmedItems = items.filter(item => !multipliedItems.has(item));
-  const damagedItems = unconfirmedItems.filter(
-    ({ row, penalty }) =>
-      penalty > 0 || getPriceBox(row).confidence < MIN_PRICE_CONFIDENCE,
+  const suspectItems = unconfirmedItems.filter(item =>
+    isSuspect(item, discrepancy),
   );
-  if (!hasTotal) {
-    return new Set(items);
-  }
-  return new Set(
-    damagedItems.length > 0
-      ? [...damagedItems, ...forcedItems]
-      : unconfirmedItems,
-  );
+  return new Set([
+    ...forcedItems,
+    ...(suspectItems.length > 0 ? suspectItems : unconfirmedItems),
+  ]);
 }
 
-/** Finds the items at or just above a row that only the arithmetic forced into its role. */
-function findForcedItems(entries: Entry[], items: Entry[]): Entry[] {
-  const summaryIndex = entries.findIndex(
-    ({ role, row }) =>
-      role !== 'ignored' &&
-      role !== 'discount' &&
-      row.index > (items.at(-1)?.row.index ?? 0),
+/** True when the price is damaged, or one misread digit in it would explain `discrepancy`. */
+function isSuspect(
+  { row, amount, penalty }: Entry,
+  discrepancy: number,
+): boolean {
+  return (
+    penalty > 0 ||
+    getPriceBox(row).confidence < MIN_PRICE_CONFIDENCE ||
+    distance(String(amount), String(amount + discrepancy)) === 1
   );
-  return entries
-    .slice(0, summaryIndex < 0 ? undefined : summaryIndex)
-    .filter(
-      ({ row, role, penalty }) =>
-        (role === 'item' && penalty >= MIN_DOUBTFUL_PENALTY) ||
-        (!hasKind(row, 'subtotal', 'total') &&
-          (scoreRoles(row, 'items')[role] ?? -Infinity) <=
-            MAX_DOUBTFUL_ROLE_SCORE),
-    )
-    .flatMap(
-      ({ row }) =>
-        items.findLast(item => item.row.index <= row.index) ??
-        items.slice(0, 1),
-    );
-}
-
-/** True when a subtotal below the last item equals the items, with or without the rows between. */
-function matchesSubtotal(entries: Entry[]): boolean {
-  let itemSum = 0;
-  let balance = 0;
-  let isMatched = false;
-  for (const { role, amount } of entries) {
-    if (role === 'subtotal') {
-      isMatched ||= amount === itemSum || amount === balance;
-    } else if (role !== 'ignored') {
-      balance += amount;
-    }
-    if (role === 'item') {
-      itemSum += amount;
-      isMatched = false;
-    }
-  }
-  return isMatched;
 }

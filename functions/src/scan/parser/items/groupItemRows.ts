@@ -1,8 +1,8 @@
 /** Attaches to each item's priced row the rows that hold its name, quantity or wrapped text. */
+import type { AmountFormat } from '../amounts/amountFormat';
 import type { Entry } from '../reading/ledger';
-
-import type { AmountFormat } from '../rows/numerals';
-import type { ReceiptRow } from '../rows/receiptRow';
+import { isIndented } from '../rows/lines';
+import { hasLeadingQuantity, type ReceiptRow } from '../rows/receiptRow';
 import {
   getNameLength,
   isNameless,
@@ -17,6 +17,13 @@ export interface ItemGroup {
   rows: ReceiptRow[];
 }
 
+/** Decides whether `row` belongs to the group whose nearest row is `edgeRow`. */
+type RowTest = (row: ReceiptRow, edgeRow: ReceiptRow) => boolean;
+
+const ABOVE = -1;
+const BELOW = 1;
+/** `Large   x2`, as shopping apps print under a name. */
+const VARIANT_ROW = /\tx\d+$/;
 /** No receipt wraps its names at fewer characters. */
 const MIN_WRAP_LENGTH = 12;
 
@@ -28,65 +35,86 @@ export function groupItemRows(
   const groups: ItemGroup[] = entries
     .filter(entry => entry.role === 'item')
     .map(entry => ({ entry, rows: [entry.row] }));
-  const freeRows = new Map(rows.map(row => [row.index, row]));
-  entries
-    .filter(({ role }) => role !== 'ignored')
-    .forEach(({ row }) => freeRows.delete(row.index));
-
-  const getNeighbour = (
+  const usedIndexes = new Set(
+    entries
+      .filter(({ role }) => role !== 'ignored')
+      .map(({ row }) => row.index),
+  );
+  const getFreeRow = (index: number): ReceiptRow | undefined =>
+    usedIndexes.has(index) ? undefined : rows[index];
+  const attachRow = (
     group: ItemGroup,
-    step: number,
-  ): ReceiptRow | undefined =>
-    freeRows.get(group.rows[step < 0 ? 0 : group.rows.length - 1].index + step);
-  const attachNeighbour = (
-    group: ItemGroup,
-    step: number,
-    accepts: (row: ReceiptRow) => boolean,
+    side: number,
+    test: RowTest,
   ): boolean => {
-    const row = getNeighbour(group, step);
-    if (row === undefined || !accepts(row)) {
+    const edgeRow = group.rows[side === ABOVE ? 0 : group.rows.length - 1];
+    const row = getFreeRow(edgeRow.index + side);
+    if (row === undefined || !test(row, edgeRow)) {
       return false;
     }
-    group.rows = step < 0 ? [row, ...group.rows] : [...group.rows, row];
-    return freeRows.delete(row.index);
+    group.rows = side === ABOVE ? [row, ...group.rows] : [...group.rows, row];
+    usedIndexes.add(row.index);
+    return true;
   };
 
-  // A receipt prints all of its names on the same side of their prices.
+  // A receipt prints all of its names on the same side of their prices, usually above.
   const namelessGroups = groups.filter(({ entry }) => isNameless(entry.row));
-  const countNames = (step: number): number =>
+  const hasNamesAt = (side: number): boolean =>
     namelessGroups
-      .map(group => getNeighbour(group, step))
-      .filter(row => row && isNameRow(row)).length;
-  const nameStep =
-    countNames(1) === namelessGroups.length &&
-    countNames(-1) < namelessGroups.length
-      ? 1
-      : -1;
+      .map(({ entry }) => getFreeRow(entry.row.index + side))
+      .every(row => row && isNameRow(row));
+  const nameSide = hasNamesAt(BELOW) && !hasNamesAt(ABOVE) ? BELOW : ABOVE;
   for (const group of namelessGroups) {
     // A code, variant or quantity can have a row of its own between the name and the price.
-    attachNeighbour(group, nameStep, isNameless);
-    attachNeighbour(group, nameStep, isNameRow);
+    attachRow(
+      group,
+      nameSide,
+      row => isNameless(row) || VARIANT_ROW.test(row.text),
+    );
+    attachRow(group, nameSide, isNameRow);
   }
 
   const wrapLength = Math.max(
     MIN_WRAP_LENGTH,
     ...groups.flatMap(group => group.rows.map(getNameLength)),
   );
+  const continuesName: RowTest = (row, edgeRow) =>
+    !row.text.includes('\t') && isWrappedName(edgeRow, row, wrapLength);
+
   for (const group of groups) {
-    const isFactorRow = (row: ReceiptRow): boolean =>
-      isNameless(row) &&
-      (findProduct(row.text, group.entry.amount, format) ??
-        findUnitPrice(row.text, group.entry.amount, format)) !== null;
-    attachNeighbour(
-      group,
-      1,
-      row =>
-        !row.text.includes('\t') &&
-        isWrappedName(group.rows[group.rows.length - 1], row, wrapLength),
-    );
-    if (!attachNeighbour(group, -1, isFactorRow)) {
-      attachNeighbour(group, 1, isFactorRow);
+    attachRow(group, ABOVE, startsName);
+    if (attachRow(group, BELOW, continuesName)) {
+      attachRow(group, BELOW, continuesName);
+    }
+    const holdsFactors: RowTest = row =>
+      isFactorRow(row, group.entry.amount, format);
+    if (!attachRow(group, ABOVE, holdsFactors)) {
+      attachRow(group, BELOW, holdsFactors);
     }
   }
   return groups;
+}
+
+/** True when `row` has the quantity and the start of a name that ends beside the price in `pricedRow`. */
+function startsName(row: ReceiptRow, pricedRow: ReceiptRow): boolean {
+  return (
+    isNameRow(row) &&
+    hasLeadingQuantity(row) &&
+    !hasLeadingQuantity(pricedRow) &&
+    getNameLength(row) >= MIN_WRAP_LENGTH &&
+    isIndented(pricedRow, row)
+  );
+}
+
+/** True for a row such as `2 @ 3.50` that accounts for `lineTotal`. */
+function isFactorRow(
+  row: ReceiptRow,
+  lineTotal: number,
+  format: AmountFormat,
+): boolean {
+  return (
+    isNameless(row) &&
+    (findProduct(row.text, lineTotal, format) ??
+      findUnitPrice(row.text, lineTotal, format)) !== null
+  );
 }

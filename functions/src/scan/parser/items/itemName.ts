@@ -1,33 +1,41 @@
 import { MAX_ITEM_NAME_LENGTH } from '../../../../../src/domain/limits';
+import { QUANTITY_UNIT } from '../amounts/numerals';
 import { getHeight, getMainBox } from '../rows/lines';
 import { hasKind, type ReceiptRow } from '../rows/receiptRow';
 import { cleanName, countLetters } from '../text';
 
-/** A column that holds only a stock code such as `GTG02`, or only units such as `qt x`. */
-const CODE_OR_UNIT_CELL =
-  /^[A-Z]{1,4}[- ]?\d[\d.]+$|^(?:[^\p{L}]|x|ea|each|qty?|kg|lbs?|pcs?|กก|ชิ้น)*$/u;
-const BARCODE = /\d{6,}/g;
-/** A menu or tax code before the name: `(T02)`, `B1`, `A12.` or a single letter. */
+/** A column that holds only a stock code, such as `GTG02`. */
+const CODE_CELL = /^[A-Z]{1,4}[- ]?\d[\d.]+[A-Z]{0,3}$/;
+const UNIT_OR_SIGN = new RegExp(
+  String.raw`(?<!\p{L})(?:${QUANTITY_UNIT}|(?:x|rp|rm)(?![a-z]))`,
+  'giu',
+);
+/** A barcode, a bracketed menu code such as `(T02)`, or the `x` of an unread quantity. */
+const NON_NAME_TEXT = /\+?\d{6,}|^\s*(?:\([A-Z]{1,3}\d{1,3}\)|[xX×] )/g;
+/** A menu or tax code before the name: `B1`, `A12.`, `130`, `#` or a single letter. */
 const LEADING_CODE =
-  /^(?:\([A-Z]{1,3}\d{1,3}\)|[A-Z]{1,3}\d{1,3}[. ]|\p{L}[ #])\s*(?=.*\p{L}{2})/u;
+  /^(?:[A-Z]{1,3}\d{1,3}[. ]|\d{2,5}(?= |\p{L}{3})|\p{L}?#|\p{L} )\s*(?=.*\p{L}{2})/u;
 /** Modifiers start with a bullet, a count or an instruction; wrapped names do not. */
 const MODIFIER_START =
-  /^(?:[-*+>:#•.]|\d+\s?\p{L}{3}|(?:no|add|with|extra|less)\b|ไม่|เพิ่ม|หวาน)/iu;
+  /^(?:[-*+>:#•.]|\d+\s?\p{L}{3}|(?:no|add|extra|less)\b|ไม่|เพิ่ม|หวาน)/iu;
 /** In text heights. A modifier is indented by at least a character. */
 const MAX_WRAP_INDENT = 0.4;
 
 /** Returns the columns of `text` that hold words, joined by spaces. */
 export function extractWords(text: string): string {
   return text
-    .replace(BARCODE, '')
+    .replace(NON_NAME_TEXT, '')
     .split(/[\t\n]/)
     .map(cell => cell.trim())
-    .filter(
-      cell =>
-        (countLetters(cell) > 1 || /\p{Script=Han}/u.test(cell)) &&
-        !CODE_OR_UNIT_CELL.test(cell),
-    )
+    .filter(hasWord)
     .join(' ');
+}
+
+function hasWord(cell: string): boolean {
+  const isWord =
+    countLetters(cell.replace(UNIT_OR_SIGN, '')) > 1 ||
+    /\p{Script=Han}/u.test(cell);
+  return isWord && !CODE_CELL.test(cell);
 }
 
 /** Cleans a receipt's item names. A leading code is removed only where most items have one. */

@@ -1,11 +1,12 @@
 import { MAX_QUANTITY } from '../../../../../src/domain/limits';
+import { type AmountFormat, getPrintedUnit } from '../amounts/amountFormat';
 import {
-  type AmountFormat,
   findNumerals,
-  getPrintedUnit,
   type Numeral,
   parseNumeral,
-} from '../rows/numerals';
+  parseQuantityNumeral,
+  QUANTITY_UNIT,
+} from '../amounts/numerals';
 
 export interface QuantityMatch {
   quantity: number;
@@ -17,14 +18,16 @@ export interface QuantityMatch {
 
 /** A larger count without a unit price or marker is more likely part of the name or a code. */
 const MAX_UNMARKED_QUANTITY = 50;
-const UNIT = String.raw`(?:kg|lbs?|g|l|pcs?|ea|each|qty?|units?|stk|x)(?![a-z])|กก\.?|ชิ้น`;
+
 /** The multiplication sign or currency mark before a factor, and the unit after it. */
 const FACTOR_PREFIX =
   /(?:[(@×*à]|\b(?:x|a|qty:?)|x(?=$))?\s*(?:\p{Sc}|\b(?:Rp\.?|RM|[BSf](?=$)))?\s*$/iu;
 const FACTOR_SUFFIX = new RegExp(
-  String.raw`^\s*[€฿]?(?:/?\s*(?:${UNIT}))?\s*[×*=)]?`,
+  String.raw`^\s*[€฿]?(?:/?\s*(?:${QUANTITY_UNIT}|[glx]\b))?\s*[×*=)]?`,
   'iu',
 );
+/** Numerals that belong to the name: `1/4` and `180 ml`. */
+const SIZE = /\b\d\/\d\b|\d+ ?(?:ml|oz|มล)/gi;
 /** `2 x Tea`, `Tea x2`, `Qty: 2` and `2 ชิ้น`. */
 const MARKED_QUANTITIES = [
   /^(\d{1,3}) ?(?:[x×*]|X(?![A-Za-z]))/,
@@ -75,8 +78,7 @@ export function findProduct(
   const numerals = findFactors(text);
   const matches = numerals.flatMap(quantityNumeral =>
     numerals.flatMap(priceNumeral => {
-      const quantity =
-        (parseNumeral(quantityNumeral.text, 3)?.amount ?? 0) / 1000;
+      const quantity = parseQuantityNumeral(quantityNumeral.text);
       const price = parseNumeral(priceNumeral.text, format.exponent);
       const tolerance = Number.isInteger(quantity) ? 0 : getPrintedUnit(format);
       const isProduct =
@@ -147,9 +149,8 @@ export function findUnitPrice(
   return null;
 }
 
-/** Lists the numerals in `text`, except the parts of a fraction such as `1/4`. */
 function findFactors(text: string): Numeral[] {
-  return findNumerals(text.replace(/\b\d\/\d\b/g, '   '));
+  return findNumerals(text.replace(SIZE, size => ' '.repeat(size.length)));
 }
 
 function removeFactors(text: string, factors: Numeral[]): string {

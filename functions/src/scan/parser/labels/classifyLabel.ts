@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { foldText } from '../text';
+import { foldText, LEADING_QUANTITY } from '../text';
 import type { LabelKind, TermKind } from './labelKind';
 import { VOCABULARIES } from './vocabulary';
 
@@ -8,7 +8,7 @@ interface Term {
   kinds: TermKind[];
   /** The number of misread characters that a match may contain. */
   maxErrorCount: number;
-  /** What a match must span. Short Latin terms occur by chance inside words and names. */
+  /** What a match must span. Short terms occur by chance inside words and names. */
   scope: 'anywhere' | 'word' | 'label';
 }
 
@@ -28,7 +28,6 @@ const TERM_PENALTY = 0.5;
 const MIN_COVERAGE = 0.7;
 /** Letters, with the digits that OCR puts inside words such as `T0TAL`. */
 const WORD = /[\p{L}\p{M}]+(?:[015][\p{L}\p{M}]+)*/gu;
-const LEADING_QUANTITY = /^\d{1,2}\s*\p{L}/u;
 
 const TERMS_BY_INITIAL = indexTerms();
 
@@ -42,14 +41,14 @@ export function classifyLabel(label: string): LabelKind[] {
     boundaries.add(text.length);
   }
   const cover = coverWithTerms(text, boundaries);
-  const kinds: LabelKind[] = [...new Set(cover.kinds)];
+  const kinds: LabelKind[] = [...cover.kinds];
   if (
     cover.coveredLength < MIN_COVERAGE * text.length ||
     (kinds.length > 0 && LEADING_QUANTITY.test(label))
   ) {
     kinds.push('name');
   }
-  return kinds.length === 0 ? ['blank'] : kinds;
+  return kinds.length === 0 ? ['blank'] : [...new Set(kinds)];
 }
 
 /** Indexes each term by its first two characters, since OCR may have misread or lost the first. */
@@ -82,11 +81,14 @@ function createTerm(text: string, kinds: TermKind[]): Term {
   const maxErrorCount = FUZZY_TERM_LENGTHS.filter(
     length => text.length >= length,
   ).length;
-  if (maxErrorCount > 0 || !/^[a-z]+$/.test(text)) {
-    return { text, kinds, maxErrorCount, scope: 'anywhere' };
+  return { text, kinds, maxErrorCount, scope: getScope(text, kinds) };
+}
+
+function getScope(text: string, kinds: TermKind[]): Term['scope'] {
+  if (/^[a-z]{1,2}$/.test(text) && kinds.length > 0) {
+    return 'label';
   }
-  const isInitialism = text.length <= 2 && kinds.length > 0;
-  return { text, kinds, maxErrorCount, scope: isInitialism ? 'label' : 'word' };
+  return /^(?:[a-z]{1,4}|[ก-ไ]{1,2})$/.test(text) ? 'word' : 'anywhere';
 }
 
 /** Finds the best set of terms that do not overlap, by dynamic programming over end indexes. */
@@ -144,10 +146,18 @@ function matchTerm(
   if (term.maxErrorCount === 0 || !boundaries.has(startIndex)) {
     return null;
   }
-  const endIndex =
-    [exactEnd, exactEnd - 1, exactEnd + 1].find(index =>
-      boundaries.has(index),
-    ) ?? exactEnd;
+  const wordEnd = [exactEnd, exactEnd - 1, exactEnd + 1].find(index =>
+    boundaries.has(index),
+  );
+  // Thai has no spaces between words. In Latin text, `chick` in `chicken` is not a misread `check`.
+  if (
+    wordEnd === undefined &&
+    term.maxErrorCount === 1 &&
+    /[a-z]/.test(term.text)
+  ) {
+    return null;
+  }
+  const endIndex = wordEnd ?? exactEnd;
   const errorCount = distance(term.text, text.slice(startIndex, endIndex));
   return endIndex <= text.length && errorCount <= term.maxErrorCount
     ? { endIndex, errorCount }

@@ -13,8 +13,10 @@ export type TermKind =
   | 'change'
   /** An amount that other rows may already contain: a group subtotal, unit price or modifier. */
   | 'breakdown'
-  /** Ids, counts, loyalty points, savings summaries and suggested tips. */
+  /** Ids, counts, loyalty points and savings summaries. */
   | 'note'
+  /** The start of a table of suggested tips. */
+  | 'tipGuide'
   /** A column heading. */
   | 'heading'
   /** An item's name. Also any text that no term explains, which may be a misread label. */
@@ -26,8 +28,14 @@ export type LabelKind =
   | 'blank'
   /** A price with a minus sign or parentheses. */
   | 'negative'
+  /** A row with a percentage. */
+  | 'percentage'
   /** A price that equals the sum of the rows directly above or below it. */
   | 'groupSum'
+  /** A row under an item, whose price that item may already contain. */
+  | 'modifier'
+  /** A row whose position and size suit sales tax, although its label does not. */
+  | 'unreadTax'
   /** A price to the left of the price column, such as a unit price under a name. */
   | 'outsideColumn';
 

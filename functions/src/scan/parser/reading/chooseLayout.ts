@@ -1,9 +1,10 @@
+import { type AmountFormat, detectAmountFormat } from '../amounts/amountFormat';
 import type { Line } from '../rows/lines';
-import { type AmountFormat, detectAmountFormat } from '../rows/numerals';
-import { hasKind, type ReceiptRow } from '../rows/receiptRow';
 import { readRows } from '../rows/readRows';
+import { hasKind, type ReceiptRow } from '../rows/receiptRow';
 import { listShiftedLines } from '../rows/shiftPrices';
 import { chooseReading, type Reading } from './chooseReading';
+import { findForcedEntries } from './findForcedEntries';
 
 /** One way to divide a page into rows and amounts, with its best reading. */
 export interface Layout {
@@ -12,43 +13,78 @@ export interface Layout {
   reading: Reading;
 }
 
+/** Enough for a receipt whose labels mean what they say. */
+const NARROW_BEAM_WIDTH = 24;
+/** The wide search keeps this many ledgers over all rows, so that its time is bounded. */
+const WIDE_SEARCH_BUDGET = 20_000;
 /** The score by which another layout must beat the page as it was recognised. */
-const MIN_ALTERNATIVE_GAIN = 4;
-/** Each alternative repeats the search, so a very long page gets none. */
-const MAX_ALTERNATIVE_LINE_COUNT = 150;
+const MIN_ALTERNATIVE_GAIN = 3;
 
 /**
- * Reads the page as recognised. Unless that balances with a labelled total, it
- * also tries whole-number prices and prices that are one line off.
+ * Reads the page as recognised. Unless the result is beyond doubt, it searches
+ * more widely, and also tries whole-number prices and other orders of the rows.
  */
 export function chooseLayout(lines: Line[], currency: string): Layout {
-  const format = detectAmountFormat(lines, currency);
-  const layout = readLayout(lines, format);
-  const { entries, isBalanced, score } = layout.reading;
-  const hasLabelledTotal = entries.some(
-    ({ role, row }) => role === 'total' && hasKind(row, 'total'),
+  const format = detectAmountFormat(
+    lines.map(line => line.text),
+    currency,
   );
-  if (
-    (isBalanced && hasLabelledTotal) ||
-    lines.length > MAX_ALTERNATIVE_LINE_COUNT
-  ) {
+  const layout = readLayout(lines, format);
+  if (isBeyondDoubt(layout.reading)) {
     return layout;
   }
+  const { rows } = layout;
+  const reading = chooseReading(
+    rows,
+    format,
+    Math.ceil(WIDE_SEARCH_BUDGET / rows.length),
+  );
   const alternatives = [
     readLayout(lines, { ...format, decimalCount: 0 }),
-    ...listShiftedLines(lines).map(shiftedLines =>
-      readLayout(shiftedLines, format),
+    ...[...listShiftedLines(rows), ...moveLeadingTotal(rows, reading)].map(
+      otherLines => readLayout(otherLines, format),
     ),
   ]
     .filter(
-      ({ reading }) =>
-        reading.isBalanced && reading.score >= score + MIN_ALTERNATIVE_GAIN,
+      other =>
+        other.reading.areItemsConfirmed &&
+        hasLabelledTotal(other.reading) &&
+        other.reading.score >= reading.score + MIN_ALTERNATIVE_GAIN,
     )
     .sort((first, second) => second.reading.score - first.reading.score);
-  return alternatives[0] ?? layout;
+  return alternatives[0] ?? { rows, format, reading };
 }
 
 function readLayout(lines: Line[], format: AmountFormat): Layout {
   const rows = readRows(lines, format);
-  return { rows, format, reading: chooseReading(rows, format) };
+  return {
+    rows,
+    format,
+    reading: chooseReading(rows, format, NARROW_BEAM_WIDTH),
+  };
+}
+
+/** E-receipts can print the total first. Lists the page with that total last, if no item precedes it. */
+function moveLeadingTotal(rows: ReceiptRow[], { entries }: Reading): Line[][] {
+  const first = entries.find(
+    ({ role, row }) => role === 'item' || hasKind(row, 'total'),
+  );
+  return first && first.role !== 'item'
+    ? [[...rows.filter(row => row !== first.row), first.row]]
+    : [];
+}
+
+function isBeyondDoubt(reading: Reading): boolean {
+  return (
+    reading.isBalanced &&
+    hasLabelledTotal(reading) &&
+    reading.entries.every(({ role }) => role !== 'unnamedCharge') &&
+    findForcedEntries(reading.entries).length === 0
+  );
+}
+
+function hasLabelledTotal({ entries }: Reading): boolean {
+  return entries.some(
+    ({ role, row }) => role === 'total' && hasKind(row, 'total'),
+  );
 }

@@ -1,4 +1,5 @@
-import type { AmountCandidate } from '../rows/price';
+import { type AmountFormat, getPrintedUnit } from '../amounts/amountFormat';
+import type { AmountCandidate } from '../amounts/candidates';
 import { hasKind, type PricedRow } from '../rows/receiptRow';
 
 /** What a priced row contributes to the bill. */
@@ -34,6 +35,8 @@ export interface Ledger {
   checkedBalance: number | null;
   /** The number of independent printed sums that this reading reproduces. */
   checkCount: number;
+  /** True when a printed sum below the last item agrees with the items. */
+  areItemsConfirmed: boolean;
   /** Printed minus computed, at the first sum that disagreed; otherwise 0. */
   discrepancy: number;
   /** The sum of the entries' scores. */
@@ -49,43 +52,48 @@ export const EMPTY_LEDGER: Ledger = {
   balance: 0,
   checkedBalance: null,
   checkCount: 0,
+  areItemsConfirmed: false,
   discrepancy: 0,
   score: 0,
 };
 
-/** Returns `ledger` after `entry`. Sums agree when they differ by at most `tolerance`. */
+/** Returns the state after `entry`, which adds `score`. */
 export function appendEntry(
   ledger: Ledger,
   entry: Entry,
   score: number,
-  tolerance: number,
+  format: AmountFormat,
 ): Ledger {
-  const next = {
-    ...ledger,
+  const { role, amount } = entry;
+  const isItem = role === 'item';
+  const next: Ledger = {
     previous: ledger,
     entry,
+    section: getNextSection(ledger, entry),
+    itemSum: ledger.itemSum + (isItem ? amount : 0),
+    taxSum: ledger.taxSum + (role === 'tax' ? amount : 0),
+    balance: ledger.balance + amount,
+    checkedBalance: isItem ? null : ledger.checkedBalance,
+    checkCount: isItem ? 0 : ledger.checkCount,
+    areItemsConfirmed: !isItem && ledger.areItemsConfirmed,
+    discrepancy: ledger.discrepancy,
     score: ledger.score + score,
   };
-  const { role, amount } = entry;
-  if (role === 'subtotal' || role === 'total') {
-    return Object.assign(next, checkSum(ledger, entry, tolerance));
-  }
-  if (role === 'ignored') {
-    return next;
-  }
-  next.balance += amount;
-  if (role === 'item') {
-    next.section = 'items';
-    next.itemSum += amount;
-    next.checkedBalance = null;
-    next.checkCount = 0;
-  } else if (role !== 'discount' && ledger.section === 'items') {
-    next.section = 'summary';
-  }
-  if (role === 'tax') {
-    next.taxSum += amount;
-  }
-  return next;
+  return role === 'subtotal' || role === 'total'
+    ? Object.assign(next, checkSum(ledger, entry, format))
+    : next;
+}
+
+/** True when `amount` is the balance. Items add up exactly, but a percentage rounds the last digit. */
+export function matchesBalance(
+  amount: number,
+  { balance, itemSum, entry }: Ledger,
+  format: AmountFormat,
+): boolean {
+  const unit = getPrintedUnit(format);
+  const roundingError = amount % unit === 0 ? unit : 1;
+  const isExact = balance === itemSum || entry?.role === 'rounding';
+  return Math.abs(amount - balance) <= (isExact ? 0 : roundingError);
 }
 
 /** Returns the entries from the top of the receipt down. */
@@ -107,27 +115,41 @@ export function listEntries(ledger: Ledger): Entry[] {
  */
 function checkSum(
   ledger: Ledger,
-  { row, role, amount }: Entry,
-  tolerance: number,
+  { role, amount }: Entry,
+  format: AmountFormat,
 ): Partial<Ledger> {
-  const section = hasKind(row, 'total') ? 'totalled' : 'summary';
-  const isBalance = Math.abs(amount - ledger.balance) <= tolerance;
+  const { balance, checkedBalance, discrepancy } = ledger;
+  const isBalance = matchesBalance(amount, ledger, format);
   // A subtotal may leave out the discounts and charges that are printed above it.
-  const isItemSum = role === 'subtotal' && amount === ledger.itemSum;
-  if (isBalance || isItemSum) {
+  if (isBalance || (role === 'subtotal' && amount === ledger.itemSum)) {
     const isNewCheck = isBalance
-      ? ledger.checkedBalance !== ledger.balance
-      : ledger.checkedBalance === null;
+      ? checkedBalance !== balance
+      : checkedBalance === null;
     return {
-      section,
-      checkedBalance: isBalance ? ledger.balance : amount,
+      balance,
+      checkedBalance: isBalance ? balance : amount,
       checkCount: ledger.checkCount + Number(isNewCheck),
+      areItemsConfirmed: discrepancy === 0,
     };
   }
   return {
-    section,
     balance: amount,
     checkedBalance: amount,
-    discrepancy: ledger.discrepancy || amount - ledger.balance,
+    discrepancy: discrepancy || amount - balance,
   };
+}
+
+function getNextSection(
+  { section }: Ledger,
+  { row, role }: Entry,
+): Ledger['section'] {
+  if (role === 'item') {
+    return 'items';
+  }
+  if (role === 'subtotal') {
+    return hasKind(row, 'total') ? 'totalled' : 'summary';
+  }
+  return section === 'items' && role !== 'discount' && role !== 'ignored'
+    ? 'summary'
+    : section;
 }

@@ -4,28 +4,39 @@
  */
 import type { LabelKind } from '../labels/labelKind';
 import { getPriceCertainty, hasKind, type PricedRow } from '../rows/receiptRow';
-import type { Ledger, Role } from './ledger';
+import type { Role } from './ledger';
 
 /** A role that is absent is impossible. */
 export type RoleScores = Partial<Record<Role, number>>;
 
 const SCORES_BY_KIND: Record<LabelKind, RoleScores> = {
-  name: { item: 1, ignored: -6, subtotal: -3, total: -3, discount: -8 },
+  name: {
+    item: 1,
+    ignored: -6,
+    subtotal: -3,
+    total: -3,
+
+    discount: -8,
+  },
   blank: { item: -0.5, ignored: -1, subtotal: -1, total: -2 },
   negative: { discount: 1 },
-  groupSum: { ignored: -0.5 },
-  outsideColumn: { ignored: 1.25, discount: -2 },
-  breakdown: { item: 0.5, ignored: 0, subtotal: -1, total: -2 },
+  percentage: { ignored: -2, unnamedCharge: -2.25, discount: -3 },
+  groupSum: { subtotal: 0, ignored: -0.5 },
+  modifier: { ignored: 0 },
+  unreadTax: { unnamedCharge: 1.5 },
+  outsideColumn: { ignored: 0 },
+  breakdown: { item: 0, ignored: 0.25, subtotal: -1, total: -2 },
   subtotal: { subtotal: 0, total: 0, ignored: -2 },
   total: { total: 4, subtotal: 0, ignored: -3 },
-  taxBase: { ignored: 0, subtotal: 0, total: -3, item: -0.5 },
+  taxBase: { ignored: 0, subtotal: 0, total: -3 },
   tax: { tax: 1.5, ignored: 0, item: -4 },
   serviceCharge: { serviceCharge: 1.5, ignored: -1, item: -2 },
   discount: { discount: 1.5, ignored: -0.5, item: -2 },
   rounding: { rounding: 1.5, ignored: 0, total: 0, subtotal: -1, item: -4 },
-  payment: { ignored: 0, total: -2, item: -2 },
-  change: { ignored: 0, item: -2 },
+  payment: { ignored: 0, total: -2 },
+  change: { ignored: 0 },
   note: { ignored: 0, item: -2, discount: -2, subtotal: -2, total: -3 },
+  tipGuide: { ignored: 0 },
   heading: { ignored: 0, item: -1, subtotal: -1, total: -3 },
 };
 
@@ -33,8 +44,8 @@ const SCORES_BY_KIND: Record<LabelKind, RoleScores> = {
 const UNREAD_LABEL_SCORES: RoleScores = {
   ignored: -1,
   subtotal: -1,
-  rounding: -1.5,
-  unnamedCharge: -2,
+  rounding: -1.25,
+  unnamedCharge: -1.5,
   discount: -2,
   total: -2,
   item: -3,
@@ -56,20 +67,16 @@ const AMBIGUOUS_KINDS = new Set<LabelKind>([
 const AMBIGUOUS_TERM_PENALTY = 1;
 /** The first term leads: `Service charge incl. GST` is not tax. */
 const LATER_TERM_PENALTY = 0.05;
-/** A dash beside an item's price is sometimes a stain or a pen mark. */
-const NEGATIVE_ITEM_PENALTY = 2.5;
-/** A voucher below the total is a means of payment. */
-const LATE_DISCOUNT_PENALTY = 4;
+/** These kinds count against an item without ruling it out: a minus sign can be a pen mark. */
+const UNLIKELY_ITEM_KINDS: LabelKind[] = ['negative', 'outsideColumn'];
+const UNLIKELY_ITEM_PENALTY = 1.5;
 
-export function scoreRoles(
-  row: PricedRow,
-  section: Ledger['section'],
-): RoleScores {
+export function scoreRoles(row: PricedRow, isBelowItems: boolean): RoleScores {
   const scores: RoleScores = {};
   for (const [index, kind] of row.kinds.entries()) {
     const isUnexplained = kind === 'name' || kind === 'blank';
     const kindScores =
-      isUnexplained && section !== 'items'
+      isUnexplained && isBelowItems
         ? UNREAD_LABEL_SCORES
         : SCORES_BY_KIND[kind];
     const isAmbiguous = AMBIGUOUS_KINDS.has(kind) && hasKind(row, 'name');
@@ -79,12 +86,10 @@ export function scoreRoles(
       scores[role] = Math.max(scores[role] ?? -Infinity, score - penalty);
     }
   }
-  if (scores.item !== undefined && row.price.isNegative) {
-    scores.item -= NEGATIVE_ITEM_PENALTY;
+  if (scores.item !== undefined && hasKind(row, ...UNLIKELY_ITEM_KINDS)) {
+    scores.item -= UNLIKELY_ITEM_PENALTY;
   }
-  if (scores.discount !== undefined && section === 'totalled') {
-    scores.discount -= LATE_DISCOUNT_PENALTY;
-  }
+
   scores.ignored = (scores.ignored ?? 0) * getPriceCertainty(row);
   return scores;
 }

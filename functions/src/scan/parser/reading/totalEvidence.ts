@@ -56,11 +56,11 @@ function supersedesTotal(
   const repeatsAmount =
     laterRow.amounts.includes(amount) ||
     laterRow.price.candidates.some(candidate => candidate.amount === amount);
-  if (
-    repeatsAmount ||
-    getPriceCertainty(laterRow) === 0 ||
-    hasKind(laterRow, 'taxBase', 'note')
-  ) {
+  // A damaged numeral counts only if it reads as an amount of about the same size.
+  const isAmount =
+    getPriceCertainty(laterRow) > 0 ||
+    Math.abs(getAmount(laterRow) - amount) < amount / 3;
+  if (repeatsAmount || !isAmount || hasKind(laterRow, 'taxBase', 'note')) {
     return false;
   }
   if (hasKind(laterRow, 'total')) {

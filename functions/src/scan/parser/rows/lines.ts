@@ -16,6 +16,8 @@ const MAX_LINE_LENGTH = 160;
 const MIN_SHORT_BOX_CONFIDENCE = 0.6;
 /** A gap above this many text heights separates two columns. */
 const MIN_COLUMN_GAP = 0.6;
+/** In text heights: about one character. */
+const MIN_INDENT = 0.45;
 const TRAILING_AMOUNT = /\d[.,]\d{2,3}[^\d%]{0,4}$/;
 /** Fewer amounts than this do not show where the price column is. */
 const MIN_COLUMN_SIZE = 3;
@@ -53,6 +55,13 @@ export function createLine(boxes: TextBox[]): Line {
 
 export function getHeight(box: TextBox): number {
   return box.bottom - box.top;
+}
+
+export function isIndented(line: Line, reference: Line): boolean {
+  return (
+    line.boxes[0].left - reference.boxes[0].left >
+    MIN_INDENT * getHeight(getLastBox(line))
+  );
 }
 
 export function getLastBox(line: Line): TextBox {

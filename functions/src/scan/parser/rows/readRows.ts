@@ -1,16 +1,14 @@
 import { classifyLabel } from '../labels/classifyLabel';
-import type { LabelKind } from '../labels/labelKind';
-import { getHeight, type Line } from './lines';
+import type { AmountFormat } from '../amounts/amountFormat';
 import {
-  type AmountFormat,
   findNumerals,
   parseNumeral,
   repairNumerals,
-} from './numerals';
-import { findPrice, type Price } from './price';
+} from '../amounts/numerals';
+import { findPrice, type Price } from '../amounts/price';
+import { listLayoutKinds } from './layoutKinds';
+import type { Line } from './lines';
 import {
-  getAmount,
-  getPriceBox,
   getPriceCertainty,
   hasAmount,
   hasKind,
@@ -18,48 +16,64 @@ import {
   type ReceiptRow,
 } from './receiptRow';
 
-const PERCENTAGE = /(\d{1,2}(?:[.,]\d{1,3})?) ?%/;
-/** In text heights: how far a column's right edges vary, and how far left of it a price is outside. */
-const COLUMN_TOLERANCE = 1;
-const MIN_OUTSIDE_OFFSET = 2.5;
-/** The number of prices on each side of a row that locate the column, which drifts on tilted paper. */
-const COLUMN_NEIGHBOUR_COUNT = 4;
-/** The longest run of prices that is tested as the parts of a group subtotal. */
-const MAX_GROUP_SIZE = 30;
+/** A rate below 100%, which is part of a name such as `Juice 100%`. */
+const PERCENTAGE = /(?!00 ?%)(?<!\d0|\d[.,])(\d{1,2}(?:[.,]\d{1,3})?) ?%/;
 
 /** Classifies each line by its own words, then by the rows around it. */
 export function readRows(lines: Line[], format: AmountFormat): ReceiptRow[] {
-  const rows = lines.map((line, index) => readRow(line, index, format));
+  const rows = removeTipGuide(
+    lines.map((line, index) => readRow(line, index, format)),
+  );
   const pricedRows = rows
     .filter(hasAmount)
     .filter(row => getPriceCertainty(row) > 0);
-  const summaryIndex =
-    pricedRows.find(
-      row => hasKind(row, 'subtotal', 'total', 'tax') && !hasKind(row, 'name'),
-    )?.index ?? 0;
+  const pricedIndexes = new Set(pricedRows.map(row => row.index));
+  const itemBlock = findItemBlock(pricedRows);
   return rows.map(row => {
     if (!hasAmount(row)) {
       return row;
     }
-    const kinds = [...row.kinds, ...listLayoutKinds(row, pricedRows)];
-    const rowAbove: ReceiptRow | undefined = rows[row.index - 1];
+    const kinds = [
+      ...row.kinds,
+      ...listLayoutKinds(row, pricedRows, format.currency),
+    ];
+    // A price without a label takes that of the line above.
     if (
       hasKind(row, 'blank') &&
-      rowAbove &&
-      !pricedRows.some(other => other === rowAbove)
+      row.index > 0 &&
+      !pricedIndexes.has(row.index - 1)
     ) {
-      kinds.push(...rowAbove.kinds);
+      kinds.push(...rows[row.index - 1].kinds);
     }
-    // Above the summary, `Gift card` and `Chang` are for sale rather than payment and change.
-    if (
-      row.index < summaryIndex &&
-      getPriceCertainty(row) === 1 &&
-      hasKind(row, 'payment', 'change', 'taxBase', 'note')
-    ) {
+    // Among other items, `Gift card` is for sale rather than a payment.
+    const mayBeName =
+      hasKind(row, 'payment', 'change') ||
+      (hasKind(row, 'note') && !row.price.isBare);
+    if (itemBlock.has(row) && mayBeName) {
       kinds.push('name');
     }
     return { ...row, kinds };
   });
+}
+
+/** Suggested tips add up like a real gratuity, so the rows end where they start. */
+function removeTipGuide(rows: ReceiptRow[]): ReceiptRow[] {
+  const totalIndex =
+    rows.find(row => hasAmount(row) && hasKind(row, 'total'))?.index ??
+    Infinity;
+  const guide = rows.find(
+    row => row.index > totalIndex && hasKind(row, 'tipGuide'),
+  );
+  return rows.slice(0, guide?.index);
+}
+
+/** Returns the rows above the first subtotal, total or tax, if any of them has a name. */
+function findItemBlock(pricedRows: PricedRow[]): Set<PricedRow> {
+  const summaryIndex = pricedRows.findIndex(
+    row => hasKind(row, 'subtotal', 'total', 'tax') && !hasKind(row, 'name'),
+  );
+  const block = pricedRows.slice(0, Math.max(summaryIndex, 0));
+  return new Set(block.some(row => hasKind(row, 'name')) ? block : []);
 }
 
 function readRow(line: Line, index: number, format: AmountFormat): ReceiptRow {
@@ -82,7 +96,7 @@ function readRow(line: Line, index: number, format: AmountFormat): ReceiptRow {
         numeral => parseNumeral(numeral.text, format.exponent)?.amount ?? [],
       ),
     rate: percentage ? Number(percentage.replace(',', '.')) / 100 : null,
-    kinds,
+    kinds: percentage ? [...kinds, 'percentage'] : kinds,
   };
 }
 
@@ -96,47 +110,4 @@ function findLargestPrice(price: Price, format: AmountFormat): Price {
   return largest.candidates[0].amount > price.candidates[0].amount
     ? largest
     : price;
-}
-
-function listLayoutKinds(row: PricedRow, pricedRows: PricedRow[]): LabelKind[] {
-  const rowsAbove = pricedRows
-    .filter(({ index }) => index < row.index)
-    .reverse();
-  const rowsBelow = pricedRows.filter(({ index }) => index > row.index);
-  const neighbours = [rowsAbove, rowsBelow].flatMap(side =>
-    side.slice(0, COLUMN_NEIGHBOUR_COUNT),
-  );
-  if (isOutsideColumn(row, neighbours)) {
-    return ['outsideColumn'];
-  }
-  if (row.price.isNegative) {
-    return ['negative'];
-  }
-  return isSumOfRun(row, rowsAbove) || isSumOfRun(row, rowsBelow)
-    ? ['groupSum']
-    : [];
-}
-
-/** True when the first two or more of `neighbours` add up to the price of `row`. */
-function isSumOfRun(row: PricedRow, neighbours: PricedRow[]): boolean {
-  let sum = 0;
-  return neighbours.slice(0, MAX_GROUP_SIZE).some((neighbour, index) => {
-    sum += getAmount(neighbour);
-    return index > 0 && sum === getAmount(row);
-  });
-}
-
-/** True when more of `neighbours` line up to the right of the row's price than with it. */
-function isOutsideColumn(row: PricedRow, neighbours: PricedRow[]): boolean {
-  const box = getPriceBox(row);
-  const offsets = neighbours.map(
-    neighbour => (getPriceBox(neighbour).right - box.right) / getHeight(box),
-  );
-  const countAligned = (offset: number): number =>
-    offsets.filter(other => Math.abs(other - offset) <= COLUMN_TOLERANCE)
-      .length;
-  return offsets.some(
-    offset =>
-      offset > MIN_OUTSIDE_OFFSET && countAligned(offset) > countAligned(0) + 1,
-  );
 }

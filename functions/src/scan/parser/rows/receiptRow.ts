@@ -1,7 +1,8 @@
 import type { TextBox } from '../../ocrPage';
 import type { LabelKind } from '../labels/labelKind';
+import { LEADING_QUANTITY } from '../text';
 import { getLastBox, type Line } from './lines';
-import type { Price } from './price';
+import type { Price } from '../amounts/price';
 
 /** A line with its amounts tokenised and its label classified. */
 export interface ReceiptRow extends Line {
@@ -26,7 +27,9 @@ const BARE_PRICE_CERTAINTY = 0.4;
 
 /** True for a row with a price other than zero. */
 export function hasAmount(row: ReceiptRow): row is PricedRow {
-  return row.price !== null && row.price.candidates[0].amount > 0;
+  return (
+    row.price !== null && row.price.candidates.some(({ amount }) => amount > 0)
+  );
 }
 
 /** Returns the most literal reading of the row's price. */
@@ -36,7 +39,8 @@ export function getAmount(row: PricedRow): number {
 
 /** Returns how surely the row's last numeral is an amount: 0 outside the receipt's format, up to 1. */
 export function getPriceCertainty({ price }: PricedRow): number {
-  if (price.candidates[0].penalty > 0) {
+  const [{ amount, penalty }] = price.candidates;
+  if (amount === 0 || penalty > 0) {
     return 0;
   }
   return price.isBare ? BARE_PRICE_CERTAINTY : 1;
@@ -48,4 +52,8 @@ export function getPriceBox(row: PricedRow): TextBox {
 
 export function hasKind(row: ReceiptRow, ...kinds: LabelKind[]): boolean {
   return kinds.some(kind => row.kinds.includes(kind));
+}
+
+export function hasLeadingQuantity(row: ReceiptRow): boolean {
+  return LEADING_QUANTITY.test(row.description);
 }

@@ -1,50 +1,82 @@
 /** On curled paper, row grouping can pair a run of prices with the labels one line off. */
 import { createLine, getLastBox, type Line } from './lines';
-
-/** The indexes of consecutive lines that end in a price. */
-type Run = number[];
+import { hasKind, type ReceiptRow } from './receiptRow';
 
 /** Bounds the number of searches for one receipt. */
-const MAX_RUN_COUNT = 4;
-const PRICE_BOX = /^\D{0,4}\d[\d., ]+\D{0,3}$/;
+const MAX_SHIFT_COUNT = 12;
+const PRICE_BOX = /^\D{0,4}\d[\d.,: ]+\D{0,3}\d?$/;
 
-/** Lists copies of `lines` with every run of prices, or a single run, moved down or up a line. */
-export function listShiftedLines(lines: Line[]): Line[][] {
-  return [1, -1].flatMap(step => {
-    const runs = findRuns(lines, step).slice(0, MAX_RUN_COUNT);
-    const selections = runs.length > 1 ? [runs.flat(), ...runs] : runs;
-    return selections.map(indexes => movePrices(lines, new Set(indexes), step));
-  });
+/**
+ * Lists copies of the page with one run of prices moved down or up a line, the
+ * shortest run first. Arithmetic can only judge a run that reaches the summary.
+ */
+export function listShiftedLines(rows: ReceiptRow[]): Line[][] {
+  return rows
+    .filter(row => countPrices(row) === 0 && (row.price?.isBare ?? true))
+    .flatMap(vacantRow =>
+      [1, -1].flatMap(step =>
+        listRuns(rows, vacantRow, step).map(run => ({ run, step })),
+      ),
+    )
+    .sort((first, second) => first.run.length - second.run.length)
+    .slice(0, MAX_SHIFT_COUNT)
+    .map(({ run, step }) => movePrices(rows, new Set(run), step));
 }
 
-/** Finds the runs whose next line in the direction of `step` has a label and no price. */
-function findRuns(lines: Line[], step: number): Run[] {
-  const hasPrice = lines.map(line => PRICE_BOX.test(getLastBox(line).text));
-  return lines
-    .map((_, vacantIndex) => {
-      const run: Run = [];
-      for (
-        let index = vacantIndex - step;
-        !hasPrice[vacantIndex] && hasPrice[index];
-        index -= step
-      ) {
-        run.push(index);
-        // A price without a label is where the offset began.
-        if (lines[index].boxes.length === 1) {
-          break;
-        }
-      }
-      return run;
+/** Lists the runs of priced rows that would fill `vacantRow` if they moved by `step`. */
+function listRuns(
+  rows: ReceiptRow[],
+  vacantRow: ReceiptRow,
+  step: number,
+): ReceiptRow[][] {
+  const run: ReceiptRow[] = [];
+  for (
+    let index = vacantRow.index - step;
+    index in rows && countPrices(rows[index]) > 0;
+    index -= step
+  ) {
+    run.push(rows[index]);
+  }
+  if (![vacantRow, ...run].some(isSummaryRow)) {
+    return [];
+  }
+  // The offset can begin at a price without a label, at a row with two prices, or at the edge of a block.
+  const lengths = new Set([
+    run.findIndex(row => row.boxes.length === 1) + 1,
+    run.findIndex(row => countPrices(row) > 1) + 1,
+    run.findLastIndex(isSummaryRow) + 1,
+    run.length,
+  ]);
+  return [...lengths]
+    .filter(length => length > 1)
+    .map(length => run.slice(0, length));
+}
+
+function isSummaryRow(row: ReceiptRow): boolean {
+  return hasKind(row, 'subtotal', 'total') && !hasKind(row, 'heading');
+}
+
+/** Counts the boxes at the end of the row that hold only a price. */
+function countPrices({ boxes }: Line): number {
+  return (
+    boxes.length - 1 - boxes.findLastIndex(box => !PRICE_BOX.test(box.text))
+  );
+}
+
+function movePrices(
+  rows: ReceiptRow[],
+  run: Set<ReceiptRow>,
+  step: number,
+): Line[] {
+  return rows
+    .map(row => {
+      const source = rows[row.index - step];
+      return [
+        ...(run.has(row) ? row.boxes.slice(0, -1) : row.boxes),
+        // Sums cannot confirm that a moved price is beside the right name, so it has no confidence.
+        ...(run.has(source) ? [{ ...getLastBox(source), confidence: 0 }] : []),
+      ];
     })
-    .filter(run => run.length > 1);
-}
-
-function movePrices(lines: Line[], indexes: Set<number>, step: number): Line[] {
-  return lines
-    .map(({ boxes }, index) => [
-      ...(indexes.has(index) ? boxes.slice(0, -1) : boxes),
-      ...(indexes.has(index - step) ? [getLastBox(lines[index - step])] : []),
-    ])
     .filter(boxes => boxes.length > 0)
     .map(createLine);
 }

@@ -1,0 +1,176 @@
+import {
+  type AmountFormat,
+  getPrintedUnit,
+  TRAILING_SYMBOL,
+} from './amountFormat';
+import { parseNumeral, parseQuantityNumeral, QUANTITY_UNIT } from './numerals';
+
+/** One way to read the characters of a price. */
+export interface AmountCandidate {
+  /** In minor units, without a sign. */
+  amount: number;
+  /** 0 for a numeral in the receipt's format; higher the more OCR damage it presumes. */
+  penalty: number;
+}
+
+const PENALTIES = {
+  /** `8790.00` for `฿790.00`, where most prices have a symbol. */
+  bahtAsEight: 0.5,
+  /** `63.000` for `63.00V`. */
+  suffixAsDigit: 1,
+  /** `5142`, `51 42` or `51:42` for `51.42`. */
+  lostSeparator: 1.5,
+  /** `1 234.50` for `1234.50`. */
+  splitNumeral: 1.5,
+  /** `120` on a receipt that prints `120.00`. */
+  otherFormat: 2,
+  /** `52.50` for `$2.50`. */
+  symbolAsDigit: 2,
+  /** The printed quantity × unit price, for a line total that is misread or absent. */
+  product: 2.5,
+};
+/** In major units. Larger numbers are barcodes, ids and phone numbers. */
+const MAX_PRICE = 100_000_000;
+const NUMBER = String.raw`\d+(?:[.,]\d+)*`;
+/** `2 x 3.50` and `0.5 kg @ $4.00`. */
+const MARKED_FACTORS = new RegExp(
+  String.raw`(?<![\d.,])(${NUMBER})\s*(?:${QUANTITY_UNIT})?\s*[x×*@]\s*@?\D{0,3}?(${NUMBER})`,
+  'i',
+);
+/** A unit price before the line total, with any quantity beside it or before the name. */
+const UNIT_PRICE_COLUMN =
+  /(?:\b(\d{1,2})\s)?[^\d\s]{0,2}(?<![\d.,])(\d+(?:[.,]\d{2,3})+|(?<=[\p{Sc}B])\d+)(?:\s(\d{1,2}))?\s\D{0,3}$/u;
+
+/** Lists the readings of the price `numeral`, which follows `before`, in order of rising penalty. */
+export function listCandidates(
+  numeral: string,
+  before: string,
+  format: AmountFormat,
+): AmountCandidate[] {
+  const literal = parseSpelling(numeral, format);
+  // Receipts with whole prices still print two decimals for tax and totals.
+  const isInFormat = [format.decimalCount, format.exponent].includes(
+    literal?.decimalCount ?? -1,
+  );
+  const spellings = [
+    ...(isInFormat ? [] : listRepairedSpellings(numeral, format)),
+    ...listResegmentedSpellings(numeral, before, format),
+  ];
+  return [
+    {
+      amount: literal?.amount,
+      penalty: isInFormat ? 0 : PENALTIES.otherFormat,
+    },
+    ...spellings.map(([spelling, penalty]) => {
+      const parsed = parseSpelling(spelling, format);
+      return {
+        amount:
+          parsed?.decimalCount === format.decimalCount
+            ? parsed.amount
+            : undefined,
+        penalty,
+      };
+    }),
+    {
+      amount: multiplyFactors(numeral, before, format),
+      penalty: PENALTIES.product,
+    },
+  ]
+    .flatMap(({ amount, penalty }) =>
+      amount !== undefined && amount < MAX_PRICE * 10 ** format.exponent
+        ? { amount, penalty }
+        : [],
+    )
+    .sort((first, second) => first.penalty - second.penalty)
+    .filter(
+      ({ amount }, index, all) =>
+        all.findIndex(other => other.amount === amount) === index,
+    );
+}
+
+/** A numeral with a leading zero is an id, or the last group of a split price. */
+function parseSpelling(
+  spelling: string,
+  format: AmountFormat,
+): ReturnType<typeof parseNumeral> {
+  return /^0\d/.test(spelling) ? null : parseNumeral(spelling, format.exponent);
+}
+
+/** Spellings that would bring `numeral` into the receipt's format. */
+function listRepairedSpellings(
+  numeral: string,
+  { decimalCount }: AmountFormat,
+): [string, number][] {
+  const lastGroup = `[.,]\\d{${decimalCount || 3}}`;
+  return [
+    [
+      numeral.replace(new RegExp(`(?<=${lastGroup})\\d{1,2}$`), ''),
+      PENALTIES.suffixAsDigit,
+    ],
+    [restoreSeparator(numeral, decimalCount), PENALTIES.lostSeparator],
+  ];
+}
+
+/** Spellings in which the price starts before or after the start of `numeral`. */
+function listResegmentedSpellings(
+  numeral: string,
+  before: string,
+  format: AmountFormat,
+): [string, number][] {
+  const spellings: [string, number][] = [];
+  const leadingPart = /(?<![\d.,])\d[\d.,]*(?= $)/.exec(before)?.[0];
+  if (leadingPart !== undefined) {
+    spellings.push([
+      restoreSeparator(leadingPart + numeral, format.decimalCount),
+      PENALTIES.splitNumeral,
+    ]);
+  }
+  if (
+    format.symbolUse !== 'none' &&
+    /^\d\d/.test(numeral) &&
+    !TRAILING_SYMBOL.test(before)
+  ) {
+    const isBaht = format.symbolUse === 'most' && numeral.startsWith('8');
+    const spelling = restoreSeparator(numeral.slice(1), format.decimalCount);
+    const repairPenalty = numeral.endsWith(spelling)
+      ? 0
+      : PENALTIES.lostSeparator;
+    spellings.push([
+      spelling,
+      repairPenalty +
+        (isBaht ? PENALTIES.bahtAsEight : PENALTIES.symbolAsDigit),
+    ]);
+  }
+  return spellings;
+}
+
+/** Puts the decimal point before the last `decimalCount` digits of `text`. */
+function restoreSeparator(text: string, decimalCount: number): string {
+  return decimalCount === 0
+    ? text.replace(/:(?=\d{3})/g, ',')
+    : text.replace(new RegExp(`(?<=\\d):?(\\d{${decimalCount}})$`), '.$1');
+}
+
+function multiplyFactors(
+  numeral: string,
+  before: string,
+  format: AmountFormat,
+): number | undefined {
+  const marked = MARKED_FACTORS.exec(before + numeral);
+  const column = UNIT_PRICE_COLUMN.exec(before);
+  const unitPrice = parseNumeral(
+    marked?.[2] ?? column?.[2] ?? '',
+    format.exponent,
+  );
+  const quantity =
+    marked?.[1] ??
+    column?.[3] ??
+    column?.[1] ??
+    /^\d{1,2}(?=\s)/.exec(before)?.[0] ??
+    '1';
+  const unit = getPrintedUnit(format);
+  return unitPrice
+    ? Math.round((parseQuantityNumeral(quantity) * unitPrice.amount) / unit) *
+        unit
+    : undefined;
+}

@@ -1,0 +1,79 @@
+import { parseAmounts } from '../testing/parseText';
+
+test.each([
+  ['1,659.84', 'THB', 165984],
+  ['1.659,84', 'EUR', 165984],
+  ['1 659,84 €', 'EUR', 165984],
+  ["1'659.80", 'CHF', 165980],
+  ['1,23,456.00', 'INR', 12345600],
+  ['฿120', 'THB', 12000],
+  ['120.-', 'THB', 12000],
+  ['120 บาท', 'THB', 12000],
+  ['๑๒๐.๕๐', 'THB', 12050],
+  ['.75', 'USD', 75],
+  ['$68.5', 'HKD', 6850],
+  ['Rp25.000', 'IDR', 2500000],
+  ['25,000', 'IDR', 2500000],
+  ['25.000,00', 'IDR', 2500000],
+  ['1.250.000đ', 'VND', 1250000],
+  ['￥１，２００', 'JPY', 1200],
+  ['1.250', 'KWD', 1250],
+])('reads %s in %s', (printed, currency, amount) => {
+  expect(
+    parseAmounts(`Lunch  ${printed}\nTotal  ${printed}`, currency),
+  ).toEqual({ items: [amount], total: amount });
+});
+
+test.each([
+  ['a tax code', '1,240.00 SR'],
+  ['a tax code with a digit', '1,240.00T1'],
+  ['a tax code read as a digit', '1,240.000'],
+  ['letters for zeros', '1,24O.0ON'],
+  ['a letter for the first digit', 'l,240.00'],
+  ['a space after the comma', '1, 240.00'],
+  ['a space after the point', '1,240. 00'],
+  ['a space inside the digits', '12 40.00'],
+  ['a point for the comma', '1.240.00'],
+  ['a colon for the point', '1240:00'],
+  ['no point', '124000'],
+  ['฿ read as B', 'B1,240.00'],
+  ['฿ read as 8', '81,240.00'],
+  ['a pen mark like a minus sign', '1,240.00-'],
+  ['dot leaders', '......1,240.00'],
+])('reads a price with %s', (_, printed) => {
+  expect(
+    parseAmounts(`
+    Lobster   ${printed}
+    Water       ฿15.00
+    Total    ฿1,255.00`),
+  ).toEqual({ items: [124000, 1500], total: 125500 });
+});
+
+test('reads every ฿ of a receipt as a symbol when OCR gave 8', () => {
+  expect(parseAmounts('Toast  845.00\nCocoa  860.00\nTotal  8105.00')).toEqual({
+    items: [4500, 6000],
+    total: 10500,
+  });
+});
+
+test('reads whole prices above a summary with decimals', () => {
+  expect(
+    parseAmounts(`
+    Table             12
+    Larb              90
+    Sticky rice       20
+    Subtotal      110.00
+    VAT 7%          7.70
+    Total         117.70`),
+  ).toEqual({ items: [9000, 2000], tax: 770, total: 11770 });
+});
+
+test('ignores text to the right of the price column', () => {
+  expect(
+    parseAmounts(`
+    Socks     190.00      Tel 0212
+    Scarf     590.00
+    Bag         2.00
+    Total     782.00`),
+  ).toEqual({ items: [19000, 59000, 200], total: 78200 });
+});

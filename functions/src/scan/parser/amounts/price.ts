@@ -1,0 +1,71 @@
+import { type AmountFormat, TRAILING_SYMBOL } from './amountFormat';
+import { type AmountCandidate, listCandidates } from './candidates';
+import { findNumerals, type Numeral } from './numerals';
+
+/** The amount at the end of a line. */
+export interface Price {
+  /** In order of rising penalty; never empty. */
+  candidates: AmountCandidate[];
+  isNegative: boolean;
+  /** True for digits without a separator or symbol, which may equally be an id or a count. */
+  isBare: boolean;
+  /** The text before the price, without its sign and currency symbol. */
+  description: string;
+}
+
+const CURRENCY_WORD =
+  /บาท|บ\.|baht|euro?|THB|USD|IDR|VND|CHF|kr|zł|Kč|[円元원đ]/giu;
+/** What may follow a price: a tax code such as `V`, `SR` or `T1`, and punctuation. */
+const TAX_CODE_SUFFIX = /^[^\p{L}\d%/]*(?:\p{L}{1,3}\d?|\d)?[^\p{L}\d%/]*$/u;
+const BARE_PRICE_SUFFIX = /^[^\p{L}\d%/]*(?:[BNTV※軽内外]|\s[A-Z]{1,3})?$/u;
+const UNIT_SUFFIX = /^\s*(?:[ap]\.?m|[km]?g|[mc]l|oz|lbs?|ea|pcs?)\b/i;
+/** A digit and then one of these precedes the last part of a date, phone number or id. */
+const ID_PREFIX = /(?:\d[-/]|#\s?|\b[xX]+|[A-Z]\d+[A-Z])$/;
+/** A symbol or code, or up to two letters in the price's own column that OCR read for one. */
+const CURRENCY_PREFIX = String.raw`\p{Sc}|\b(?:Rp\.?|RM|THB|EUR|USD|HK\$)|(?:\b[BSfF]|(?<=\t-?)\p{L}{1,2}\.?)(?!\s)`;
+/** A sign and a currency mark, in either order, directly before the digits. */
+const PRICE_PREFIX = new RegExp(
+  String.raw`(?:(?<![\p{L}\d-])- ?|\()?(?:(?:${CURRENCY_PREFIX})\s?)?(?:(?<!-)-)?$`,
+  'u',
+);
+
+/** Finds the price that ends `text`, whose numerals must already be repaired. */
+export function findPrice(text: string, format: AmountFormat): Price | null {
+  // The last numeral can be a one-digit tax code, so the one before it comes first.
+  for (const numeral of findNumerals(text).slice(-2)) {
+    const price = readPrice(text, numeral, format);
+    if (price) {
+      return price;
+    }
+  }
+  return null;
+}
+
+function readPrice(
+  text: string,
+  numeral: Numeral,
+  format: AmountFormat,
+): Price | null {
+  const before = text.slice(0, numeral.startIndex);
+  const after = text.slice(numeral.endIndex).replace(CURRENCY_WORD, '');
+  const isBare = !/[.,]/.test(numeral.text) && !TRAILING_SYMBOL.test(before);
+  const endsLine = isBare
+    ? BARE_PRICE_SUFFIX.test(after) && !ID_PREFIX.test(before)
+    : TAX_CODE_SUFFIX.test(after) && !UNIT_SUFFIX.test(after);
+  const candidates = endsLine
+    ? listCandidates(numeral.text, before, format)
+    : [];
+  if (candidates.length === 0) {
+    return null;
+  }
+  const prefix = PRICE_PREFIX.exec(before)?.[0] ?? '';
+  return {
+    candidates,
+    isNegative:
+      prefix.includes('-') ||
+      /^ ?-(?!-)/.test(after) ||
+      (prefix.startsWith('(') && after.includes(')')),
+    isBare,
+    description: before.slice(0, before.length - prefix.length).trim(),
+  };
+}
