@@ -28,6 +28,18 @@ export function getUnassignedItems(draft: BillDraft): DraftItem[] {
     : draft.items.filter(item => item.assignments.length === 0);
 }
 
+/** Returns the index of the first unassigned item from `startIndex`, wrapping around, or null. */
+export function findUnassignedIndex(
+  items: readonly DraftItem[],
+  startIndex: number,
+): number | null {
+  return (
+    items
+      .map((_, offset) => (startIndex + offset) % items.length)
+      .find(index => items[index].assignments.length === 0) ?? null
+  );
+}
+
 function isBlank(text: string): boolean {
   return text.trim() === '';
 }

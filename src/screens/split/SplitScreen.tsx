@@ -1,16 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Header } from '../../components/layout/Header';
-import { Screen } from '../../components/layout/Screen';
-import type { StackScreenProps } from '../../navigation/routes';
+import { useActiveDraft } from '../shared/useActiveDraft';
+import { SplitForm } from './SplitForm';
 
-export function SplitScreen({
-  navigation,
-}: StackScreenProps<'Split'>): ReactNode {
-  const { t } = useTranslation('split');
-  return (
-    <Screen>
-      <Header title={t('title')} onBack={navigation.goBack} />
-    </Screen>
-  );
+/** The second step of a bill: who shares it, who paid, and Save. */
+export function SplitScreen(): ReactNode {
+  const draft = useActiveDraft();
+  return draft && <SplitForm storedDraft={draft} />;
 }

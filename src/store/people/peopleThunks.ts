@@ -1,4 +1,5 @@
 import { v4 as createId } from 'uuid';
+import type { Person } from '../../domain/records/person';
 import { saveRecords } from '../records/saveRecords';
 import type { AppThunk } from '../thunk';
 
@@ -15,4 +16,13 @@ export function createFriend(name: string): AppThunk<Promise<string>> {
     await dispatch(saveRecords([{ collection: 'people', content }]));
     return content.id;
   };
+}
+
+export function setFriendArchived(
+  friend: Person,
+  archived: boolean,
+): AppThunk<Promise<void>> {
+  return saveRecords([
+    { collection: 'people', content: { ...friend, archived } },
+  ]);
 }

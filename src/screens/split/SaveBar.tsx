@@ -1,0 +1,90 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/layout/Row';
+import { useToast } from '../../components/toast/ToastProvider';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import type { StackNavigation } from '../../navigation/routes';
+import { useServices } from '../../services/ServicesContext';
+import { useAppDispatch } from '../../store/hooks';
+import { saveSplit } from '../../store/split/splitThunks';
+import { SPACING } from '../../theme/metrics';
+import { useSplitLayout } from './useSplitLayout';
+
+interface SaveBarProps {
+  draftId: string;
+  unassignedCount: number;
+  onShareUnassigned(): void;
+}
+
+/** Save and, while items are unassigned, the shortcut that enables it. */
+export function SaveBar({
+  draftId,
+  unassignedCount,
+  onShareUnassigned,
+}: SaveBarProps): ReactNode {
+  const { t } = useTranslation(['split', 'common']);
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<StackNavigation>();
+  const { haptics } = useServices();
+  const { isNarrow } = useSplitLayout();
+  const { hideToast } = useToast();
+  const save = useAsyncAction(async () => {
+    // An Undo on offer cannot change a saved bill.
+    hideToast();
+    if (await dispatch(saveSplit(draftId))) {
+      haptics.trigger('success');
+      showSavedBill(navigation, draftId);
+    }
+  });
+  const isBlocked = unassignedCount > 0;
+  const blockedLabel = isNarrow
+    ? t('footer.unassignedShort', { itemCount: unassignedCount })
+    : t('footer.unassigned', { count: unassignedCount });
+  return (
+    <>
+      {save.error && (
+        <Banner tone="negative" message={t('common:errors.saveFailed')} />
+      )}
+      <Row align="stretch">
+        {isBlocked && (
+          <Button
+            label={t('footer.shareRest')}
+            variant="tonal"
+            onPress={onShareUnassigned}
+            style={styles.share}
+          />
+        )}
+        <Button
+          label={isBlocked ? blockedLabel : t('common:actions.save')}
+          isDisabled={isBlocked}
+          isLoading={save.isPending}
+          onPress={save.run}
+          style={styles.save}
+        />
+      </Row>
+    </>
+  );
+}
+
+/** Replaces Review and Split with the bill's detail screen. An edit returns to the one that it came from. */
+function showSavedBill(navigation: StackNavigation, billId: string): void {
+  navigation.dispatch(state => {
+    const reviewIndex = state.routes.findIndex(({ name }) => name === 'Review');
+    const lowerRoutes =
+      reviewIndex < 0 ? state.routes : state.routes.slice(0, reviewIndex);
+    const routes =
+      lowerRoutes[lowerRoutes.length - 1].name === 'BillDetail'
+        ? lowerRoutes
+        : [...lowerRoutes, { name: 'BillDetail', params: { billId } }];
+    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+  });
+}
+
+const styles = StyleSheet.create({
+  share: { maxWidth: '50%' },
+  save: { flex: 1, paddingHorizontal: SPACING.sm },
+});

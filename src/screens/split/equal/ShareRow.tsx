@@ -1,0 +1,83 @@
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Amount } from '../../../components/Amount';
+import { Avatar } from '../../../components/Avatar';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/lists/ListRow';
+import { Text } from '../../../components/Text';
+import { formatMoney } from '../../../domain/money';
+import type { Share } from '../../../domain/records/bill';
+import { ME_PERSON_ID } from '../../../domain/records/person';
+import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
+import { usePersonResolver } from '../../shared/usePersonResolver';
+
+interface ShareRowProps extends Share {
+  currency: string;
+  payerPersonId: string;
+  onRemove(personId: string): void;
+}
+
+export const ShareRow = memo(function ShareRowContent({
+  personId,
+  amount,
+  currency,
+  payerPersonId,
+  onRemove,
+}: ShareRowProps): ReactNode {
+  const { t } = useTranslation('split');
+  const resolvePerson = usePersonResolver();
+  const person = resolvePerson(personId);
+  const isMe = personId === ME_PERSON_ID;
+
+  function formatDebt(): string {
+    if (personId === payerPersonId) {
+      return t('equal.paid');
+    }
+    if (amount === 0) {
+      return t('equal.nothingOwed');
+    }
+    if (payerPersonId === ME_PERSON_ID) {
+      return t('equal.owesYou');
+    }
+    return t(isMe ? 'equal.youOwe' : 'equal.owesFriend', {
+      name: resolvePerson(payerPersonId).name,
+    });
+  }
+
+  const debt = formatDebt();
+  return (
+    <View style={styles.frame}>
+      <ListRow
+        accessible
+        aria-label={`${person.name}, ${debt}, ${formatMoney(amount, currency)}`}
+        leading={<Avatar person={person} />}
+        title={person.name}
+        subtitle={
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+            {debt}
+          </Text>
+        }
+        trailing={<Amount amount={amount} currency={currency} />}
+        style={styles.row}
+      />
+      <View style={styles.action}>
+        {!isMe && (
+          <IconButton
+            icon={X}
+            label={t('people.remove', { name: person.name })}
+            variant="plain"
+            onPress={() => onRemove(personId)}
+          />
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: { flexDirection: 'row', alignItems: 'center' },
+  row: { flex: 1, paddingRight: 0 },
+  action: { width: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,98 @@
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import {
+  FOOTER_OVERLAP,
+  useListPadding,
+} from '../../../components/layout/insets';
+import type { BillDraft, DraftItem } from '../../../domain/draft/billDraft';
+import { ItemCard } from './ItemCard';
+
+/** Where a revealed item rests, as a fraction of the list's height, so that the next one shows too. */
+const REVEAL_POSITION = 0.3;
+
+interface ItemListProps {
+  draft: BillDraft;
+  /** Null while there is nobody to choose between. */
+  selectedIndex: number | null;
+  header: ReactElement;
+  onSelect(index: number): void;
+  onOpenPortions(): void;
+}
+
+export function ItemList({
+  draft: { items, currency, personIds },
+  selectedIndex,
+  header,
+  onSelect,
+  onOpenPortions,
+}: ItemListProps): ReactNode {
+  const listRef = useRef<FlashListRef<DraftItem>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const padding = useListPadding('footer');
+  const personCount = personIds.length;
+
+  useEffect(() => {
+    if (isLoaded && listRef.current && selectedIndex !== null) {
+      revealItem(listRef.current, selectedIndex);
+    }
+  }, [isLoaded, selectedIndex]);
+
+  const renderItem = useCallback<ListRenderItem<DraftItem>>(
+    ({ item, index }) => (
+      <ItemCard
+        item={item}
+        index={index}
+        currency={currency}
+        personCount={personCount}
+        isSelected={index === selectedIndex}
+        onSelect={onSelect}
+        onOpenPortions={onOpenPortions}
+      />
+    ),
+    [currency, onOpenPortions, onSelect, personCount, selectedIndex],
+  );
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      contentContainerStyle={padding}
+      ListHeaderComponent={header}
+      onLoad={() => setIsLoaded(true)}
+    />
+  );
+}
+
+function getItemKey(item: DraftItem): string {
+  return item.id;
+}
+
+/** Scrolls only if part of the item is out of view, so that a tap does not move the list. */
+function revealItem(list: FlashListRef<DraftItem>, index: number): void {
+  const layout = list.getLayout(index);
+  if (layout === undefined) {
+    return;
+  }
+  const top =
+    list.getFirstItemOffset() + layout.y - list.getAbsoluteLastScrollOffset();
+  const visibleHeight = list.getWindowSize().height - FOOTER_OVERLAP;
+  if (top < 0 || top + layout.height > visibleHeight) {
+    list.scrollToIndex({
+      index,
+      animated: true,
+      viewPosition: REVEAL_POSITION,
+    });
+  }
+}

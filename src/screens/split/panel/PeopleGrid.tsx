@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { getWeight } from '../../../domain/draft/splitEdits';
+import type { Assignment, Share } from '../../../domain/records/bill';
+import { hasCustomWeights } from '../../../domain/weight';
+import { useSplitLayout } from '../useSplitLayout';
+import { AddPeopleTile } from './AddPeopleTile';
+import { PersonTile } from './PersonTile';
+
+const CELL_PADDING = 3;
+/** Of a horizontal tile with its cell's padding, at the default text size. */
+const ROW_HEIGHT = 54;
+const MAX_WINDOW_FRACTION = 0.25;
+
+interface PeopleGridProps {
+  shares: readonly Share[];
+  /** Of the selected item. */
+  assignments: readonly Assignment[];
+  currency: string;
+  onToggle(personId: string): void;
+  onEditPeople(): void;
+}
+
+/** One row of large tiles for a few people; for more, a grid of compact tiles that scrolls. */
+export function PeopleGrid({
+  shares,
+  assignments,
+  currency,
+  onToggle,
+  onEditPeople,
+}: PeopleGridProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const { isShort, columnCount } = useSplitLayout();
+  const isSingleRow = shares.length <= columnCount + 1;
+  const orientation = isSingleRow ? 'vertical' : 'horizontal';
+  const gridCellStyle: ViewStyle = {
+    width: `${Math.floor(10_000 / columnCount) / 100}%`,
+  };
+  // The half row shows that the grid scrolls.
+  const visibleRowCount = isShort ? 2.5 : 3.5;
+  const maxHeight = Math.min(
+    visibleRowCount * ROW_HEIGHT * Math.max(1, fontScale),
+    height * MAX_WINDOW_FRACTION,
+  );
+  const isWeightVisible = hasCustomWeights(assignments);
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      style={[styles.scroll, !isSingleRow && { maxHeight }]}
+      contentContainerStyle={[styles.content, !isSingleRow && styles.wrapping]}
+    >
+      {shares.map(share => (
+        <View
+          key={share.personId}
+          style={[styles.cell, isSingleRow ? styles.rowCell : gridCellStyle]}
+        >
+          <PersonTile
+            {...share}
+            currency={currency}
+            weight={getWeight(assignments, share.personId)}
+            isWeightVisible={isWeightVisible}
+            orientation={orientation}
+            onToggle={onToggle}
+          />
+        </View>
+      ))}
+      <View style={[styles.cell, !isSingleRow && gridCellStyle]}>
+        <AddPeopleTile orientation={orientation} onPress={onEditPeople} />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, margin: -CELL_PADDING },
+  // The top padding keeps the first row's badges inside the clipped area.
+  content: { flexDirection: 'row', paddingTop: CELL_PADDING },
+  wrapping: { flexWrap: 'wrap' },
+  cell: { padding: CELL_PADDING },
+  rowCell: { flex: 1 },
+});
