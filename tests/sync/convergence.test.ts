@@ -57,14 +57,14 @@ async function runRandomOperations(phones, random) {
     const { settings, store, restart } = phones[index];
     settings.set({ now: TEST_NOW + step * 1000 + skewsMs[index] });
     const percentile = random.pickInteger(1, 100);
-    if (percentile <= 72) {
+    if (percentile <= 80) {
       await store.dispatch(createRandomEdit(random, step));
-    } else if (percentile <= 84) {
+    } else if (percentile <= 87) {
       await store.dispatch(syncNow());
-    } else if (percentile <= 88) {
+    } else if (percentile <= 90) {
       // Not awaited, so that the next operations overlap this sync.
       store.dispatch(syncNow());
-    } else if (percentile <= 94) {
+    } else if (percentile <= 95) {
       settings.set({ isOnline: random.pickInteger(1, 3) > 1 });
     } else if (percentile <= 97) {
       phones[index] = await restart();

@@ -8,7 +8,8 @@ import { listActiveRecords } from '../../src/store/records/recordTables';
 import { signIn } from '../../src/store/session/sessionThunks';
 import { selectRestoreProgress } from '../../src/store/sync/syncSelectors';
 import { syncNow } from '../../src/store/sync/syncThunks';
-import { buildExpense } from '../support/recordFactories';
+import { firestore } from '../functions/support/backend';
+import { buildExpense, buildPerson } from '../support/recordFactories';
 import { TEST_NOW } from '../support/testDevice';
 import { runBeforeNextResponse } from './support/interception';
 import {
@@ -95,6 +96,27 @@ test('an old edit that is pushed late reaches a phone that has pulled newer ones
   await syncPhones(first, second);
 
   expect(listBills(second)).toHaveLength(2);
+});
+
+test.each([
+  ['a new record', 'late'],
+  ['an edit', 'earlier'],
+])('%s that commits behind the cursor is still pulled', async (_, id) => {
+  const phone = await startPhone();
+  const { ownerId } = phone.store.getState().session;
+  const commitFriend = (fields, receivedAt) =>
+    firestore.doc(`users/${ownerId}/people/${fields.id}`).set({
+      ...buildPerson({ ownerId, ...fields }),
+      syncedAt: new Date(receivedAt),
+    });
+  await commitFriend({ id: 'earlier' }, TEST_NOW);
+  await commitFriend({ id: 'later' }, TEST_NOW + 2000);
+  await syncPhones(phone);
+
+  await commitFriend({ id, name: 'Slow', updatedAt: 2 }, TEST_NOW + 1000);
+  await syncPhones(phone);
+
+  expect(phone.store.getState().records.people.get(id)?.name).toBe('Slow');
 });
 
 test('an idle sync reads no record again, also after a restart', async () => {

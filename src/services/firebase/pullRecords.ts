@@ -1,6 +1,9 @@
 import {
+  type CollectionReference,
+  count,
   documentId,
   type Firestore,
+  getAggregate,
   getDoc,
   getDocs,
   limit,
@@ -8,11 +11,22 @@ import {
   query,
   type QueryDocumentSnapshot,
   startAfter,
+  startAt,
+  sum,
   Timestamp,
+  where,
 } from 'firebase/firestore/lite';
 import type { Collection } from '../../domain/records/collections';
 import { PROFILE_ID } from '../../domain/records/profile';
 import type { PullPage } from '../cloud';
+import {
+  advanceCursor,
+  createCursor,
+  getPosition,
+  type Position,
+  type PullCursor,
+  slideCursor,
+} from './pullCursor';
 import {
   getCollectionReference,
   getRecordReference,
@@ -21,58 +35,103 @@ import {
 
 export const PULL_PAGE_SIZE = 250;
 
-/** Keeps nanoseconds: a cursor rounded to milliseconds would read its last batch again. */
-function formatCursor(snapshot: QueryDocumentSnapshot): string {
-  const { seconds, nanoseconds }: Timestamp = snapshot.get('syncedAt');
-  return `${seconds}/${nanoseconds}/${snapshot.id}`;
+function toTimestamp({ seconds, nanoseconds }: Position): Timestamp {
+  return new Timestamp(seconds, nanoseconds);
 }
 
-function parseCursor(cursor: string): [syncedAt: Timestamp, id: string] {
-  const [seconds, nanoseconds, id] = cursor.split('/');
-  return [new Timestamp(Number(seconds), Number(nanoseconds)), id];
-}
-
-async function readDocuments(
-  firestore: Firestore,
-  ownerId: string,
-  collection: Collection,
-  cursor: string | null,
+async function readPage(
+  reference: CollectionReference,
+  { position, windowStartSeconds }: PullCursor,
 ): Promise<QueryDocumentSnapshot[]> {
-  if (collection === 'profiles') {
-    const profile = await getDoc(
-      getRecordReference(firestore, ownerId, collection, PROFILE_ID),
-    );
-    return profile.exists() && formatCursor(profile) !== cursor
-      ? [profile]
-      : [];
-  }
   const page = await getDocs(
     query(
-      getCollectionReference(firestore, ownerId, collection),
+      reference,
       orderBy('syncedAt'),
       orderBy(documentId()),
-      ...(cursor === null ? [] : [startAfter(...parseCursor(cursor))]),
+      position === null
+        ? startAt(new Timestamp(windowStartSeconds, 0))
+        : startAfter(toTimestamp(position), position.id),
       limit(PULL_PAGE_SIZE),
     ),
   );
   return page.docs;
 }
 
+/** Compares the checksum with the server's, which comes from an index and reads no document. */
+async function hasWindowChanged(
+  reference: CollectionReference,
+  cursor: PullCursor,
+): Promise<boolean> {
+  if (cursor.position === null) {
+    return false;
+  }
+  const checksum = await getAggregate(
+    query(
+      reference,
+      where('syncedAt', '>=', new Timestamp(cursor.windowStartSeconds, 0)),
+      where('syncedAt', '<=', toTimestamp(cursor.position)),
+    ),
+    { documentCount: count(), updatedAtSum: sum('updatedAt') },
+  );
+  const { documentCount, updatedAtSum } = checksum.data();
+  return (
+    documentCount !== cursor.documentCount ||
+    updatedAtSum !== Number(cursor.updatedAtSum)
+  );
+}
+
+async function pullProfile(
+  firestore: Firestore,
+  ownerId: string,
+  previousCursor: string | null,
+): Promise<PullPage> {
+  const snapshot = await getDoc(
+    getRecordReference(firestore, ownerId, 'profiles', PROFILE_ID),
+  );
+  const cursor = snapshot.exists()
+    ? JSON.stringify(getPosition(snapshot))
+    : previousCursor;
+  const entry =
+    cursor === previousCursor ? null : parseDocument('profiles', snapshot);
+  return { entries: entry === null ? [] : [entry], cursor, hasNextPage: false };
+}
+
 export async function pullRecords(
   firestore: Firestore,
   ownerId: string,
   collection: Collection,
-  cursor: string | null,
+  cursorText: string | null,
 ): Promise<PullPage> {
-  const snapshots = await readDocuments(firestore, ownerId, collection, cursor);
+  if (collection === 'profiles') {
+    return pullProfile(firestore, ownerId, cursorText);
+  }
+  const reference = getCollectionReference(firestore, ownerId, collection);
+  const cursor: PullCursor =
+    cursorText === null ? createCursor(0) : JSON.parse(cursorText);
+  const snapshots = await readPage(reference, cursor);
+  const entries = snapshots.flatMap(
+    snapshot => parseDocument(collection, snapshot) ?? [],
+  );
+
+  const nextCursor = advanceCursor(cursor, snapshots);
+  // A full page can end among documents with one `syncedAt`, so only the last page is verified.
+  if (snapshots.length === PULL_PAGE_SIZE) {
+    return { entries, cursor: JSON.stringify(nextCursor), hasNextPage: true };
+  }
+  if (await hasWindowChanged(reference, nextCursor)) {
+    const rewoundCursor = createCursor(cursor.windowStartSeconds);
+    return {
+      entries,
+      cursor: JSON.stringify(rewoundCursor),
+      hasNextPage: true,
+    };
+  }
   return {
-    entries: snapshots.flatMap(
-      snapshot => parseDocument(collection, snapshot) ?? [],
-    ),
+    entries,
     cursor:
       snapshots.length === 0
-        ? cursor
-        : formatCursor(snapshots[snapshots.length - 1]),
-    hasNextPage: snapshots.length === PULL_PAGE_SIZE,
+        ? cursorText
+        : JSON.stringify(slideCursor(cursor, snapshots)),
+    hasNextPage: false,
   };
 }
