@@ -15,7 +15,7 @@ const AMOUNT_FIELD_NAMES = [
   'printedTotal',
 ] as const;
 
-type BillFieldName = 'merchant' | (typeof AMOUNT_FIELD_NAMES)[number];
+export type BillFieldName = 'merchant' | (typeof AMOUNT_FIELD_NAMES)[number];
 
 export interface EvaluatedCharge extends EvaluatedField {
   /** In basis points, or null for a fixed amount. */

@@ -93,7 +93,11 @@ export function PhotoViewerScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, justifyContent: 'center', gap: SPACING.md },
-  spinner: { alignSelf: 'center' },
-  message: { paddingHorizontal: SCREEN_MARGIN },
+  content: { flex: 1, gap: SPACING.md },
+  spinner: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  message: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
+  },
 });

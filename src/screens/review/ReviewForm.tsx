@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useSheet } from '../../components/sheets/useSheet';
@@ -11,6 +11,7 @@ import type { StackNavigation } from '../../navigation/routes';
 import { selectIsEditingSavedBill } from '../../store/editor/editorSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { createFieldRefs } from './fieldRefs';
 import { MismatchSheet } from './footer/MismatchSheet';
 import { ReviewFooter } from './footer/ReviewFooter';
 import { ItemSheet } from './items/ItemSheet';
@@ -31,7 +32,7 @@ export function ReviewForm({ draft }: { draft: BillDraft }): ReactNode {
   const deferredForm = useDeferredValue(form);
   const editor = useItemEditor(form);
   const mismatchSheet = useSheet();
-  const printedTotalRef = useRef<TextInput>(null);
+  const [fieldRefs] = useState(createFieldRefs);
 
   function openSplit(): void {
     Keyboard.dismiss();
@@ -44,6 +45,7 @@ export function ReviewForm({ draft }: { draft: BillDraft }): ReactNode {
         <ReviewFooter
           form={form}
           onOpenItem={editor.openItem}
+          onFocusField={name => fieldRefs[name].current?.focus()}
           onOpenFixes={mismatchSheet.open}
           onContinue={openSplit}
         />
@@ -66,7 +68,7 @@ export function ReviewForm({ draft }: { draft: BillDraft }): ReactNode {
       <WriteFailureBanner style={styles.writeFailure} />
       <ReviewList
         form={editor.isVisible ? deferredForm : form}
-        printedTotalRef={printedTotalRef}
+        fieldRefs={fieldRefs}
         onOpenItem={editor.openItem}
         onAddItem={editor.openNewItem}
       />
@@ -76,7 +78,7 @@ export function ReviewForm({ draft }: { draft: BillDraft }): ReactNode {
       <MismatchSheet
         {...mismatchSheet.props}
         form={form}
-        onEditPrintedTotal={() => printedTotalRef.current?.focus()}
+        onEditPrintedTotal={() => fieldRefs.printedTotal.current?.focus()}
       />
       <LeaveGuard draft={draft} isSavedBill={isSavedBill} />
     </Screen>

@@ -1,17 +1,12 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import {
-  memo,
-  type ReactNode,
-  type RefObject,
-  useCallback,
-  useState,
-} from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { memo, type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
 import type { DraftItem } from '../../domain/draft/billDraft';
 import { canAddItem } from '../../domain/draft/itemEdits';
 import { ChargesCard } from './charges/ChargesCard';
 import { DetailsCard } from './details/DetailsCard';
+import type { FieldRefs } from './fieldRefs';
 import { AddItemRow } from './items/AddItemRow';
 import { ItemRow } from './items/ItemRow';
 import { NoItemsCard } from './items/NoItemsCard';
@@ -22,7 +17,7 @@ const SCROLL_ANCHORING = { disabled: true };
 
 interface ReviewListProps {
   form: DraftForm;
-  printedTotalRef: RefObject<TextInput | null>;
+  fieldRefs: FieldRefs;
   onOpenItem(item: DraftItem): void;
   onAddItem(): void;
 }
@@ -34,7 +29,7 @@ function getItemKey(item: DraftItem): string {
 /** The form's scrolling body: virtualised item rows between the details and the charges. */
 export const ReviewList = memo(function ReviewListContent({
   form,
-  printedTotalRef,
+  fieldRefs,
   onOpenItem,
   onAddItem,
 }: ReviewListProps): ReactNode {
@@ -59,7 +54,7 @@ export const ReviewList = memo(function ReviewListContent({
       renderScrollComponent={ScreenScroll}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={<DetailsCard form={form} />}
+      ListHeaderComponent={<DetailsCard form={form} fieldRefs={fieldRefs} />}
       ListFooterComponent={
         <>
           {items.length === 0 ? (
@@ -74,7 +69,7 @@ export const ReviewList = memo(function ReviewListContent({
               onPress={onAddItem}
             />
           )}
-          <ChargesCard form={form} printedTotalRef={printedTotalRef} />
+          <ChargesCard form={form} fieldRefs={fieldRefs} />
         </>
       }
     />

@@ -1,8 +1,8 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, type RefObject, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../../components/Amount';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
@@ -11,6 +11,7 @@ import { ListCard } from '../../../components/lists/ListCard';
 import { ListRow } from '../../../components/lists/ListRow';
 import { SwitchRow } from '../../../components/lists/SwitchRow';
 import { SPACING } from '../../../theme/metrics';
+import type { FieldRefs } from '../fieldRefs';
 import type { DraftForm } from '../useDraftForm';
 import { AmountRow } from './AmountRow';
 import { ChargeRow } from './ChargeRow';
@@ -18,20 +19,14 @@ import { useOptionalRow } from './useOptionalRow';
 
 interface ChargesCardProps {
   form: DraftForm;
-  printedTotalRef: RefObject<TextInput | null>;
+  fieldRefs: FieldRefs;
 }
 
 /** Everything between the items and the total, in the order in which it applies. */
-export function ChargesCard({
-  form,
-  printedTotalRef,
-}: ChargesCardProps): ReactNode {
+export function ChargesCard({ form, fieldRefs }: ChargesCardProps): ReactNode {
   const { draft, evaluated, setFields } = form;
   const { currency, isRoundingNegative } = draft;
   const { t } = useTranslation(['review', 'common']);
-  const discountRef = useRef<TextInput>(null);
-  const serviceChargeRef = useRef<TextInput>(null);
-  const taxRef = useRef<TextInput>(null);
   const optionalRows = {
     rounding: useOptionalRow(draft.roundingText),
     printedTotal: useOptionalRow(
@@ -64,16 +59,16 @@ export function ChargesCard({
         <ChargeRow
           form={form}
           name="discount"
-          inputRef={discountRef}
-          nextRef={serviceChargeRef}
+          inputRef={fieldRefs.discount}
+          nextRef={fieldRefs.serviceCharge}
         />
         <ChargeRow
           form={form}
           name="serviceCharge"
-          inputRef={serviceChargeRef}
-          nextRef={taxRef}
+          inputRef={fieldRefs.serviceCharge}
+          nextRef={fieldRefs.tax}
         />
-        <ChargeRow form={form} name="tax" inputRef={taxRef} />
+        <ChargeRow form={form} name="tax" inputRef={fieldRefs.tax} />
         <SwitchRow
           title={t('charges.taxIncluded')}
           titleVariant="body"
@@ -82,6 +77,7 @@ export function ChargesCard({
         />
         {optionalRows.rounding.isVisible && (
           <AmountRow
+            ref={fieldRefs.rounding}
             label={t('fields.rounding')}
             currency={currency}
             value={draft.roundingText}
@@ -106,7 +102,7 @@ export function ChargesCard({
         )}
         {optionalRows.printedTotal.isVisible && (
           <AmountRow
-            ref={printedTotalRef}
+            ref={fieldRefs.printedTotal}
             label={t('fields.printedTotal')}
             currency={currency}
             value={draft.printedTotalText}

@@ -17,11 +17,17 @@ import { CurrencyChip } from '../../shared/CurrencyChip';
 import { DateChip } from '../../shared/DateChip';
 import { PhotoErrorBanner } from '../../shared/PhotoErrorBanner';
 import { ReceiptThumbnail } from '../../shared/ReceiptThumbnail';
+import type { FieldRefs } from '../fieldRefs';
 import type { DraftForm } from '../useDraftForm';
 import { AttachPhotoButton } from './AttachPhotoButton';
 
+interface DetailsCardProps {
+  form: DraftForm;
+  fieldRefs: FieldRefs;
+}
+
 /** The bill's photo, merchant, date and currency. */
-export function DetailsCard({ form }: { form: DraftForm }): ReactNode {
+export function DetailsCard({ form, fieldRefs }: DetailsCardProps): ReactNode {
   const { draft, evaluated, editDraft, setFields } = form;
   const { t } = useTranslation(['review', 'common']);
   const dispatch = useAppDispatch();
@@ -44,6 +50,7 @@ export function DetailsCard({ form }: { form: DraftForm }): ReactNode {
         <View style={styles.fields}>
           <Row>
             <Input
+              ref={fieldRefs.merchant}
               label={t('fields.merchant')}
               placeholder={t('merchantPlaceholder')}
               variant={draft.merchant === '' ? 'body' : 'heading'}

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import type { DraftItem } from '../../../domain/draft/billDraft';
-import { findInvalidField } from '../../../domain/draft/evaluateDraft';
+import {
+  type BillFieldName,
+  findInvalidField,
+} from '../../../domain/draft/evaluateDraft';
 import { hasItemError } from '../../../domain/draft/evaluateItem';
 import { MAX_AMOUNT } from '../../../domain/limits';
 import { formatShortMoney } from '../../../domain/money';
@@ -11,12 +14,14 @@ import type { DraftForm } from '../useDraftForm';
 interface DraftErrorBannerProps {
   form: DraftForm;
   onOpenItem(item: DraftItem): void;
+  onFocusField(name: BillFieldName): void;
 }
 
-/** States what is wrong with the draft, and leads to its first invalid item. */
+/** States what is wrong with the draft, and leads to its first invalid field or item. */
 export function DraftErrorBanner({
   form: { draft, evaluated },
   onOpenItem,
+  onFocusField,
 }: DraftErrorBannerProps): ReactNode {
   const { t } = useTranslation('review');
   const { error } = evaluated;
@@ -35,6 +40,7 @@ export function DraftErrorBanner({
       <Banner
         tone="negative"
         message={t('footer.invalidField', { field: t(`fields.${fieldName}`) })}
+        onPress={() => onFocusField(fieldName)}
       />
     );
   }

@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { Row } from '../../../components/layout/Row';
 import { Text } from '../../../components/Text';
 import type { DraftItem } from '../../../domain/draft/billDraft';
+import type { BillFieldName } from '../../../domain/draft/evaluateDraft';
 import { getMismatch } from '../../../domain/draft/mismatchFixes';
 import { SPACING } from '../../../theme/metrics';
 import type { DraftForm } from '../useDraftForm';
@@ -18,6 +19,7 @@ import { useMismatchText } from './useMismatchText';
 interface ReviewFooterProps {
   form: DraftForm;
   onOpenItem(item: DraftItem): void;
+  onFocusField(name: BillFieldName): void;
   onOpenFixes(): void;
   onContinue(): void;
 }
@@ -26,6 +28,7 @@ interface ReviewFooterProps {
 export function ReviewFooter({
   form,
   onOpenItem,
+  onFocusField,
   onOpenFixes,
   onContinue,
 }: ReviewFooterProps): ReactNode {
@@ -40,7 +43,11 @@ export function ReviewFooter({
 
   return (
     <>
-      <DraftErrorBanner form={form} onOpenItem={onOpenItem} />
+      <DraftErrorBanner
+        form={form}
+        onOpenItem={onOpenItem}
+        onFocusField={onFocusField}
+      />
       {hasMismatchBanner && (
         <Banner
           tone="warning"

@@ -37,7 +37,6 @@ export const RowCrop = memo(function RowCropContent({
     source.aspectRatio,
     frameWidth,
   );
-  const shade = <View style={[styles.shade, { height: outline.top }]} />;
   return (
     <View
       accessible
@@ -53,8 +52,6 @@ export const RowCrop = memo(function RowCropContent({
           height={photo.height}
         />
       </View>
-      {shade}
-      {shade}
       <View style={[styles.outline, outline]} />
     </View>
   );
@@ -62,17 +59,17 @@ export const RowCrop = memo(function RowCropContent({
 
 const useStyles = createStyleHook(({ colors }) => ({
   frame: {
-    justifyContent: 'space-between',
     overflow: 'hidden',
     borderRadius: RADIUS.field,
     backgroundColor: colors.surfaceVariant,
   },
   photo: { position: 'absolute' },
-  shade: { opacity: 0.6, backgroundColor: colors.surfaceVariant },
   outline: {
     position: 'absolute',
     borderWidth: 2,
     borderColor: colors.accent,
     borderRadius: SPACING.sm,
+    // Dims the rest of the photo, at 60% opacity.
+    boxShadow: `0 0 0 400px ${colors.surfaceVariant}99`,
   },
 }));
