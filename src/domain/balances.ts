@@ -94,6 +94,13 @@ export function computeBalanceTotals(
   return [...totals.values()].sort(compareCurrencies);
 }
 
+export function getBalanceAmount(
+  balances: readonly Balance[],
+  currency: string,
+): number {
+  return balances.find(balance => balance.currency === currency)?.amount ?? 0;
+}
+
 function compareCurrencies(
   first: { currency: string },
   second: { currency: string },

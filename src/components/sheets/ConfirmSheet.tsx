@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../Banner';
 import type { IconSource } from '../Icon';
@@ -18,6 +18,8 @@ interface ConfirmSheetProps extends SheetVisibilityProps {
   children?: ReactNode;
   /** Runs once and closes the sheet itself. A rejection is displayed, and the sheet stays open. */
   onConfirm(): void | Promise<void>;
+  /** Called once the sheet has left the screen after a successful `onConfirm`. */
+  onComplete?(): void;
 }
 
 export function ConfirmSheet({
@@ -27,11 +29,16 @@ export function ConfirmSheet({
   isDestructive = true,
   children,
   onConfirm,
+  onComplete,
   onHidden,
   ...sheetProps
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
-  const confirmation = useAsyncAction(onConfirm);
+  const hasSucceeded = useRef(false);
+  const confirmation = useAsyncAction(async () => {
+    await onConfirm();
+    hasSucceeded.current = true;
+  });
   return (
     <MessageSheet
       {...sheetProps}
@@ -47,6 +54,10 @@ export function ConfirmSheet({
       onHidden={() => {
         confirmation.clearError();
         onHidden?.();
+        if (hasSucceeded.current) {
+          hasSucceeded.current = false;
+          onComplete?.();
+        }
       }}
     >
       {children}

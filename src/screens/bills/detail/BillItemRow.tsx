@@ -1,0 +1,72 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Amount } from '../../../components/Amount';
+import { AvatarStack } from '../../../components/AvatarStack';
+import { Row } from '../../../components/layout/Row';
+import { ListRow } from '../../../components/lists/ListRow';
+import { Text } from '../../../components/Text';
+import type { Bill } from '../../../domain/records/bill';
+import { hasCustomWeights } from '../../../domain/weight';
+import { usePersonResolver } from '../../shared/usePersonResolver';
+import { BILL_TEXT_NAMESPACES, formatItemName } from './billText';
+
+const MAX_AVATAR_COUNT = 4;
+
+interface BillItemRowProps {
+  bill: Bill;
+  itemIndex: number;
+}
+
+/** An item and, on a bill that is split by item, who had it. */
+export const BillItemRow = memo(function BillItemRowContent({
+  bill,
+  itemIndex,
+}: BillItemRowProps): ReactNode {
+  const { t } = useTranslation(BILL_TEXT_NAMESPACES);
+  const resolvePerson = usePersonResolver();
+  const { assignments, lineTotal, quantity } = bill.items[itemIndex];
+  const people = assignments.map(({ personId }) => resolvePerson(personId));
+  const hasAssignees =
+    bill.splitMode === 'item' && bill.personIds.length > 1 && people.length > 0;
+
+  function formatAssignees(): string {
+    if (hasCustomWeights(assignments)) {
+      return people
+        .map(({ name }, index) => `${name}\u00a0×${assignments[index].weight}`)
+        .join(', ');
+    }
+    return people.length === bill.personIds.length
+      ? t('detail.everyone')
+      : people.map(({ name }) => name).join(', ');
+  }
+
+  return (
+    <ListRow
+      accessible
+      title={`${quantity}× ${formatItemName(t, bill, itemIndex)}`}
+      titleVariant="body"
+      subtitle={
+        hasAssignees && (
+          <Row gap="xs">
+            <View aria-hidden>
+              <AvatarStack people={people} maxCount={MAX_AVATAR_COUNT} />
+            </View>
+            <Text
+              variant="caption"
+              color="onSurfaceVariant"
+              style={styles.assignees}
+            >
+              {formatAssignees()}
+            </Text>
+          </Row>
+        )
+      }
+      trailing={
+        <Amount amount={lineTotal} currency={bill.currency} hasSymbol={false} />
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({ assignees: { flex: 1 } });

@@ -1,0 +1,30 @@
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { useAsyncAction } from '../../../components/useAsyncAction';
+import type { Bill } from '../../../domain/records/bill';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { useServices } from '../../../services/ServicesContext';
+import { usePersonResolver } from '../../shared/usePersonResolver';
+import { BILL_TEXT_NAMESPACES } from './billText';
+import { formatBillSummary } from './formatBillSummary';
+
+export function ShareSummaryButton({ bill }: { bill: Bill }): ReactNode {
+  const { t } = useTranslation(BILL_TEXT_NAMESPACES);
+  const language = useLanguage();
+  const resolvePerson = usePersonResolver();
+  const { sharing } = useServices();
+  const share = useAsyncAction(() =>
+    sharing.shareText(formatBillSummary(bill, { t, language, resolvePerson })),
+  );
+  return (
+    <>
+      {share.error && (
+        <Banner tone="negative" message={t('detail.shareFailed')} />
+      )}
+      <Button label={t('detail.share')} icon={Share} onPress={share.run} />
+    </>
+  );
+}
