@@ -46,7 +46,8 @@ export function detectAmountFormat(
     );
   // OCR can read every ฿ on a receipt as 8.
   const symbolCount = samples.filter(
-    ({ hasSymbol, numeral }) => hasSymbol || numeral.startsWith('8'),
+    ({ hasSymbol, numeral }) =>
+      hasSymbol || (currency === 'THB' && numeral.startsWith('8')),
   ).length;
   const rareSymbolUse = samples.some(({ hasSymbol }) => hasSymbol)
     ? 'some'

@@ -14,8 +14,8 @@ export interface AmountCandidate {
 }
 
 const PENALTIES = {
-  /** `8790.00` for `฿790.00`, where most prices have a symbol. */
-  bahtAsEight: 0.5,
+  /** `8790.00` for `฿790.00` or `52.50` for `$2.50`, where most prices have a symbol. */
+  likelySymbolAsDigit: 0.5,
   /** `63.000` for `63.00V`. */
   suffixAsDigit: 1,
   /** `5142`, `51 42` or `51:42` for `51.42`. */
@@ -24,7 +24,7 @@ const PENALTIES = {
   splitNumeral: 1.5,
   /** `120` on a receipt that prints `120.00`. */
   otherFormat: 2,
-  /** `52.50` for `$2.50`. */
+  /** Any other first digit for a symbol. */
   symbolAsDigit: 2,
   /** The printed quantity × unit price, for a line total that is misread or absent. */
   product: 2.5,
@@ -56,7 +56,7 @@ export function listCandidates(
     ...(isInFormat ? [] : listRepairedSpellings(numeral, format)),
     ...listResegmentedSpellings(numeral, before, format),
   ];
-  return [
+  const candidates = [
     {
       amount: literal?.amount,
       penalty: isInFormat ? 0 : PENALTIES.otherFormat,
@@ -75,12 +75,19 @@ export function listCandidates(
       amount: multiplyFactors(numeral, before, format),
       penalty: PENALTIES.product,
     },
-  ]
-    .flatMap(({ amount, penalty }) =>
-      amount !== undefined && amount < MAX_PRICE * 10 ** format.exponent
-        ? { amount, penalty }
-        : [],
-    )
+  ].flatMap(({ amount, penalty }) =>
+    amount !== undefined && amount < MAX_PRICE * 10 ** format.exponent
+      ? { amount, penalty }
+      : [],
+  );
+  return rankCandidates(candidates);
+}
+
+/** Sorts by rising penalty, and keeps the best candidate of each amount. */
+export function rankCandidates(
+  candidates: AmountCandidate[],
+): AmountCandidate[] {
+  return [...candidates]
     .sort((first, second) => first.penalty - second.penalty)
     .filter(
       ({ amount }, index, all) =>
@@ -130,7 +137,7 @@ function listResegmentedSpellings(
     /^\d\d/.test(numeral) &&
     !TRAILING_SYMBOL.test(before)
   ) {
-    const isBaht = format.symbolUse === 'most' && numeral.startsWith('8');
+    const isLikely = format.symbolUse === 'most' && /^[58]/.test(numeral);
     const spelling = restoreSeparator(numeral.slice(1), format.decimalCount);
     const repairPenalty = numeral.endsWith(spelling)
       ? 0
@@ -138,7 +145,7 @@ function listResegmentedSpellings(
     spellings.push([
       spelling,
       repairPenalty +
-        (isBaht ? PENALTIES.bahtAsEight : PENALTIES.symbolAsDigit),
+        (isLikely ? PENALTIES.likelySymbolAsDigit : PENALTIES.symbolAsDigit),
     ]);
   }
   return spellings;

@@ -8,7 +8,7 @@ export interface Numeral {
 export const QUANTITY_UNIT = String.raw`(?:kg|lbs?|pcs?|ea|each|qty?|units?|stk)(?![a-z])|กก\.?|ชิ้น`;
 
 /** Digits with separators, or a fraction without its leading zero such as `.17`. */
-const NUMERAL = /\d(?:[.,:]?\d)*|(?<![\p{L}\d.])\.\d\d(?![\d.,])/gu;
+const NUMERAL = /\d(?:[.,:]?\d)*|(?<![\p{L}\d.])[.,]\d\d(?![\d.,])/gu;
 /** An integer with optional groups (`1,234`, Indian `1,23,456`), then an optional fraction. */
 const WELL_FORMED_NUMERAL =
   /^([1-9]\d{0,2}(?:,\d\d)*(?:[.,]\d{3})+|\d*)(?:[.,](\d{1,3}))?$/;

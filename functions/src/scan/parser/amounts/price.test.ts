@@ -1,4 +1,4 @@
-import { parseAmounts } from '../testing/parseText';
+import { createPage, parseAmounts, parsePage } from '../testing/parseText';
 
 test.each([
   ['1,659.84', 'THB', 165984],
@@ -76,4 +76,13 @@ test('ignores text to the right of the price column', () => {
     Bag         2.00
     Total     782.00`),
   ).toEqual({ items: [19000, 59000, 200], total: 78200 });
+});
+
+test('takes the runner-up reading of a digit when the total confirms it', () => {
+  const page = createPage('Milk   63.00\nBread  29.00\nTotal  97.00');
+  page.rows[0].boxes[1].alternatives = ['65.00', '68.00'];
+  expect(parsePage(page).items[0]).toMatchObject({
+    lineTotal: 6800,
+    needsReview: true,
+  });
 });

@@ -1,5 +1,9 @@
 import { type AmountFormat, TRAILING_SYMBOL } from './amountFormat';
-import { type AmountCandidate, listCandidates } from './candidates';
+import {
+  type AmountCandidate,
+  listCandidates,
+  rankCandidates,
+} from './candidates';
 import { findNumerals, type Numeral } from './numerals';
 
 /** The amount at the end of a line. */
@@ -13,10 +17,13 @@ export interface Price {
   description: string;
 }
 
+/** For a reading of the photo that OCR ranked below its first. */
+const RUNNER_UP_PENALTY = 2;
 const CURRENCY_WORD =
   /บาท|บ\.|baht|euro?|THB|USD|IDR|VND|CHF|kr|zł|Kč|[円元원đ]/giu;
-/** What may follow a price: a tax code such as `V`, `SR` or `T1`, and punctuation. */
-const TAX_CODE_SUFFIX = /^[^\p{L}\d%/]*(?:\p{L}{1,3}\d?|\d)?[^\p{L}\d%/]*$/u;
+/** What may follow a price: a tax code such as `V`, `SR` or `T1` (also read as `11`), and punctuation. */
+const TAX_CODE_SUFFIX =
+  /^[^\p{L}\d%/]*(?:\p{L}{1,3}\d?|(?<= )[17]1|\d)?[^\p{L}\d%/]*$/u;
 const BARE_PRICE_SUFFIX = /^[^\p{L}\d%/]*(?:[BNTV※軽内外]|\s[A-Z]{1,3})?$/u;
 const UNIT_SUFFIX = /^\s*(?:[ap]\.?m|[km]?g|[mc]l|oz|lbs?|ea|pcs?)\b/i;
 /** A digit and then one of these precedes the last part of a date, phone number or id. */
@@ -39,6 +46,27 @@ export function findPrice(text: string, format: AmountFormat): Price | null {
     }
   }
   return null;
+}
+
+/** Adds to `price` the amounts that end `texts`, which are other readings of the same line. */
+export function addAlternatives(
+  price: Price,
+  texts: string[],
+  format: AmountFormat,
+): Price {
+  const [{ amount: firstAmount }] = price.candidates;
+  const alternatives = texts
+    .flatMap(text => findPrice(text, format)?.candidates[0] ?? [])
+    // An extra leading digit is the currency symbol, and could balance the same error in the total.
+    .filter(({ amount }) => !String(amount).endsWith(String(firstAmount)))
+    .map(({ amount, penalty }) => ({
+      amount,
+      penalty: penalty + RUNNER_UP_PENALTY,
+    }));
+  return {
+    ...price,
+    candidates: rankCandidates([...price.candidates, ...alternatives]),
+  };
 }
 
 function readPrice(

@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { MAX_MERCHANT_LENGTH } from '../../../../../src/domain/limits';
 import { getHeight, getMainBox } from '../rows/lines';
 import { hasKind, type ReceiptRow } from '../rows/receiptRow';
@@ -24,6 +25,8 @@ const NAME_CONTINUATION = new RegExp(
   'i',
 );
 
+const LEGAL_NAME = /\bco\.?,? ?ltd|limited|บริษัท|จ[ำา]กัด|หจก/i;
+
 const SCORES = {
   /** For each candidate above this one. */
   position: -1.25,
@@ -35,9 +38,13 @@ const SCORES = {
   /** The name recurs on the receipt, as in a web address or a farewell. */
   repetition: 1.5,
   /** The name spells out a logo of several lines above it. */
-  logoTranscript: 4,
+  logoTranscript: 5,
   aboveAddress: 0.75,
   belowAddress: -2,
+  /** The operating company, which the customer rarely knows. */
+  legalName: -1,
+  /** Up to four characters that appear only once: often part of a logo. */
+  shortName: -1,
 };
 
 /** Finds the merchant's name among the rows above `firstItemIndex`. */
@@ -45,16 +52,22 @@ export function findMerchant(
   rows: ReceiptRow[],
   firstItemIndex: number,
 ): string | null {
-  const header = rows
-    .slice(0, Math.min(firstItemIndex, MAX_HEADER_ROW_COUNT))
-    .map(row => ({ row, name: extractTradingName(row.text) }));
+  const headerRows = rows.slice(
+    0,
+    Math.min(firstItemIndex, MAX_HEADER_ROW_COUNT),
+  );
   const addressIndex =
-    header.find(({ name }) => isStreetAddress(name))?.row.index ?? Infinity;
+    headerRows.find(row => isStreetAddress(row.text))?.index ?? Infinity;
+  const isInAddress = (row: ReceiptRow): boolean =>
+    isStreetAddress(row.text) ||
+    (row.index === addressIndex + 1 && !BUSINESS_WORD.test(row.text));
   const heights = rows
     .map(row => getHeight(getMainBox(row)))
     .sort((first, second) => first - second);
   const medianHeight = Math.max(heights[Math.floor(heights.length / 2)], 1);
-  const foldedTexts = rows.map(row => foldText(row.text));
+  const foldedTexts = rows.map(row =>
+    isInAddress(row) ? '' : foldText(row.text),
+  );
 
   const scoreCandidate = (
     { row, name }: Candidate,
@@ -65,21 +78,24 @@ export function findMerchant(
     const isRepeated = foldedTexts.some(
       (text, index) => index !== row.index && text.includes(foldedName),
     );
-    const logoLineCount = foldedTexts
-      .slice(0, row.index)
-      .filter(text => text.length > 3 && foldedName.includes(text)).length;
+
     return (
       SCORES.position * position +
       SCORES.height * Math.min(getHeight(box) / medianHeight, 2) +
       SCORES.confidence * box.confidence +
       SCORES.businessWord * Number(BUSINESS_WORD.test(row.text)) +
       SCORES.repetition * Number(isRepeated) +
-      SCORES.logoTranscript * Number(logoLineCount > 1) +
+      SCORES.logoTranscript *
+        Number(spellsOutLogo(foldedName, headerRows.slice(0, row.index))) +
+      SCORES.legalName * Number(LEGAL_NAME.test(row.text)) +
+      SCORES.shortName * Number(foldedName.length <= 4 && !isRepeated) +
       SCORES.aboveAddress * Number(row.index === addressIndex - 1) +
       SCORES.belowAddress * Number(row.index > addressIndex)
     );
   };
-  const best = header
+  const best = headerRows
+    .filter(row => !isInAddress(row))
+    .map(row => ({ row, name: extractTradingName(row.text) }))
     .filter(
       ({ row, name }) =>
         hasKind(row, 'name') &&
@@ -95,13 +111,24 @@ export function findMerchant(
   if (best === undefined) {
     return null;
   }
-  const address = header
-    .flatMap(({ row, name }) => (isStreetAddress(name) ? row.text : []))
+  const address = headerRows
+    .filter(isInAddress)
+    .map(row => row.text)
     .join(' ');
   return getFullName(
     { row: best.row, name: removeLocality(best.name, address) },
     rows,
   );
+}
+
+/** True when `foldedName` starts with roughly the text of two consecutive rows above it. */
+function spellsOutLogo(foldedName: string, rowsAbove: ReceiptRow[]): boolean {
+  const texts = rowsAbove.map(row => foldText(getMainBox(row).text));
+  return texts.slice(1).some((text, index) => {
+    const logo = texts[index] + text;
+    const maxErrorCount = Math.min(text.length, texts[index].length) / 2;
+    return distance(logo, foldedName.slice(0, logo.length)) <= maxErrorCount;
+  });
 }
 
 function getFullName({ row, name }: Candidate, rows: ReceiptRow[]): string {

@@ -5,11 +5,12 @@ import { cleanName, countLetters, foldText } from '../text';
 const DOCUMENT_TITLE =
   /rece?[io]+pt|inv[o0]ice|\btax|\b(?:vat|gst|pos|reg|bill|check|copy)\b|duplicate|reprint|rechnung|beleg|ใบเสร็จ|ใบก[ำา]กับ|ใบแจ้ง|ภาษี/i;
 const ORDER_DETAIL =
-  /\b(?:table|date|number|dine ?in|take ?(?:out|away)|pick ?up)\b|^store|order|guest|cashier|server|delivery|shipping|\d:\d\d|\d[-/]\d+[-/]\d|โต๊ะ|คิว|พนักงาน|วันที่|เลข|รหัส|รายการ|จัดส่ง/i;
-const COURTESY =
-  /welcome|information|thank|survey|feedback|chance to|\byour?\b|ขอบคุณ|ต้อนรับ/i;
+  /\b(?:table|date|number|dine ?in|take ?(?:out|away)|pick ?up)\b|^store|order|guest|cashier|server|delivery|shipping|\d:\d\d|\d[-/]\d+[-/]\d|สำนักงานใหญ่|โต๊ะ|คิว|พนักงาน|วันที่|เลข|รหัส|รายการ|จัดส่ง/i;
+/** Greetings, advertisements and other sentences. */
+const MESSAGE =
+  /welcome|information|thank|survey|feedback|chance to|\b(?:your?|our|we|is|was|to)\b|^\(|ขอบคุณ|ต้อนรับ/i;
 const STREET_ADDRESS =
-  /^\d{2,}[\s,/-]*[\p{L}\p{M}.]{2}.*\p{L}{2}|\p{L}[,. ]*\d{5}\b|\b(?:street|road|rd|ave|avenue|blvd|hwy|suite|floor|level|unit|lot|jalan|jln|soi)\b|\bno[.: ]+\d|ถนน|ซอย|แขวง|ตำบล|อำเภอ|ชั้น|ที่อยู่/iu;
+  /^\d\d[\d\s,/-]*\p{L}.*[ .,].*\p{L}{2}|\p{L}[,. -]*\d{5}\b|\b(?:street|road|rd|ave|avenue|blvd|hwy|suite|floor|level|units?|lot|jalan|jln|soi)\b|\bno[.: ]+\d|ถนน|ซอย|แขวง|ตำบล|อำเภอ|ชั้น|ที่อยู่/iu;
 const CONTACT_DETAIL =
   /\d{5}|\d{3}[-. ]\d{4}|www\.|\.com|@\w+\.|\b(?:tel|phone|fax)\b|โทร/i;
 
@@ -18,12 +19,12 @@ const NAME_AFFIXES = [
   // A greeting: `Welcome to Noodle Bar`.
   /^.*?(?:welcome ?to|thank ?you ?for ?(?:visiting|choosing|(?:dining|shopping) ?(?:at|with))|ยินดีต้อนรับสู่)/i,
   // A leading or trailing legal form, or a labelled branch.
-  /^(?:สาขา|(?:ชื่อ)?[บม]ริษัท|บจก\.?|หจก\.?)/,
-  /(?<=.{3})(?:สาขา|จ[ำา]กัด|\((?:thai|ประเทศไทย|branch)|\bco\.?,? ?ltd).*/i,
+  /^(?:สาขา|(?:ชื่อ)?[บม]ริ[ษมย]ั[ทต]|บจก\.?|หจก\.?)/,
+  /(?<=.{3})(?:สาขา|จ[ำา]กัด|\((?:thai|ประเ..ไทย|branch)|\bco\.?,? ?ltd).*/i,
   // A store or registration number.
   /(?:#\s?\d+|\(#?\d[\w-]*\)|(?<=\p{L}) \d{3,})$/u,
   // A branch after a dash, or in Thai after a Latin name.
-  /(?<=\w \w{3,}) ?- ?\p{L}{3,} \p{L}.*| - \p{L}.*/u,
+  /(?<=\w \w{3,}) ?- ?\p{L}{4,} \p{L}.*| - \p{L}.*/u,
   /(?<=[A-Za-z]{3}) [ก-๎].*/,
   // The operating company before a comma: `Siam Retail, Quick Mart`.
   /^[A-Z][A-Z\d ]{1,11}, ?(?!INC|LLC|LTD)(?=.*[a-z]{4})/,
@@ -45,27 +46,24 @@ export function extractTradingName(text: string): string {
     (rest, affix) => rest.replace(affix, '').trim(),
     words.join(' '),
   );
-  return cleanName(name, MAX_MERCHANT_LENGTH);
+  return cleanName(name.replace(/'? s\b/, `'s`), MAX_MERCHANT_LENGTH);
 }
 
-export function isStreetAddress(name: string): boolean {
+export function isStreetAddress(text: string): boolean {
   return (
-    STREET_ADDRESS.test(name) &&
-    !DOCUMENT_TITLE.test(name) &&
-    !ORDER_DETAIL.test(name)
+    STREET_ADDRESS.test(text) &&
+    !DOCUMENT_TITLE.test(text) &&
+    !ORDER_DETAIL.test(text) &&
+    !/สาขา|branch/i.test(text)
   );
 }
 
 export function isPlausibleName(name: string): boolean {
   return (
     countLetters(name) >= 3 &&
-    ![
-      DOCUMENT_TITLE,
-      ORDER_DETAIL,
-      COURTESY,
-      STREET_ADDRESS,
-      CONTACT_DETAIL,
-    ].some(pattern => pattern.test(name))
+    ![DOCUMENT_TITLE, ORDER_DETAIL, MESSAGE, CONTACT_DETAIL].some(pattern =>
+      pattern.test(name),
+    )
   );
 }
 

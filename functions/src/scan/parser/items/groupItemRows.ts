@@ -99,6 +99,7 @@ export function groupItemRows(
 function startsName(row: ReceiptRow, pricedRow: ReceiptRow): boolean {
   return (
     isNameRow(row) &&
+    !row.text.includes(':') &&
     hasLeadingQuantity(row) &&
     !hasLeadingQuantity(pricedRow) &&
     getNameLength(row) >= MIN_WRAP_LENGTH &&

@@ -19,6 +19,8 @@ export interface QuantityMatch {
 /** A larger count without a unit price or marker is more likely part of the name or a code. */
 const MAX_UNMARKED_QUANTITY = 50;
 
+/** Every pair of an item's last numerals is tried as quantity and unit price. */
+const MAX_FACTOR_COUNT = 8;
 /** The multiplication sign or currency mark before a factor, and the unit after it. */
 const FACTOR_PREFIX =
   /(?:[(@×*à]|\b(?:x|a|qty:?)|x(?=$))?\s*(?:\p{Sc}|\b(?:Rp\.?|RM|[BSf](?=$)))?\s*$/iu;
@@ -150,7 +152,9 @@ export function findUnitPrice(
 }
 
 function findFactors(text: string): Numeral[] {
-  return findNumerals(text.replace(SIZE, size => ' '.repeat(size.length)));
+  return findNumerals(
+    text.replace(SIZE, size => ' '.repeat(size.length)),
+  ).slice(-MAX_FACTOR_COUNT);
 }
 
 function removeFactors(text: string, factors: Numeral[]): string {

@@ -58,13 +58,14 @@ const AMBIGUOUS_KINDS = new Set<LabelKind>([
   'serviceCharge',
   'discount',
   'rounding',
+  'taxBase',
   'payment',
   'change',
   'breakdown',
   'note',
   'heading',
 ]);
-const AMBIGUOUS_TERM_PENALTY = 1;
+const AMBIGUOUS_TERM_PENALTIES = { ignored: 1.75, other: 1 };
 /** The first term leads: `Service charge incl. GST` is not tax. */
 const LATER_TERM_PENALTY = 0.05;
 /** These kinds count against an item without ruling it out: a minus sign can be a pen mark. */
@@ -80,9 +81,11 @@ export function scoreRoles(row: PricedRow, isBelowItems: boolean): RoleScores {
         ? UNREAD_LABEL_SCORES
         : SCORES_BY_KIND[kind];
     const isAmbiguous = AMBIGUOUS_KINDS.has(kind) && hasKind(row, 'name');
-    const penalty =
-      AMBIGUOUS_TERM_PENALTY * Number(isAmbiguous) + LATER_TERM_PENALTY * index;
     for (const [role, score] of listRoleScores(kindScores)) {
+      const ambiguityPenalty = isAmbiguous
+        ? AMBIGUOUS_TERM_PENALTIES[role === 'ignored' ? role : 'other']
+        : 0;
+      const penalty = ambiguityPenalty + LATER_TERM_PENALTY * index;
       scores[role] = Math.max(scores[role] ?? -Infinity, score - penalty);
     }
   }

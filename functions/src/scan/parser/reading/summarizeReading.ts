@@ -1,13 +1,8 @@
 import { MAX_AMOUNT } from '../../../../../src/domain/limits';
 import { sumAmounts } from '../../../../../src/domain/money';
 import type { ScannedReceipt } from '../../../../../src/domain/scan';
-import {
-  getAmount,
-  getPriceCertainty,
-  hasAmount,
-  hasKind,
-  type ReceiptRow,
-} from '../rows/receiptRow';
+import type { ReceiptRow } from '../rows/receiptRow';
+import { findIncludedTax } from './findIncludedTax';
 import type { Entry, Role } from './ledger';
 
 type Summary = Pick<
@@ -29,8 +24,6 @@ const TEN_PERCENT_SERVICE_CURRENCIES = new Set([
   'PHP',
   'GBP',
 ]);
-/** The bounds of included tax as a share of the total: rates of about 1% to 27%. */
-const INCLUDED_TAX_SHARE = { minimum: 0.01, maximum: 0.22 };
 
 export function summarizeReading(
   entries: Entry[],
@@ -47,7 +40,8 @@ export function summarizeReading(
   const tax = sumRole('tax');
   return {
     tax,
-    includedTax: tax === 0 && total !== null ? findIncludedTax(rows, total) : 0,
+    includedTax:
+      tax === 0 && total !== null ? findIncludedTax(rows, entries, total) : 0,
     serviceCharge: sumRole('serviceCharge'),
     discount: Math.abs(sumRole('discount')),
     roundingAdjustment: sumRole('rounding'),
@@ -82,33 +76,4 @@ function inferChargeRole(
   return !hasService && (precedesTax || followsTax || isCustomaryService)
     ? 'serviceCharge'
     : 'tax';
-}
-
-/** Finds the printed tax that `total` already contains, or 0. */
-function findIncludedTax(rows: ReceiptRow[], total: number): number {
-  const isPlausible = (amount: number): boolean =>
-    amount >= INCLUDED_TAX_SHARE.minimum * total &&
-    amount <= INCLUDED_TAX_SHARE.maximum * total;
-  const printedAmounts = new Set(rows.flatMap(row => row.amounts));
-  const taxRows = rows
-    .filter(hasAmount)
-    .filter(row => hasKind(row, 'tax') && getPriceCertainty(row) > 0);
-  const amountsMatchingRate = rows
-    .filter(row => !hasKind(row, 'serviceCharge', 'discount'))
-    .flatMap(({ amounts, rate }) =>
-      amounts.filter(
-        amount =>
-          rate !== null && Math.abs((total * rate) / (1 + rate) - amount) <= 2,
-      ),
-    );
-  const amountsMatchingBase = taxRows
-    .flatMap(row => row.amounts)
-    .filter(amount => printedAmounts.has(total - amount));
-  return (
-    [
-      ...amountsMatchingRate,
-      ...amountsMatchingBase,
-      ...taxRows.map(getAmount),
-    ].find(isPlausible) ?? 0
-  );
 }

@@ -10,7 +10,7 @@ export interface Line {
 }
 
 /** These bound the parser's running time. Both are far above any real receipt. */
-const MAX_LINE_COUNT = 700;
+const MAX_LINE_COUNT = 600;
 const MAX_LINE_LENGTH = 160;
 /** A box of one or two characters below this confidence is usually a stain or a crease. */
 const MIN_SHORT_BOX_CONFIDENCE = 0.6;
@@ -51,6 +51,19 @@ export function createLine(boxes: TextBox[]): Line {
     return (gap > MIN_COLUMN_GAP * getHeight(box) ? '\t' : ' ') + box.text;
   });
   return { boxes, text: cells.join('').slice(0, MAX_LINE_LENGTH) };
+}
+
+/** Lists the line's text with each of OCR's runner-up readings of its last number. */
+export function listAlternativeTexts({ boxes }: Line): string[] {
+  const numberBox = boxes.findLast(box => /\d/.test(box.text));
+  return (numberBox?.alternatives ?? []).map(
+    text =>
+      createLine(
+        boxes.map(box =>
+          box === numberBox ? { ...box, text: normalizeText(text) } : box,
+        ),
+      ).text,
+  );
 }
 
 export function getHeight(box: TextBox): number {

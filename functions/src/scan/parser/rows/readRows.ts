@@ -1,13 +1,7 @@
-import { classifyLabel } from '../labels/classifyLabel';
 import type { AmountFormat } from '../amounts/amountFormat';
-import {
-  findNumerals,
-  parseNumeral,
-  repairNumerals,
-} from '../amounts/numerals';
-import { findPrice, type Price } from '../amounts/price';
 import { listLayoutKinds } from './layoutKinds';
 import type { Line } from './lines';
+import { readRow } from './readRow';
 import {
   getPriceCertainty,
   hasAmount,
@@ -15,9 +9,6 @@ import {
   type PricedRow,
   type ReceiptRow,
 } from './receiptRow';
-
-/** A rate below 100%, which is part of a name such as `Juice 100%`. */
-const PERCENTAGE = /(?!00 ?%)(?<!\d0|\d[.,])(\d{1,2}(?:[.,]\d{1,3})?) ?%/;
 
 /** Classifies each line by its own words, then by the rows around it. */
 export function readRows(lines: Line[], format: AmountFormat): ReceiptRow[] {
@@ -48,7 +39,7 @@ export function readRows(lines: Line[], format: AmountFormat): ReceiptRow[] {
     // Among other items, `Gift card` is for sale rather than a payment.
     const mayBeName =
       hasKind(row, 'payment', 'change') ||
-      (hasKind(row, 'note') && !row.price.isBare);
+      (hasKind(row, 'note', 'heading') && !row.price.isBare);
     if (itemBlock.has(row) && mayBeName) {
       kinds.push('name');
     }
@@ -74,40 +65,4 @@ function findItemBlock(pricedRows: PricedRow[]): Set<PricedRow> {
   );
   const block = pricedRows.slice(0, Math.max(summaryIndex, 0));
   return new Set(block.some(row => hasKind(row, 'name')) ? block : []);
-}
-
-function readRow(line: Line, index: number, format: AmountFormat): ReceiptRow {
-  const text = repairNumerals(line.text);
-  const lastPrice = findPrice(text, format);
-  const kinds = classifyLabel(lastPrice?.description ?? text);
-  const price =
-    lastPrice && kinds.includes('total') && !kinds.includes('tax')
-      ? findLargestPrice(lastPrice, format)
-      : lastPrice;
-  const percentage = PERCENTAGE.exec(text)?.[1];
-  return {
-    ...line,
-    index,
-    description: price?.description ?? text,
-    price,
-    amounts: findNumerals(text)
-      .filter(({ endIndex }) => text[endIndex] !== '%')
-      .flatMap(
-        numeral => parseNumeral(numeral.text, format.exponent)?.amount ?? [],
-      ),
-    rate: percentage ? Number(percentage.replace(',', '.')) / 100 : null,
-    kinds: percentage ? [...kinds, 'percentage'] : kinds,
-  };
-}
-
-/** The total row of a tax table prints the gross, the net and the tax in any order. */
-function findLargestPrice(price: Price, format: AmountFormat): Price {
-  const previous = findPrice(price.description, format);
-  if (previous === null || previous.isBare) {
-    return price;
-  }
-  const largest = findLargestPrice(previous, format);
-  return largest.candidates[0].amount > price.candidates[0].amount
-    ? largest
-    : price;
 }

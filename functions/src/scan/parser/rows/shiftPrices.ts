@@ -2,8 +2,8 @@
 import { createLine, getLastBox, type Line } from './lines';
 import { hasKind, type ReceiptRow } from './receiptRow';
 
-/** Bounds the number of searches for one receipt. */
-const MAX_SHIFT_COUNT = 12;
+/** Each copy is searched afresh, so the number of lines in all copies is bounded. */
+const MAX_COPIED_LINE_COUNT = 400;
 const PRICE_BOX = /^\D{0,4}\d[\d.,: ]+\D{0,3}\d?$/;
 
 /**
@@ -19,7 +19,7 @@ export function listShiftedLines(rows: ReceiptRow[]): Line[][] {
       ),
     )
     .sort((first, second) => first.run.length - second.run.length)
-    .slice(0, MAX_SHIFT_COUNT)
+    .slice(0, Math.floor(MAX_COPIED_LINE_COUNT / rows.length))
     .map(({ run, step }) => movePrices(rows, new Set(run), step));
 }
 
