@@ -31,7 +31,9 @@ export const scenarios: Scenario[] = [
       await press(t('scan:capture.choosePhoto'));
       await waitForText(t('scan:capture.invalidImage'));
       await capture('not-an-image');
+      await press(t('actions.close'));
       await changeSettings({ cameraPhotoUri: null });
+      await press(t('actions.scanReceipt'));
       await capture('camera-failed');
       await changeSettings({ isOnline: false });
       await capture('camera-offline');

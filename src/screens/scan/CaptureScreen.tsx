@@ -26,7 +26,7 @@ import { useCameraAccess } from './useCameraAccess';
 export function CaptureScreen({
   navigation,
 }: StackScreenProps<'Capture'>): ReactNode {
-  const { t } = useTranslation('scan');
+  const { t } = useTranslation(['scan', 'common']);
   const { camera, haptics, photoEncoder, photoPicker } = useServices();
   const dispatch = useAppDispatch();
   const { enterManually } = useScanFlow();
@@ -90,6 +90,10 @@ export function CaptureScreen({
                 ? 'capture.invalidImage'
                 : 'capture.failed',
             )}
+            action={{
+              label: t('common:actions.close'),
+              onPress: submission.clearError,
+            }}
           />
         </View>
       )}

@@ -36,7 +36,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   guide: {
     flex: 1,
     gap: SPACING.md,
-    marginTop: SPACING.xxl,
+    marginTop: '10%',
     marginHorizontal: SPACING.lg,
     pointerEvents: 'none',
   },

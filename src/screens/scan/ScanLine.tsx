@@ -4,6 +4,7 @@ import Animated, {
   Easing,
   interpolate,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -15,19 +16,22 @@ const SWEEP_TIMING = { duration: 1800, easing: Easing.inOut(Easing.sin) };
 const TRAIL_HEIGHT = 96;
 const LINE_HEIGHT = 3;
 
-/** A line that sweeps down its parent. Under Reduce Motion it stays hidden. */
+/** A line that sweeps down its parent. Under Reduce Motion it rests in the middle. */
 export function ScanLine(): ReactNode {
   const { accent } = useTheme().colors;
   const [height, setHeight] = useState(0);
-  const progress = useSharedValue(0);
+  const isMotionReduced = useReducedMotion();
+  const progress = useSharedValue(isMotionReduced ? 0.5 : 0);
   const sweepStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, 0.1, 0.9, 1], [0, 1, 1, 0]),
     transform: [{ translateY: progress.get() * height - TRAIL_HEIGHT }],
   }));
 
   useEffect(() => {
-    progress.set(withRepeat(withTiming(1, SWEEP_TIMING), -1));
-  }, [progress]);
+    if (!isMotionReduced) {
+      progress.set(withRepeat(withTiming(1, SWEEP_TIMING), -1));
+    }
+  }, [isMotionReduced, progress]);
 
   return (
     <View

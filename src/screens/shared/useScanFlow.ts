@@ -31,6 +31,7 @@ export function useScanFlow(): ScanFlow {
   const openReview = useCallback(() => {
     navigation.dispatch(state =>
       CommonActions.reset({
+        ...state,
         index: 1,
         routes: [state.routes[0], { name: 'Review' }],
       }),
