@@ -7,6 +7,7 @@ import { Touchable } from './Touchable';
 
 const VARIANTS = {
   surface: { background: 'surface', foreground: 'onSurface' },
+  primary: { background: 'primary', foreground: 'onPrimary' },
   tonal: { background: 'primaryContainer', foreground: 'primary' },
   destructive: { background: 'negativeContainer', foreground: 'negative' },
   plain: { background: 'transparent', foreground: 'onSurfaceVariant' },
