@@ -1,9 +1,6 @@
-import {
-  type AmountFormat,
-  getPrintedUnit,
-  TRAILING_SYMBOL,
-} from './amountFormat';
-import { parseNumeral, parseQuantityNumeral, QUANTITY_UNIT } from './numerals';
+import { type AmountFormat, TRAILING_SYMBOL } from './amountFormat';
+import { parseNumeral } from './numerals';
+import { listOtherAmounts } from './otherAmounts';
 
 /** One way to read the characters of a price. */
 export interface AmountCandidate {
@@ -26,20 +23,13 @@ const PENALTIES = {
   otherFormat: 2,
   /** Any other first digit for a symbol. */
   symbolAsDigit: 2,
-  /** The printed quantity × unit price, for a line total that is misread or absent. */
-  product: 2.5,
+  /** Another column, or quantity × unit price, for a line total that is misread or absent. */
+  otherColumn: 2.5,
+  /** The same where the last column is zero, as a discount column often is. */
+  besideZero: 1.5,
 };
 /** In major units. Larger numbers are barcodes, ids and phone numbers. */
 const MAX_PRICE = 100_000_000;
-const NUMBER = String.raw`\d+(?:[.,]\d+)*`;
-/** `2 x 3.50` and `0.5 kg @ $4.00`. */
-const MARKED_FACTORS = new RegExp(
-  String.raw`(?<![\d.,])(${NUMBER})\s*(?:${QUANTITY_UNIT})?\s*[x×*@]\s*@?\D{0,3}?(${NUMBER})`,
-  'i',
-);
-/** A unit price before the line total, with any quantity beside it or before the name. */
-const UNIT_PRICE_COLUMN =
-  /(?:\b(\d{1,2})\s)?[^\d\s]{0,2}(?<![\d.,])(\d+(?:[.,]\d{2,3})+|(?<=[\p{Sc}B])\d+)(?:\s(\d{1,2}))?\s\D{0,3}$/u;
 
 /** Lists the readings of the price `numeral`, which follows `before`, in order of rising penalty. */
 export function listCandidates(
@@ -71,10 +61,11 @@ export function listCandidates(
         penalty,
       };
     }),
-    {
-      amount: multiplyFactors(numeral, before, format),
-      penalty: PENALTIES.product,
-    },
+    ...listOtherAmounts(numeral, before, format).map(amount => ({
+      amount,
+      penalty:
+        literal?.amount === 0 ? PENALTIES.besideZero : PENALTIES.otherColumn,
+    })),
   ].flatMap(({ amount, penalty }) =>
     amount !== undefined && amount < MAX_PRICE * 10 ** format.exponent
       ? { amount, penalty }
@@ -156,28 +147,4 @@ function restoreSeparator(text: string, decimalCount: number): string {
   return decimalCount === 0
     ? text.replace(/:(?=\d{3})/g, ',')
     : text.replace(new RegExp(`(?<=\\d):?(\\d{${decimalCount}})$`), '.$1');
-}
-
-function multiplyFactors(
-  numeral: string,
-  before: string,
-  format: AmountFormat,
-): number | undefined {
-  const marked = MARKED_FACTORS.exec(before + numeral);
-  const column = UNIT_PRICE_COLUMN.exec(before);
-  const unitPrice = parseNumeral(
-    marked?.[2] ?? column?.[2] ?? '',
-    format.exponent,
-  );
-  const quantity =
-    marked?.[1] ??
-    column?.[3] ??
-    column?.[1] ??
-    /^\d{1,2}(?=\s)/.exec(before)?.[0] ??
-    '1';
-  const unit = getPrintedUnit(format);
-  return unitPrice
-    ? Math.round((parseQuantityNumeral(quantity) * unitPrice.amount) / unit) *
-        unit
-    : undefined;
 }

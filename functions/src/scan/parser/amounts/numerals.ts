@@ -34,7 +34,7 @@ const MISREAD_DIGITS = [
 const SPLIT_SEPARATOR = /(?<=\d) ?[.,]?([.,]) ?(?=\d\d(?![\d.,])|\d{3}(?!\d))/g;
 /** Swiss `1'659.80` and French `1 659,80`. */
 const GROUP_SPACE =
-  /(?<=\d)['’](?=\d{3}\b)|(?<=(?:^|\t)\d{1,3}) (?=\d{3},\d\d\b)/g;
+  /(?<=\d)['’](?=\d{3}\b)|(?<=(?:^|\t)\d{1,3}) (?=\d{3},\d\d\b|0\d\d$)/g;
 /** The point where a unit price runs into its line total: `2x8,5017,00`. */
 const JOINED_AMOUNTS =
   /([x@*×] ?\d+([.,])\d\d)(?=\d+\2\d\d(?!\d))|(\d[.,]\d\d)(?=\d{2,}[.,]\d\d(?![\d.,]))/g;

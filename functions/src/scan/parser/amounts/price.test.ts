@@ -86,3 +86,12 @@ test('takes the runner-up reading of a digit when the total confirms it', () => 
     needsReview: true,
   });
 });
+
+test('reads line totals before a column of zero discounts', () => {
+  expect(
+    parseAmounts(`
+    Roti   2   4.50   9.00   0.00
+    Teh    1   3.00   3.00   0.00
+    Total                   12.00`),
+  ).toEqual({ items: [900, 300], total: 1200 });
+});

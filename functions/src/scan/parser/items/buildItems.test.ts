@@ -130,6 +130,16 @@ test.each([
   ).toMatchObject({ items });
 });
 
+test('takes a set menu rather than its priced parts', () => {
+  expect(
+    parseNames(`
+    1 Lunch set      150.00
+        Chicken      110.00
+        Cola          40.00
+    Total            150.00`),
+  ).toEqual(['Lunch set']);
+});
+
 test('bounds all rows of an item, as fractions of the page', () => {
   const { items } = parseText(
     'Noodle Bar\nDumplings\n2 x 4.00        8.00\nTotal           8.00',

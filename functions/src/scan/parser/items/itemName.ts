@@ -10,8 +10,9 @@ const UNIT_OR_SIGN = new RegExp(
   String.raw`(?<!\p{L})(?:${QUANTITY_UNIT}|(?:x|rp|rm)(?![a-z]))`,
   'giu',
 );
-/** A barcode, a bracketed menu code such as `(T02)`, or the `x` of an unread quantity. */
-const NON_NAME_TEXT = /\+?\d{6,}|^\s*(?:\([A-Z]{1,3}\d{1,3}\)|[xX×] )/g;
+/** A barcode, a leading code such as `SR` or `(T02)`, or the `x` of an unread quantity. */
+const NON_NAME_TEXT =
+  /[+A-Z]?\d{6,}-?|^\s*(?:[SZ]RL? |\([A-Z]{1,3}\d{1,3}\)|[xX×] )/g;
 /** A menu or tax code before the name: `B1`, `A12.`, `130`, `#` or a single letter. */
 const LEADING_CODE =
   /^(?:[A-Z]{1,3}\d{1,3}[. ]|\d{2,5}(?= |\p{L}{3})|\p{L}?#|\p{L} )\s*(?=.*\p{L}{2})/u;

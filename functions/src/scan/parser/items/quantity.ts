@@ -133,7 +133,8 @@ export function findUnitPrice(
       ) &&
       (/[.,]\d\d/.test(numeral.text) ||
         /@ ?$/.test(text.slice(0, numeral.startIndex)) ||
-        price?.amount === lineTotal);
+        (price?.amount === lineTotal &&
+          /\s/.test(text.charAt(numeral.startIndex - 1))));
     const quantity = price ? lineTotal / price.amount : 0;
     if (
       price &&

@@ -3,9 +3,9 @@ import type { Vocabulary } from './labelKind';
 
 const ENGLISH: Vocabulary = {
   subtotal: `subtotal, sub ttl, sub tot, sub tl, subt, sbtl, item total, items total, net sales,
-    gross, amount, amt, items, merchandise, mdse st, sale, purchase`,
+    gross, amount, amt, items, merchandise, mdse st, sale, purchase, balance, bal, after discount`,
   total: `total, totl, tot, ttl, grand total, grd total, net, nett, due, amount due, amt due,
-    balance, bal, to pay, pay amount, payable, net amount, bill amount, total rounded, rounded total`,
+    balance due, bal due, to pay, pay amount, payable, net amount, bill amount, total rounded, rounded total`,
   taxBase: `vatable, taxable, txbl, before vat, before tax, pre tax, net ttl, non vat, tax free,
     excl, exclude, excluding, exclusive, ex tax, ex vat, zero rated, exempt`,
   tax: `tax, taxes, txtl, sales tax, vat, gst, hst, pst, qst, sst, cgst, sgst, service tax, total tax,
@@ -40,7 +40,7 @@ const ENGLISH: Vocabulary = {
 
 const THAI: Vocabulary = {
   subtotal: `ยอดรวม, รวม, รวมเงิน, รวมเป็นเงิน, ราคารวม, รวมราคา, รวมย่อย, มูลค่ารวม, ค่าอาหาร, รวมค่าอาหาร,
-    รวมค่าสินค้า, จำนวนเงิน, ยอดเงิน`,
+    รวมค่าสินค้า, จำนวนเงิน, ยอดเงิน, หลังหักส่วนลด`,
   total: `ยอดรวม, รวม, สุทธิ, ยอดสุทธิ, รวมสุทธิ, ยอดรวมสุทธิ, ทั้งสิ้น, รวมทั้งสิ้น, ทั้งหมด, รวมทั้งหมด,
     ยอดชำระ, ยอดที่ต้องชำระ, ต้องชำระ`,
   taxBase: `ก่อนภาษี, ยอดก่อนภาษี, ก่อนภาษีมูลค่าเพิ่ม, ก่อน vat, ไม่รวมภาษี, ไม่รวมภาษีมูลค่าเพิ่ม, มูลค่าสินค้า,

@@ -104,6 +104,10 @@ describe('service charge', () => {
 
   test.each([
     ['on one row', '18% Tip 9.00  Total  63.00'],
+    [
+      'without a heading',
+      '15% Gratuity  7.50\n18% Gratuity  9.00\n20% Gratuity  10.00',
+    ],
     ['on two rows', 'Suggested tip\n18%  9.00\nTotal  63.00'],
   ])('leaves out a suggested tip %s', (_, suggestion) => {
     expect(
@@ -168,6 +172,12 @@ describe('rounding', () => {
     expect(
       parseAmounts(`Mee goreng  10.62\nRounding  ${printed}\nTotal  ${total}`),
     ).toMatchObject({ roundingAdjustment });
+  });
+
+  test('applies when only the cash shows the rounded total', () => {
+    expect(
+      parseAmounts('Laksa  21.92\nTotal  21.92\nRounding  0.02-\nCash  21.90'),
+    ).toEqual({ items: [2192], roundingAdjustment: -2, total: 2190 });
   });
 
   test('is not invented when no row prints it', () => {

@@ -75,10 +75,11 @@ export function scoreAmount(
 /** True for cash that settles what a voucher left of a total printed above it. */
 function isPartPayment(
   { row, amount }: Entry,
-  { section, checkedBalance }: Ledger,
+  { section, checkedBalance, entry }: Ledger,
 ): boolean {
   return (
     section === 'totalled' &&
+    entry?.role !== 'rounding' &&
     hasKind(row, 'payment') &&
     !hasKind(row, 'total') &&
     amount < (checkedBalance ?? 0)

@@ -8,6 +8,8 @@ test.each([
   ['payment and change', 'Total  95.00\nCash  100.00\nChange  5.00'],
   ['a settled balance', 'Total  95.00\nVisa  95.00\nBalance due  0.00'],
   ['a gift card balance', 'Total  95.00\nGift card  95.00\nBalance  405.00'],
+  ['a card balance without a payment row', 'Total  95.00\nNew balance  405.00'],
+  ['a misread repeat of it', 'Total  95.00\nBalance due  96.00'],
   ['an item count', 'Total  95.00\nTotal items  2'],
   ['a savings summary', 'Total  95.00\nTotal savings  40.00'],
   ['a second currency', 'Total  95.00\nTotal CNY  19.00'],
@@ -30,6 +32,12 @@ test.each([
 test('does not take the subtotal for an unread total', () => {
   expect(
     parseText(`${ITEMS}\nSubtotal  95.00\nVAT  6.65\nTotal`).total,
+  ).toBeNull();
+});
+
+test('does not take a total before added tax for an unread grand total', () => {
+  expect(
+    parseText(`${ITEMS}\nTotal  95.00\nVAT 7%  6.65\nGrand total`).total,
   ).toBeNull();
 });
 

@@ -1,4 +1,5 @@
 /** What the rows below a candidate total say about it, whatever the items add up to. */
+import { distance } from 'fastest-levenshtein';
 import {
   getAmount,
   getPriceCertainty,
@@ -47,31 +48,50 @@ function listPaidAmounts(rows: PricedRow[]): number[] {
     .flatMap(row => row.amounts.map(tendered => tendered - change));
 }
 
-/** True when `laterRow` shows that the bill goes on below `row`. */
+/** True when `laterRow` shows that the bill goes on below `row`, whose price is `amount`. */
 function supersedesTotal(
   laterRow: PricedRow,
   row: PricedRow,
   amount: number,
 ): boolean {
-  const repeatsAmount =
-    laterRow.amounts.includes(amount) ||
-    laterRow.price.candidates.some(candidate => candidate.amount === amount);
+  const laterAmount = getAmount(laterRow);
   // A damaged numeral counts only if it reads as an amount of about the same size.
   const isAmount =
     getPriceCertainty(laterRow) > 0 ||
-    Math.abs(getAmount(laterRow) - amount) < amount / 3;
-  if (repeatsAmount || !isAmount || hasKind(laterRow, 'taxBase', 'note')) {
+    Math.abs(laterAmount - amount) < amount / 3;
+  if (!isAmount || hasKind(laterRow, 'taxBase', 'note')) {
     return false;
   }
   if (hasKind(laterRow, 'total')) {
     // Tax tables and tip suggestions have totals of their own: small, or beside a percentage.
-    return (
-      getAmount(laterRow) > amount / 3 &&
-      (laterRow.rate === null || hasKind(laterRow, 'tax'))
-    );
+    const isOtherTotal =
+      laterAmount < amount / 3 ||
+      (laterRow.rate !== null && !hasKind(laterRow, 'tax'));
+    return !isOtherTotal && !repeatsTotal(laterRow, row, amount);
   }
+  // Included tax is a smaller share of the total than its rate; added tax is exactly that share.
+  const isAddedTax =
+    hasKind(laterRow, 'tax') &&
+    Math.abs(amount * (laterRow.rate ?? 0) - laterAmount) < 0.01 * laterAmount;
   return (
-    !hasKind(row, 'total') &&
-    hasKind(laterRow, 'tax', 'serviceCharge', 'discount')
+    isAddedTax ||
+    (!hasKind(row, 'total') &&
+      hasKind(laterRow, 'tax', 'serviceCharge', 'discount'))
+  );
+}
+
+/** True for the same amount, or for one digit misread in a second total on the very next line. */
+function repeatsTotal(
+  laterRow: PricedRow,
+  row: PricedRow,
+  amount: number,
+): boolean {
+  const isAdjacentTotal =
+    hasKind(row, 'total') && laterRow.index === row.index + 1;
+  return (
+    laterRow.amounts.includes(amount) ||
+    laterRow.price.candidates.some(candidate => candidate.amount === amount) ||
+    (isAdjacentTotal &&
+      distance(String(amount), String(getAmount(laterRow))) === 1)
   );
 }

@@ -48,7 +48,11 @@ export function listLayoutKinds(
   if (row.price.isNegative) {
     return ['negative'];
   }
-  if (isSumOfRun(row, rowsAbove) || isSumOfRun(row, rowsBelow)) {
+  // With a quantity, the sum of the rows below is a set menu rather than a category.
+  if (
+    isSumOfRun(row, rowsAbove) ||
+    (isSumOfRun(row, rowsBelow) && !hasLeadingQuantity(row))
+  ) {
     return ['groupSum'];
   }
   if (isUnreadTax(row, rowsAbove, rowsBelow, currency)) {

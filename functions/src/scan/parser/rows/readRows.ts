@@ -10,6 +10,8 @@ import {
   type ReceiptRow,
 } from './receiptRow';
 
+const MIN_TIP_RATE = 0.1;
+
 /** Classifies each line by its own words, then by the rows around it. */
 export function readRows(lines: Line[], format: AmountFormat): ReceiptRow[] {
   const rows = removeTipGuide(
@@ -53,9 +55,22 @@ function removeTipGuide(rows: ReceiptRow[]): ReceiptRow[] {
     rows.find(row => hasAmount(row) && hasKind(row, 'total'))?.index ??
     Infinity;
   const guide = rows.find(
-    row => row.index > totalIndex && hasKind(row, 'tipGuide'),
+    row =>
+      row.index > totalIndex &&
+      (hasKind(row, 'tipGuide') || startsTipRates(row, rows.at(row.index + 1))),
   );
   return rows.slice(0, guide?.index);
+}
+
+/** True for `15% tip` above a higher rate. */
+function startsTipRates(row: ReceiptRow, rowBelow?: ReceiptRow): boolean {
+  const rate = row.rate ?? 0;
+  return (
+    hasKind(row, 'serviceCharge') &&
+    rate >= MIN_TIP_RATE &&
+    (rowBelow?.rate ?? 0) > rate &&
+    !rowBelow?.kinds.includes('tax')
+  );
 }
 
 /** Returns the rows above the first subtotal, total or tax, if any of them has a name. */
