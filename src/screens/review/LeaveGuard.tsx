@@ -4,15 +4,16 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'react-redux';
 import { DiscardSheet } from '../../components/sheets/DiscardSheet';
 import { useSheet } from '../../components/sheets/useSheet';
-import type { BillDraft } from '../../domain/draft/billDraft';
-import { isDraftEmpty } from '../../domain/draft/draftStatus';
 import type { StackNavigation } from '../../navigation/routes';
-import { selectIsDraftActive } from '../../store/editor/editorSelectors';
+import {
+  selectHasUnsavedEdits,
+  selectIsDraftActive,
+} from '../../store/editor/editorSelectors';
 import { draftClosed } from '../../store/editor/editorSlice';
 import { releaseDraft } from '../../store/editor/editorThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -20,7 +21,7 @@ import type { RootState } from '../../store/rootReducer';
 import { KeepDraftSheet } from './KeepDraftSheet';
 
 interface LeaveGuardProps {
-  draft: BillDraft;
+  draftId: string;
   isSavedBill: boolean;
 }
 
@@ -28,22 +29,22 @@ interface LeaveGuardProps {
  * Asks before the screen is left with edits, by its header, Android's back or
  * the iOS swipe, and releases the draft once the screen is gone.
  */
-export function LeaveGuard({ draft, isSavedBill }: LeaveGuardProps): ReactNode {
+export function LeaveGuard({
+  draftId,
+  isSavedBill,
+}: LeaveGuardProps): ReactNode {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const navigation = useNavigation<StackNavigation>();
   const sheet = useSheet<NavigationAction>();
-  const isActive = useAppSelector(state =>
-    selectIsDraftActive(state, draft.id),
+  const isActive = useAppSelector(state => selectIsDraftActive(state, draftId));
+  const hasEdits = useAppSelector(state =>
+    selectHasUnsavedEdits(state, draftId),
   );
-  const [initialJson] = useState(() => JSON.stringify(draft));
-  const hasEdits = isSavedBill
-    ? JSON.stringify(draft) !== initialJson
-    : !isDraftEmpty(draft);
 
-  usePreventRemove(isActive && hasEdits, ({ data: { action } }) => {
+  usePreventRemove(hasEdits, ({ data: { action } }) => {
     // Saving closes the draft and navigates before this component renders again.
-    if (!selectIsDraftActive(store.getState(), draft.id)) {
+    if (!selectIsDraftActive(store.getState(), draftId)) {
       navigation.dispatch(action);
       return;
     }
@@ -54,7 +55,7 @@ export function LeaveGuard({ draft, isSavedBill }: LeaveGuardProps): ReactNode {
     sheet.open(action);
   });
 
-  useEffect(() => () => dispatch(releaseDraft(draft.id)), [dispatch, draft.id]);
+  useEffect(() => () => dispatch(releaseDraft(draftId)), [dispatch, draftId]);
 
   // A change of account also closes the draft, which leaves nothing to edit.
   useFocusEffect(
@@ -74,7 +75,7 @@ export function LeaveGuard({ draft, isSavedBill }: LeaveGuardProps): ReactNode {
 
   function discardDraft(): void {
     leaveScreen();
-    dispatch(draftClosed(draft.id));
+    dispatch(draftClosed(draftId));
   }
 
   return isSavedBill ? (

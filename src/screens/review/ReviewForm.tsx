@@ -80,7 +80,7 @@ export function ReviewForm({ draft }: { draft: BillDraft }): ReactNode {
         form={form}
         onEditPrintedTotal={() => fieldRefs.printedTotal.current?.focus()}
       />
-      <LeaveGuard draft={draft} isSavedBill={isSavedBill} />
+      <LeaveGuard draftId={draft.id} isSavedBill={isSavedBill} />
     </Screen>
   );
 }

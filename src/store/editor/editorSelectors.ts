@@ -1,4 +1,6 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { BillDraft } from '../../domain/draft/billDraft';
+import { createDraftFromBill } from '../../domain/draft/createDraft';
 import { isDraftEmpty } from '../../domain/draft/draftStatus';
 import type { RootState } from '../rootReducer';
 
@@ -25,6 +27,30 @@ export function selectIsDraftActive(
 
 export function selectIsEditingSavedBill({ editor }: RootState): boolean {
   return editor.savedBillDraft !== null;
+}
+
+const selectUneditedDraftJson = createSelector(
+  ({ editor: { savedBillDraft }, records }: RootState) =>
+    savedBillDraft && records.bills.get(savedBillDraft.id),
+  bill => bill && JSON.stringify(createDraftFromBill(bill)),
+);
+
+const selectHasSavedBillEdits = createSelector(
+  [({ editor }: RootState) => editor.savedBillDraft, selectUneditedDraftJson],
+  (draft, uneditedJson) => JSON.stringify(draft) !== uneditedJson,
+);
+
+/** True if the draft `draftId` is active and holds anything that no saved bill does. */
+export function selectHasUnsavedEdits(
+  state: RootState,
+  draftId: string,
+): boolean {
+  if (!selectIsDraftActive(state, draftId)) {
+    return false;
+  }
+  return selectIsEditingSavedBill(state)
+    ? selectHasSavedBillEdits(state)
+    : selectUnfinishedDraft(state) !== null;
 }
 
 /** An edit of a saved bill is never stored as a draft, so it has no failed write. */

@@ -10,6 +10,7 @@ import { evaluateItem } from '../../../domain/draft/evaluateItem';
 import { formatAmount } from '../../../domain/money';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { SPACING } from '../../../theme/metrics';
+import { useItemNameFormatter } from '../../shared/useItemNameFormatter';
 import { useItemErrorFormatter } from './useItemErrorFormatter';
 
 export const QUANTITY_TILE_SIZE = 32;
@@ -34,8 +35,9 @@ export const ItemRow = memo(function ItemRowContent({
 }: ItemRowProps): ReactNode {
   const { t } = useTranslation('review');
   const styles = useStyles();
+  const formatItemName = useItemNameFormatter();
   const formatItemError = useItemErrorFormatter();
-  const { name, quantity, unitPrice, lineTotal, errors } = evaluateItem(
+  const { quantity, unitPrice, lineTotal, errors } = evaluateItem(
     item,
     currency,
   );
@@ -62,7 +64,7 @@ export const ItemRow = memo(function ItemRowContent({
             >{`${quantity}×`}</Text>
           </View>
         }
-        title={name || t('items.untitled', { number: index + 1 })}
+        title={formatItemName(item, index)}
         subtitle={
           notice ? (
             <Text variant="captionStrong" color={notice.tone}>

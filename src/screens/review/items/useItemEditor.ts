@@ -11,6 +11,7 @@ import {
   removeItem,
   upsertItem,
 } from '../../../domain/draft/itemEdits';
+import { useItemNameFormatter } from '../../shared/useItemNameFormatter';
 import type { DraftForm } from '../useDraftForm';
 
 /** With its margin. Deleting an item of a receipt makes the banner appear in the footer. */
@@ -33,6 +34,7 @@ export interface ItemEditor {
 /** Holds which item the editor sheet displays. */
 export function useItemEditor({ draft, editDraft }: DraftForm): ItemEditor {
   const { t } = useTranslation(['review', 'common']);
+  const formatItemName = useItemNameFormatter();
   const { showToast, hideToast } = useToast();
   const { data, props, open, close } = useSheet<{
     item: DraftItem;
@@ -59,9 +61,8 @@ export function useItemEditor({ draft, editDraft }: DraftForm): ItemEditor {
     if (isItemEmpty(item)) {
       return;
     }
-    const name = item.name.trim() || t('items.untitled', { number: index + 1 });
     showToast({
-      message: t('items.deleted', { name }),
+      message: t('items.deleted', { name: formatItemName(item, index) }),
       bottomOffset: draft.printedTotalText === '' ? 0 : MISMATCH_BANNER_HEIGHT,
       action: {
         label: t('common:actions.undo'),
