@@ -44,7 +44,7 @@ export function createCameraStandIn(settings: Settings): Camera {
           <Image
             source={{ uri }}
             resizeMode="contain"
-            style={[StyleSheet.absoluteFill, !isFlashOn && styles.dimmed]}
+            style={[styles.photo, !isFlashOn && styles.dimmed]}
           />
         )}
       </View>
@@ -59,5 +59,7 @@ export function createCameraStandIn(settings: Settings): Camera {
 const styles = StyleSheet.create({
   // The colour at the edges of the sample receipts' photos.
   preview: { backgroundColor: '#271D16' },
+  // Inside the capture screen's framing guide.
+  photo: { position: 'absolute', top: '15%', width: '100%', height: '60%' },
   dimmed: { opacity: 0.9 },
 });

@@ -74,7 +74,6 @@ export function SubscriptionDetails({
         <PremiumHeadline title={title} message={t('subscriber.message')}>
           <Logo size={48} color="onSummaryCard" style={styles.logo} />
         </PremiumHeadline>
-        <BenefitList />
         {plan && typeof expiresAt === 'number' && (
           <ListCard>
             <ListRow
@@ -88,6 +87,7 @@ export function SubscriptionDetails({
             />
           </ListCard>
         )}
+        <BenefitList />
         <LegalNotice />
       </ScreenScroll>
     </Screen>

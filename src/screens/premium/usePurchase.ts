@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../components/toast/ToastProvider';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import type { PlanId } from '../../domain/entitlement';
 import type { StackNavigation } from '../../navigation/routes';
@@ -26,6 +28,8 @@ export interface PurchaseControls {
 
 /** A signed-out user is sent to Sign in, and returns to choose again. */
 export function usePurchase(): PurchaseControls {
+  const { t } = useTranslation('premium');
+  const { showToast } = useToast();
   const navigation = useNavigation<StackNavigation>();
   const dispatch = useAppDispatch();
   const isSignedIn = useAppSelector(selectIsSignedIn);
@@ -41,7 +45,13 @@ export function usePurchase(): PurchaseControls {
       }
     },
   );
-  const check = useAsyncAction(() => dispatch(refreshEntitlement()));
+  const check = useAsyncAction(async () => {
+    const nextOutcome = (await dispatch(refreshEntitlement())) ?? outcome;
+    setOutcome(nextOutcome);
+    if (nextOutcome === outcome) {
+      showToast({ message: t('notConfirmed') });
+    }
+  });
 
   return {
     outcome,

@@ -24,7 +24,7 @@ export function FramingGuide(): ReactNode {
         ))}
       </View>
       <View style={styles.hint}>
-        <Text variant="label" color="onPhotoOverlay" align="center">
+        <Text variant="label" align="center">
           {t('capture.hint')}
         </Text>
       </View>
@@ -55,6 +55,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.banner,
-    backgroundColor: colors.photoOverlay,
+    backgroundColor: colors.background,
   },
 }));

@@ -55,19 +55,22 @@ export function restorePurchase(): AppThunk<Promise<PurchaseOutcome>> {
 /**
  * Picks up a renewal, a refund, and a purchase that was pending or whose
  * verification was interrupted. It shows no dialog. After a failure the last
- * known entitlement applies until the next refresh.
+ * known entitlement applies until the next refresh. Returns the outcome for the
+ * phone's purchase, or null if its store has none.
  */
-export function refreshEntitlement(): AppThunk<Promise<void>> {
+export function refreshEntitlement(): AppThunk<
+  Promise<PurchaseOutcome | null>
+> {
   return async (dispatch, getState, { billing }) => {
     const scope = getSyncScope(getState());
     // Without the phone's store, the server can still verify the account's purchase.
     const proof = await billing.current().catch(() => null);
-    if (proof && (await dispatch(verifyProof(scope, proof))) !== 'conflict') {
-      return;
-    }
-    if (getState().accountValues.entitlement !== null) {
+    const outcome = proof && (await dispatch(verifyProof(scope, proof)));
+    const lacksOwnProof = outcome === null || outcome === 'conflict';
+    if (lacksOwnProof && getState().accountValues.entitlement !== null) {
       await dispatch(verifyProof(scope, null));
     }
+    return outcome;
   };
 }
 
