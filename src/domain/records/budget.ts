@@ -17,12 +17,13 @@ export const budgetSchema = v.object({
 });
 
 export type Budget = v.InferOutput<typeof budgetSchema>;
+export type BudgetScope = Pick<Budget, 'month' | 'currency' | 'categoryId'>;
 
 /** Deterministic, so that two phones cannot create two budgets for one scope. */
 export function getBudgetId({
   month,
   currency,
   categoryId,
-}: Pick<Budget, 'month' | 'currency' | 'categoryId'>): string {
+}: BudgetScope): string {
   return `${month}_${currency}_${categoryId ?? 'all'}`;
 }
