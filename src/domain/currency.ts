@@ -71,3 +71,12 @@ export function getCurrencyExponent(currency: string): number {
 export function getCurrencySymbol(currency: string): string {
   return SYMBOLS[currency] ?? currency;
 }
+
+/** Orders currency codes alphabetically, with `defaultCurrency` first. */
+export function createCurrencyComparator(
+  defaultCurrency: string,
+): (first: string, second: string) => number {
+  return (first, second) =>
+    Number(second === defaultCurrency) - Number(first === defaultCurrency) ||
+    Number(first > second) - Number(first < second);
+}

@@ -1,27 +1,25 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { InsetPanel } from '../../components/InsetPanel';
 import { Row } from '../../components/layout/Row';
 import { Text } from '../../components/Text';
 import { getBalanceAmount, getBillBalanceChanges } from '../../domain/balances';
 import type { Bill } from '../../domain/records/bill';
 import { useAppSelector } from '../../store/hooks';
 import { selectBalances } from '../../store/people/balanceSelectors';
-import { createStyleHook } from '../../theme/createStyleHook';
-import { RADIUS, SPACING } from '../../theme/metrics';
 import { PersonAvatar } from '../shared/PersonAvatar';
 import { useResultingBalanceFormatter } from '../shared/useResultingBalanceFormatter';
 
 /** The balance that each affected friend will have once `bill` is deleted. */
 export function DeletionEffects({ bill }: { bill: Bill }): ReactNode {
   const { t } = useTranslation('bills');
-  const styles = useStyles();
   const formatResultingBalance = useResultingBalanceFormatter();
   // Read once, so that the bill is not subtracted a second time while the sheet closes.
   const [balances] = useState(useAppSelector(selectBalances));
   const { currency } = bill;
   return (
-    <View style={styles.effects}>
+    <InsetPanel>
       <Text variant="captionStrong" color="onSurfaceVariant">
         {t('delete.balances')}
       </Text>
@@ -38,16 +36,8 @@ export function DeletionEffects({ bill }: { bill: Bill }): ReactNode {
           </Text>
         </Row>
       ))}
-    </View>
+    </InsetPanel>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  effects: {
-    gap: SPACING.sm,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.banner,
-    backgroundColor: colors.background,
-  },
-  sentence: { flex: 1 },
-}));
+const styles = StyleSheet.create({ sentence: { flex: 1 } });

@@ -1,17 +1,28 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { compareByRecency } from '../../domain/recency';
+import { createCurrencyComparator } from '../../domain/currency';
 import type { Bill } from '../../domain/records/bill';
 import {
   SIGNED_OUT_OWNER_ID,
   type SyncState,
 } from '../../domain/records/collections';
-import { listActiveRecords } from '../records/recordTables';
+import { selectPreferences } from '../preferences/preferenceSelectors';
 import type { RootState } from '../rootReducer';
+import { createBillSorter } from './createBillSorter';
 
 /** Newest first. */
 export const selectBills = createSelector(
   (state: RootState) => state.records.bills,
-  (bills): Bill[] => listActiveRecords(bills).sort(compareByRecency),
+  createBillSorter(),
+);
+
+/** The currencies that have a bill, the default one first. */
+export const selectBillCurrencies = createSelector(
+  selectBills,
+  (state: RootState) => selectPreferences(state).defaultCurrency,
+  (bills, defaultCurrency): string[] =>
+    Array.from(new Set(bills.map(bill => bill.currency))).sort(
+      createCurrencyComparator(defaultCurrency),
+    ),
 );
 
 export function selectBill(state: RootState, billId: string): Bill | null {

@@ -1,9 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  computeBalances,
-  computeBalanceTotals,
-  getBalanceAmount,
-} from '../../domain/balances';
+import { computeBalances, computeBalanceTotals } from '../../domain/balances';
 import type { Repayment } from '../../domain/records/repayment';
 import { selectBills } from '../bills/billSelectors';
 import { listActiveRecords } from '../records/recordTables';
@@ -24,11 +20,3 @@ export const selectBalanceTotals = createSelector(
   selectBalances,
   computeBalanceTotals,
 );
-
-export function selectBalanceAmount(
-  state: RootState,
-  personId: string,
-  currency: string,
-): number {
-  return getBalanceAmount(selectBalances(state).get(personId) ?? [], currency);
-}

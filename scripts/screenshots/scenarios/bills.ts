@@ -1,0 +1,81 @@
+import { FRIENDS, LOCAL_MERCHANTS } from '../../../dev/demoData/catalog';
+import { buildEdgeCaseRecords, LONG_MERCHANT } from '../billRecords';
+import type { Scenario } from '../scenario';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'list',
+    setup: { records: 'demo', isSignedIn: true },
+    async run({ t, press, fill, capture, page, language }) {
+      await press(t('tabs.Bills'));
+      await capture('list');
+      await page
+        .getByRole('button', { name: LOCAL_MERCHANTS.coffee.name[language] })
+        .first()
+        .hover();
+      await page.mouse.down();
+      await page.mouse.move(20, 400, { steps: 8 });
+      await page.mouse.up();
+      await capture('swiped');
+      await fill(t('bills:search'), 'Sushi');
+      await capture('no-results');
+      await press(t('bills:noResults.action'));
+      await press('JPY');
+      await press(t('bills:newBill'));
+      await capture('new-bill');
+    },
+  },
+  {
+    name: 'detail',
+    setup: { records: 'demo', isSignedIn: true },
+    async run({ t, press, scrollBy, capture, language }) {
+      await press(t('tabs.Bills'));
+      await press(LOCAL_MERCHANTS.kitchen.name[language]);
+      await press(FRIENDS.ploy[language]);
+      await capture('detail');
+      await scrollBy(2000);
+      await capture('detail-items');
+      await press(t('bills:detail.delete'));
+      await capture('delete');
+    },
+  },
+  {
+    name: 'edge-cases',
+    setup: ({ today }) => ({ records: buildEdgeCaseRecords(today) }),
+    async run({ t, press, scrollBy, capture }) {
+      await press(t('tabs.Bills'));
+      await capture('long-list');
+      await press(LONG_MERCHANT);
+      await press(t('bills:shareStatus.owedByMe', { payerName: '' }).trim());
+      await capture('long-detail');
+      await scrollBy(2000);
+      await capture('long-items');
+      await press(t('actions.back'));
+      await press('7-Eleven');
+      await capture('only-me');
+      await press(t('bills:detail.delete'));
+      await capture('delete-only-me');
+      await press(t('actions.delete'));
+      await capture('deleted');
+    },
+  },
+  {
+    name: 'empty',
+    async run({ t, press, capture }) {
+      await press(t('tabs.Bills'));
+      await capture('empty');
+    },
+  },
+  {
+    name: 'restoring',
+    setup: {
+      isSignedIn: true,
+      values: { hasRestored: false },
+      settings: { isOnline: false },
+    },
+    async run({ t, press, capture }) {
+      await press(t('tabs.Bills'));
+      await capture('restoring');
+    },
+  },
+];

@@ -1,0 +1,67 @@
+import { FRIENDS } from '../../../dev/demoData/catalog';
+import { buildEdgeCaseRecords, LONG_NAME } from '../billRecords';
+import type { Scenario } from '../scenario';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'repayment',
+    setup: { records: 'demo' },
+    async run({ t, press, fill, capture, language }) {
+      const name = FRIENDS.ploy[language];
+      await press(t('tabs.Friends'));
+      await capture('list');
+      await press(name);
+      await capture('detail');
+      await press(t('friends:repayment.record'));
+      await capture('repayment');
+      await fill(t('fields.amount'), '500');
+      await press(t('actions.save'));
+      await press(t('friends:history.toMe', { name }));
+      await fill(t('fields.amount'), '1000');
+      await capture('edit-overpayment');
+      await press(t('friends:repayment.delete'));
+      await capture('delete-repayment');
+      await press(t('actions.delete'));
+      await press(t('friends:menu.open'));
+      await capture('menu');
+      await press(t('friends:menu.delete'));
+      await capture('delete-blocked');
+    },
+  },
+  {
+    name: 'edge-cases',
+    setup: ({ today }) => ({ records: buildEdgeCaseRecords(today) }),
+    async run({ t, press, fill, capture }) {
+      await press(t('tabs.Friends'));
+      await capture('long-list');
+      await press(t('friends:archivedTitle'));
+      await capture('archived');
+      await press(t('actions.back'));
+      await press('Ben');
+      await capture('no-history');
+      await press(t('friends:menu.open'));
+      await press(t('friends:menu.delete'));
+      await capture('delete');
+      await press(t('actions.delete'));
+      await press(LONG_NAME);
+      await capture('long-detail');
+      await press(t('friends:repayment.record'));
+      await fill(t('fields.amount'), '12.5');
+      await press(t('actions.save'));
+      await capture('invalid-repayment');
+    },
+  },
+  {
+    name: 'empty',
+    async run({ t, press, fill, capture, language }) {
+      await press(t('tabs.Friends'));
+      await capture('empty');
+      for (const name of [FRIENDS.ploy[language], FRIENDS.ploy[language]]) {
+        await press(t('friends:add'));
+        await fill(t('fields.name'), name);
+        await press(t('actions.add'));
+      }
+      await capture('duplicate-name');
+    },
+  },
+];

@@ -1,0 +1,42 @@
+import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
+import type { BillFilter } from '../../../domain/billList';
+import type { Bill } from '../../../domain/records/bill';
+import { selectBillCurrencies } from '../../../store/bills/billSelectors';
+import { useAppSelector } from '../../../store/hooks';
+import { BillFilterBar } from './BillFilterBar';
+import { BillList } from './BillList';
+
+const EMPTY_FILTER: BillFilter = { query: '', currency: null };
+
+/** The search field, the currency filter and the list that they narrow. */
+export function BillBrowser({
+  onDelete,
+}: {
+  onDelete(bill: Bill): void;
+}): ReactNode {
+  const currencies = useAppSelector(selectBillCurrencies);
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const clearFilter = useCallback(() => setFilter(EMPTY_FILTER), []);
+  // A keystroke appears in the field without waiting for the rows.
+  const listFilter = useDeferredValue(filter);
+
+  // A currency's chip disappears with its last bill.
+  if (filter.currency !== null && !currencies.includes(filter.currency)) {
+    setFilter({ ...filter, currency: null });
+  }
+
+  return (
+    <>
+      <BillFilterBar
+        filter={filter}
+        currencies={currencies}
+        onChange={setFilter}
+      />
+      <BillList
+        {...listFilter}
+        onClearFilter={clearFilter}
+        onDelete={onDelete}
+      />
+    </>
+  );
+}

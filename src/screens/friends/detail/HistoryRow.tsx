@@ -1,0 +1,61 @@
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Amount } from '../../../components/Amount';
+import { CategoryIcon } from '../../../components/CategoryIcon';
+import { IconTile } from '../../../components/IconTile';
+import { ListRow } from '../../../components/lists/ListRow';
+import {
+  getHistoryAmount,
+  type HistoryRecord,
+  isRepayment,
+} from '../../../domain/friendHistory';
+import { selectCategoryResolver } from '../../../store/categories/categorySelectors';
+import { useAppSelector } from '../../../store/hooks';
+import { useDateLabel } from '../../shared/useDateLabel';
+import { usePersonResolver } from '../../shared/usePersonResolver';
+
+interface HistoryRowProps {
+  record: HistoryRecord;
+  personId: string;
+  onPress(record: HistoryRecord): void;
+}
+
+/** A bill or a repayment, with what it added to the friend's balance. */
+export const HistoryRow = memo(function HistoryRowContent({
+  record,
+  personId,
+  onPress,
+}: HistoryRowProps): ReactNode {
+  const { t } = useTranslation(['friends', 'common']);
+  const resolveCategory = useAppSelector(selectCategoryResolver);
+  const { name } = usePersonResolver()(personId);
+  const dateLabel = useDateLabel(record.date);
+  const amount = getHistoryAmount(record, personId);
+  const amountProps = { amount, currency: record.currency, hasPlusSign: true };
+
+  if (isRepayment(record)) {
+    return (
+      <ListRow
+        title={t(`history.${record.direction}`, { name })}
+        subtitle={record.note ? `${dateLabel} · ${record.note}` : dateLabel}
+        leading={<IconTile icon={HandCoins} />}
+        trailing={<Amount {...amountProps} />}
+        onPress={() => onPress(record)}
+      />
+    );
+  }
+  const payer =
+    amount > 0 ? t('history.paidByMe') : t('history.paidByFriend', { name });
+  return (
+    <ListRow
+      title={record.merchant || t('common:untitledBill')}
+      subtitle={`${dateLabel} · ${payer}`}
+      leading={<CategoryIcon category={resolveCategory(record.categoryId)} />}
+      trailing={
+        <Amount {...amountProps} color={amount > 0 ? 'positive' : 'negative'} />
+      }
+      onPress={() => onPress(record)}
+    />
+  );
+});

@@ -1,0 +1,33 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+
+interface NoBillsStateProps {
+  onScan(): void;
+  onEnterManually(): void;
+}
+
+export function NoBillsState({
+  onScan,
+  onEnterManually,
+}: NoBillsStateProps): ReactNode {
+  const { t } = useTranslation(['home', 'common']);
+  return (
+    <EmptyState title={t('empty.title')} message={t('empty.message')}>
+      <Button
+        label={t('common:actions.scanReceipt')}
+        icon={ScanLine}
+        onPress={onScan}
+      />
+      <Button
+        label={t('common:actions.enterManually')}
+        icon={PencilLine}
+        variant="tonal"
+        onPress={onEnterManually}
+      />
+    </EmptyState>
+  );
+}
