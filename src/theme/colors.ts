@@ -12,6 +12,7 @@ export const LIGHT_COLORS = {
   onSummaryCard: '#FFFFFF',
   onSummaryCardVariant: '#BFDAD3',
   summaryCardFill: '#8FDDB7',
+  summaryCardNegativeFill: '#F29A82',
   summaryCardTrack: '#FFFFFF29',
   accent: '#E9AE4B',
   onAccent: '#182320',

@@ -3,34 +3,96 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
 import { TabHeader } from '../../components/layout/TabHeader';
+import type { TabScreenProps } from '../../navigation/routes';
+import { selectBills } from '../../store/bills/billSelectors';
+import { selectTotalBudgetLimit } from '../../store/budgets/budgetSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { selectSelectedCurrency } from '../../store/preferences/preferenceSelectors';
+import {
+  selectCurrentMonth,
+  selectMonthTotal,
+} from '../../store/spending/spendingSelectors';
+import { selectRestoreProgress } from '../../store/sync/syncSelectors';
+import { NoBillsState } from '../shared/NoBillsState';
+import { RestoreProgressCard } from '../shared/RestoreProgressCard';
+import { SelectedCurrencyChip } from '../shared/SelectedCurrencyChip';
 import { useStartBill } from '../shared/useStartBill';
+import { useSyncRefreshControl } from '../shared/useSyncRefreshControl';
+import { BalanceCards } from './BalanceCards';
 import { DraftCard } from './DraftCard';
+import { MonthCard } from './MonthCard';
+import { RecentBills } from './RecentBills';
 
-export function HomeScreen(): ReactNode {
-  const { t } = useTranslation(['home', 'common']);
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
+  const { t } = useTranslation();
   const { startScan, startManualBill, continueDraft, sheets } = useStartBill();
+  const refreshControl = useSyncRefreshControl();
+  const month = useAppSelector(selectCurrentMonth);
+  const currency = useAppSelector(selectSelectedCurrency);
+  const spent = useAppSelector(state =>
+    selectMonthTotal(state, month, currency),
+  );
+  const limit = useAppSelector(state =>
+    selectTotalBudgetLimit(state, month, currency),
+  );
+  const hasBills = useAppSelector(state => selectBills(state).length > 0);
+  const isRestoring = useAppSelector(
+    state => selectRestoreProgress(state) !== null,
+  );
+  const isEmpty = !hasBills && spent === 0 && limit === null && !isRestoring;
+
   return (
     <Screen>
-      <TabHeader title={t('common:appName')} hasLogo />
-      <ScreenScroll hasTabBar>
-        <DraftCard onPress={continueDraft} />
-        <EmptyState title={t('empty.title')} message={t('empty.message')}>
-          <Button
-            label={t('common:actions.scanReceipt')}
-            icon={ScanLine}
-            onPress={startScan}
-          />
-          <Button
-            label={t('common:actions.enterManually')}
-            icon={PencilLine}
-            variant="tonal"
-            onPress={startManualBill}
-          />
-        </EmptyState>
+      <TabHeader
+        title={t('appName')}
+        hasLogo
+        trailing={<SelectedCurrencyChip />}
+      />
+      <ScreenScroll hasTabBar refreshControl={refreshControl}>
+        {isEmpty ? (
+          <>
+            <DraftCard onPress={continueDraft} />
+            <NoBillsState
+              onScan={startScan}
+              onEnterManually={startManualBill}
+            />
+          </>
+        ) : (
+          <>
+            <RestoreProgressCard />
+            <MonthCard
+              month={month}
+              currency={currency}
+              spent={spent}
+              limit={limit}
+            />
+            <ButtonRow>
+              <Button
+                label={t('actions.scanReceipt')}
+                icon={ScanLine}
+                onPress={startScan}
+              />
+              <Button
+                label={t('actions.enterManually')}
+                icon={PencilLine}
+                variant="tonal"
+                onPress={startManualBill}
+              />
+            </ButtonRow>
+            <DraftCard onPress={continueDraft} />
+            <BalanceCards
+              currency={currency}
+              onPress={() => navigation.navigate('Friends')}
+            />
+            {(hasBills || !isRestoring) && (
+              <RecentBills onSeeAll={() => navigation.navigate('Bills')} />
+            )}
+          </>
+        )}
       </ScreenScroll>
       {sheets}
     </Screen>

@@ -24,8 +24,16 @@ export function ScanningScreen({
   const { openReview } = useScanFlow();
   const scan = useAppSelector(selectActiveScan);
 
-  useEffect(() => () => void dispatch(scanClosed()), [dispatch]);
-  useFocusEffect(useCallback(() => void dispatch(resumeScan()), [dispatch]));
+  useEffect(() => {
+    return () => {
+      dispatch(scanClosed());
+    };
+  }, [dispatch]);
+  useFocusEffect(
+    useCallback(() => {
+      void dispatch(resumeScan());
+    }, [dispatch]),
+  );
   useEffect(() => {
     if (scan?.status === 'succeeded') {
       openReview();
