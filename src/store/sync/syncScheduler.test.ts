@@ -58,6 +58,15 @@ test('simultaneous requests share one sync', async () => {
   expect(await countSyncs(0)).toBe(1);
 });
 
+test('a sync just after an edit replaces the scheduled one', async () => {
+  const { store, countSyncs } = await createSignedInStore();
+
+  await store.dispatch(createFriend('Ploy'));
+  await store.dispatch(syncNow());
+
+  expect(await countSyncs(1000)).toBe(1);
+});
+
 test('stopping the app clears its edit and retry timers', async () => {
   const { services } = await createSignedInStore();
   const timerCount = jest.getTimerCount();

@@ -4,7 +4,7 @@ import { recordsEdited } from '../records/saveRecords';
 import type { RootState } from '../rootReducer';
 import type { AppThunk, StartListening } from '../thunk';
 import { selectCanSync } from './syncSelectors';
-import { syncCancelled, taskSettled } from './syncSlice';
+import { syncCancelled, taskSettled, taskStarted } from './syncSlice';
 import { syncNow, syncRecords } from './syncThunks';
 
 /** Lets the screen transition that follows a save finish first. */
@@ -54,6 +54,12 @@ export function listenForSyncTriggers(startListening: StartListening): void {
       clearTimeout(editTimer);
       editTimer = setTimeout(() => dispatch(syncRecords()), EDIT_DELAY_MS);
     },
+  });
+  // A run that starts before the timer fires already includes the edit.
+  startListening({
+    predicate: action =>
+      taskStarted.match(action) && action.payload === 'records',
+    effect: () => clearTimeout(editTimer),
   });
   startListening({
     predicate: action => isEnabled && taskSettled.match(action),
