@@ -81,5 +81,5 @@ export function useSplitActions(draftId: string): SplitActions {
         }
       },
     };
-  }, [draftId, editDraft, haptics, resolvePerson, showToast, store, t]);
+  }, [editDraft, haptics, resolvePerson, showToast, store, t]);
 }

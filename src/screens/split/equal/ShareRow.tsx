@@ -10,6 +10,7 @@ import { Text } from '../../../components/Text';
 import { formatMoney } from '../../../domain/money';
 import type { Share } from '../../../domain/records/bill';
 import { ME_PERSON_ID } from '../../../domain/records/person';
+import { getShareStatus } from '../../../domain/shareStatus';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { usePersonResolver } from '../../shared/usePersonResolver';
 
@@ -26,44 +27,30 @@ export const ShareRow = memo(function ShareRowContent({
   payerPersonId,
   onRemove,
 }: ShareRowProps): ReactNode {
-  const { t } = useTranslation('split');
+  const { t } = useTranslation(['split', 'bills']);
   const resolvePerson = usePersonResolver();
   const person = resolvePerson(personId);
-  const isMe = personId === ME_PERSON_ID;
-
-  function formatDebt(): string {
-    if (personId === payerPersonId) {
-      return t('equal.paid');
-    }
-    if (amount === 0) {
-      return t('equal.nothingOwed');
-    }
-    if (payerPersonId === ME_PERSON_ID) {
-      return t('equal.owesYou');
-    }
-    return t(isMe ? 'equal.youOwe' : 'equal.owesFriend', {
-      name: resolvePerson(payerPersonId).name,
-    });
-  }
-
-  const debt = formatDebt();
+  const status = getShareStatus({ personId, amount }, payerPersonId);
+  const statusText = t(`bills:shareStatus.${status}`, {
+    payerName: resolvePerson(payerPersonId).name,
+  });
   return (
     <View style={styles.frame}>
       <ListRow
         accessible
-        aria-label={`${person.name}, ${debt}, ${formatMoney(amount, currency)}`}
+        aria-label={`${person.name}, ${statusText}, ${formatMoney(amount, currency)}`}
         leading={<Avatar person={person} />}
         title={person.name}
         subtitle={
           <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-            {debt}
+            {statusText}
           </Text>
         }
         trailing={<Amount amount={amount} currency={currency} />}
         style={styles.row}
       />
       <View style={styles.action}>
-        {!isMe && (
+        {personId !== ME_PERSON_ID && (
           <IconButton
             icon={X}
             label={t('people.remove', { name: person.name })}

@@ -16,6 +16,7 @@ import { useSplitLayout } from '../useSplitLayout';
 import { AssignmentSummary } from './AssignmentSummary';
 
 const VERTICAL_PADDING = 10;
+const PORTIONS_WIDTH_IN_AVATARS = 3;
 
 interface ItemCardProps {
   item: DraftItem;
@@ -79,7 +80,11 @@ export const ItemCard = memo(function ItemCardContent({
             item={evaluated}
             currency={currency}
             personCount={personCount}
-            maxAvatarCount={hasPortions ? maxAvatarCount / 2 : maxAvatarCount}
+            maxAvatarCount={
+              hasPortions
+                ? maxAvatarCount - PORTIONS_WIDTH_IN_AVATARS
+                : maxAvatarCount
+            }
           />
           {/* Reserves the button's width. Screen readers cannot reach a button inside another. */}
           {hasPortions && (

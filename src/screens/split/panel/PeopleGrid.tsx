@@ -39,6 +39,7 @@ export function PeopleGrid({
   const { isShort, columnCount } = useSplitLayout();
   const isSingleRow = shares.length <= columnCount + 1;
   const orientation = isSingleRow ? 'vertical' : 'horizontal';
+  // Rounded down, because a row that sums to over 100% wraps early.
   const gridCellStyle: ViewStyle = {
     width: `${Math.floor(10_000 / columnCount) / 100}%`,
   };

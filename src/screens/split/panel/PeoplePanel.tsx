@@ -1,15 +1,11 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/layout/Row';
 import { Text } from '../../../components/Text';
 import { TextButton } from '../../../components/TextButton';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { BillDraft } from '../../../domain/draft/billDraft';
-import { findUnassignedIndex } from '../../../domain/draft/draftStatus';
 import {
   assignEveryone,
   toggleAssignment,
@@ -19,6 +15,7 @@ import type { Share } from '../../../domain/records/bill';
 import { SPACING } from '../../../theme/metrics';
 import { useItemName } from '../useItemName';
 import type { SplitActions } from '../useSplitActions';
+import { NextItemButton } from './NextItemButton';
 import { PeopleGrid } from './PeopleGrid';
 
 interface PeoplePanelProps {
@@ -42,13 +39,21 @@ export function PeoplePanel({
   const { t } = useTranslation('split');
   const item = draft.items[selectedIndex];
   const title = t('panel.title', { name: useItemName(item, selectedIndex) });
-  const nextIndex = findUnassignedIndex(draft.items, selectedIndex + 1);
+  useAnnouncement(title);
+
+  // The ref keeps `togglePerson` stable, so selecting an item renders only the tiles that change.
+  const itemIdRef = useRef(item.id);
+  useLayoutEffect(() => {
+    itemIdRef.current = item.id;
+  });
   const togglePerson = useCallback(
     (personId: string) =>
-      editSplit(current => toggleAssignment(current, item.id, personId)),
-    [editSplit, item.id],
+      editSplit(current =>
+        toggleAssignment(current, itemIdRef.current, personId),
+      ),
+    [editSplit],
   );
-  useAnnouncement(title);
+
   return (
     <View testID="people-panel" style={styles.panel}>
       <Row>
@@ -76,13 +81,11 @@ export function PeoplePanel({
             }
           />
         )}
-        {nextIndex !== null && (
-          <IconButton
-            icon={nextIndex < selectedIndex ? ArrowUp : ArrowDown}
-            label={t('panel.nextUnassigned')}
-            variant="tonal"
-            isDisabled={nextIndex === selectedIndex}
-            onPress={() => onSelect(nextIndex)}
+        {draft.items.length > 1 && (
+          <NextItemButton
+            items={draft.items}
+            selectedIndex={selectedIndex}
+            onSelect={onSelect}
           />
         )}
       </Row>

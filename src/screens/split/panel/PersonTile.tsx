@@ -99,7 +99,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   vertical: {
     justifyContent: 'space-between',
     gap: SPACING.xs,
-    paddingHorizontal: 2,
+    paddingHorizontal: SPACING.xs,
     paddingTop: 6,
     paddingBottom: SPACING.xs,
   },

@@ -101,11 +101,13 @@ export const PeopleSheet = memo(function PeopleSheetContent({
           <PersonOptionRow {...item} onToggle={picker.togglePerson} />
         )}
         ListEmptyComponent={
-          <StatusMessage
-            icon={UserPlus}
-            title={t(`people.${emptyListKind}Title`)}
-            message={t(`people.${emptyListKind}Message`)}
-          />
+          nameError === 'tooLong' ? undefined : (
+            <StatusMessage
+              icon={UserPlus}
+              title={t(`people.${emptyListKind}Title`)}
+              message={t(`people.${emptyListKind}Message`)}
+            />
+          )
         }
       />
     </FormSheet>
