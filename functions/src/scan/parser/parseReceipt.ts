@@ -8,7 +8,7 @@ import { chooseLayout } from './reading/chooseLayout';
 import type { Entry } from './reading/ledger';
 import { summarizeReading } from './reading/summarizeReading';
 import { readLines } from './rows/lines';
-import { getPriceCertainty } from './rows/receiptRow';
+import { getPriceCertainty, hasKind } from './rows/receiptRow';
 
 export interface ParseOptions {
   /** Applies when the receipt gives no evidence of another currency. */
@@ -39,13 +39,16 @@ export function parseReceipt(
   };
 }
 
-/** A menu or a label also has names and numbers, but neither a sum nor a date above its prices. */
+/** A menu or a label also has names and numbers, but neither a summary nor a date. */
 function isReceipt(entries: Entry[], date: string | null): boolean {
   const clearItems = entries.filter(
     ({ role, row }) => role === 'item' && getPriceCertainty(row) === 1,
   );
-  return (
-    entries.some(({ role }) => role === 'subtotal' || role === 'total') ||
-    (date !== null && clearItems.length > 1)
+  const hasSummary = entries.some(
+    ({ role, row }) =>
+      role === 'subtotal' ||
+      role === 'total' ||
+      (hasKind(row, 'tax', 'payment', 'change') && !hasKind(row, 'name')),
   );
+  return hasSummary || (date !== null && clearItems.length > 1);
 }

@@ -1,16 +1,25 @@
 import { getCurrencyExponent } from '../../../../../src/domain/currency';
+import { sumAmounts } from '../../../../../src/domain/money';
 import { parseNumeral, repairNumerals } from './numerals';
 
 /** How one receipt prints its amounts. */
 export interface AmountFormat {
   currency: string;
-
   /** The number of decimal digits in the currency's minor unit. */
   exponent: number;
   /** The number of decimal digits that the receipt prints. */
   decimalCount: number;
   /** How many amounts start with a currency symbol, which OCR can read as a digit. */
   symbolUse: 'none' | 'some' | 'most';
+}
+
+/** The numeral that ends one line. */
+interface Sample {
+  numeral: string;
+  decimalCount: number;
+  hasSymbol: boolean;
+  /** How surely it is a price, from 0 to 1. */
+  vote: number;
 }
 
 /** A currency symbol at the end of text, or the letter that OCR reads for ฿, $ or £. */
@@ -26,41 +35,22 @@ export function detectAmountFormat(
   currency: string,
 ): AmountFormat {
   const exponent = getCurrencyExponent(currency);
-  const samples = texts.map(repairNumerals).flatMap(text => {
-    const match = LAST_NUMERAL.exec(text);
-    const parsed = match && parseNumeral(match[1], exponent);
-    if (!parsed) {
-      return [];
-    }
-    const hasSymbol = TRAILING_SYMBOL.test(text.slice(0, match.index));
-    const vote =
-      hasSymbol || /[.,]/.test(match[1])
-        ? 1
-        : BARE_PRICE_VOTE * Number(BARE_PRICE.test(text));
-    return vote > 0 ? { ...parsed, vote, hasSymbol, numeral: match[1] } : [];
-  });
-  const countVotes = (count: number): number =>
-    samples.reduce(
-      (sum, sample) => sum + (sample.decimalCount === count ? sample.vote : 0),
-      0,
-    );
-  // OCR can read every ฿ on a receipt as 8.
-  const symbolCount = samples.filter(
-    ({ hasSymbol, numeral }) =>
-      hasSymbol || (currency === 'THB' && numeral.startsWith('8')),
-  ).length;
-  const rareSymbolUse = samples.some(({ hasSymbol }) => hasSymbol)
-    ? 'some'
-    : 'none';
+  const samples = texts.flatMap(
+    text => readSample(repairNumerals(text), exponent) ?? [],
+  );
+  const votes = [0, 1, 2, 3].map(count =>
+    sumAmounts(
+      samples
+        .filter(sample => sample.decimalCount === count)
+        .map(sample => sample.vote),
+    ),
+  );
   return {
     currency,
     exponent,
-    decimalCount: [0, 1, 2, 3].reduce(
-      (best, count) =>
-        countVotes(count) >= Math.max(countVotes(best), 1) ? count : best,
-      0,
-    ),
-    symbolUse: symbolCount > samples.length / 2 ? 'most' : rareSymbolUse,
+    decimalCount:
+      samples.length === 0 ? 0 : votes.lastIndexOf(Math.max(...votes)),
+    symbolUse: detectSymbolUse(samples, currency),
   };
 }
 
@@ -70,4 +60,36 @@ export function getPrintedUnit({
   decimalCount,
 }: AmountFormat): number {
   return 10 ** Math.max(exponent - decimalCount, 0);
+}
+
+function readSample(text: string, exponent: number): Sample | null {
+  const match = LAST_NUMERAL.exec(text);
+  const parsed = match && parseNumeral(match[1], exponent);
+  if (!parsed) {
+    return null;
+  }
+  const sample = {
+    numeral: match[1],
+    decimalCount: parsed.decimalCount,
+    hasSymbol: TRAILING_SYMBOL.test(text.slice(0, match.index)),
+  };
+  if (sample.hasSymbol || /[.,]/.test(sample.numeral)) {
+    return { ...sample, vote: 1 };
+  }
+  return BARE_PRICE.test(text) ? { ...sample, vote: BARE_PRICE_VOTE } : null;
+}
+
+function detectSymbolUse(
+  samples: Sample[],
+  currency: string,
+): AmountFormat['symbolUse'] {
+  // OCR can read every ฿ on a receipt as 8.
+  const possibleCount = samples.filter(
+    ({ hasSymbol, numeral }) =>
+      hasSymbol || (currency === 'THB' && numeral.startsWith('8')),
+  ).length;
+  if (possibleCount > samples.length / 2) {
+    return 'most';
+  }
+  return samples.some(({ hasSymbol }) => hasSymbol) ? 'some' : 'none';
 }

@@ -38,14 +38,15 @@ const PRICE_PREFIX = new RegExp(
 
 /** Finds the price that ends `text`, whose numerals must already be repaired. */
 export function findPrice(text: string, format: AmountFormat): Price | null {
-  // The last numeral can be a one-digit tax code, so the one before it comes first.
-  for (const numeral of findNumerals(text).slice(-2)) {
-    const price = readPrice(text, numeral, format);
-    if (price) {
-      return price;
-    }
-  }
-  return null;
+  const prices = findNumerals(text)
+    .slice(-2)
+    .flatMap(numeral => readPrice(text, numeral, format) ?? []);
+  // Where both end the line, the last numeral is a tax code if the one before it is well formed.
+  return (
+    prices.find(price => price.candidates[0].penalty === 0) ??
+    prices.at(-1) ??
+    null
+  );
 }
 
 /** Adds to `price` the amounts that end `texts`, which are other readings of the same line. */

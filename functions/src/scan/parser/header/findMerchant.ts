@@ -16,6 +16,13 @@ interface Candidate {
   name: string;
 }
 
+/** What a candidate is compared with. */
+interface PageContext {
+  rows: ReceiptRow[];
+  addressRows: ReceiptRow[];
+  medianHeight: number;
+}
+
 const MAX_HEADER_ROW_COUNT = 14;
 const BUSINESS_WORDS = String.raw`restaurants?|restoran|ristorante|caf[eé]|coffee|grille?|kitchen|bistro|diner|cuisine|pizz(?:a|eria)|burgers?|sushi|bakery|steakhouse|tavern|hotel|market|sdn\.? ?bhd|\b(?:bar|pub|club|deli|store|mart)\b|ร้าน|สาขา`;
 const BUSINESS_WORD = new RegExp(BUSINESS_WORDS, 'i');
@@ -26,6 +33,10 @@ const NAME_CONTINUATION = new RegExp(
 );
 
 const LEGAL_NAME = /\bco\.?,? ?ltd|limited|บริษัท|จ[ำา]กัด|หจก/i;
+
+/** In median text heights. A logo can stack the words of a name. */
+const MIN_LOGO_HEIGHT = 1.5;
+const SINGLE_WORD = /^[A-Za-z']+$/;
 
 const SCORES = {
   /** For each candidate above this one. */
@@ -56,68 +67,70 @@ export function findMerchant(
     0,
     Math.min(firstItemIndex, MAX_HEADER_ROW_COUNT),
   );
-  const addressIndex =
-    headerRows.find(row => isStreetAddress(row.text))?.index ?? Infinity;
-  const isInAddress = (row: ReceiptRow): boolean =>
-    isStreetAddress(row.text) ||
-    (row.index === addressIndex + 1 && !BUSINESS_WORD.test(row.text));
+  const addressRows = findAddressRows(headerRows);
   const heights = rows
     .map(row => getHeight(getMainBox(row)))
     .sort((first, second) => first - second);
-  const medianHeight = Math.max(heights[Math.floor(heights.length / 2)], 1);
-  const foldedTexts = rows.map(row =>
-    isInAddress(row) ? '' : foldText(row.text),
-  );
-
-  const scoreCandidate = (
-    { row, name }: Candidate,
-    position: number,
-  ): number => {
-    const box = getMainBox(row);
-    const foldedName = foldText(name);
-    const isRepeated = foldedTexts.some(
-      (text, index) => index !== row.index && text.includes(foldedName),
-    );
-
-    return (
-      SCORES.position * position +
-      SCORES.height * Math.min(getHeight(box) / medianHeight, 2) +
-      SCORES.confidence * box.confidence +
-      SCORES.businessWord * Number(BUSINESS_WORD.test(row.text)) +
-      SCORES.repetition * Number(isRepeated) +
-      SCORES.logoTranscript *
-        Number(spellsOutLogo(foldedName, headerRows.slice(0, row.index))) +
-      SCORES.legalName * Number(LEGAL_NAME.test(row.text)) +
-      SCORES.shortName * Number(foldedName.length <= 4 && !isRepeated) +
-      SCORES.aboveAddress * Number(row.index === addressIndex - 1) +
-      SCORES.belowAddress * Number(row.index > addressIndex)
-    );
+  const context = {
+    rows,
+    addressRows,
+    medianHeight: Math.max(heights[Math.floor(heights.length / 2)], 1),
   };
   const best = headerRows
-    .filter(row => !isInAddress(row))
-    .map(row => ({ row, name: extractTradingName(row.text) }))
     .filter(
-      ({ row, name }) =>
+      row =>
+        !addressRows.includes(row) &&
         hasKind(row, 'name') &&
-        isPlausibleName(name) &&
         !NAME_CONTINUATION.test(row.text),
     )
+    .map(row => ({ row, name: extractTradingName(row.text) }))
+    .filter(({ name }) => isPlausibleName(name))
     .map((candidate, position) => ({
       ...candidate,
-      score: scoreCandidate(candidate, position),
+      score: scoreCandidate(candidate, context) + SCORES.position * position,
     }))
     .sort((first, second) => second.score - first.score)
     .at(0);
-  if (best === undefined) {
-    return null;
-  }
-  const address = headerRows
-    .filter(isInAddress)
-    .map(row => row.text)
-    .join(' ');
-  return getFullName(
-    { row: best.row, name: removeLocality(best.name, address) },
-    rows,
+  return best ? getFullName(best, context) : null;
+}
+
+/** The row below the first street address is usually the town. */
+function findAddressRows(headerRows: ReceiptRow[]): ReceiptRow[] {
+  const streetIndex = headerRows.find(row => isStreetAddress(row.text))?.index;
+  return headerRows.filter(
+    row =>
+      isStreetAddress(row.text) ||
+      (row.index - 1 === streetIndex && !BUSINESS_WORD.test(row.text)),
+  );
+}
+
+function scoreCandidate(
+  { row, name }: Candidate,
+  { rows, addressRows, medianHeight }: PageContext,
+): number {
+  const box = getMainBox(row);
+  const foldedName = foldText(name);
+  const addressIndex = addressRows.at(0)?.index ?? Infinity;
+  const isTown = addressRows.some(({ text }) => foldText(text) === foldedName);
+  const isRepeated =
+    !isTown &&
+    rows.some(
+      other =>
+        other !== row &&
+        !addressRows.includes(other) &&
+        foldText(other.text).includes(foldedName),
+    );
+  return (
+    SCORES.height * Math.min(getHeight(box) / medianHeight, 2) +
+    SCORES.confidence * box.confidence +
+    SCORES.businessWord * Number(BUSINESS_WORD.test(row.text)) +
+    SCORES.repetition * Number(isRepeated) +
+    SCORES.logoTranscript *
+      Number(spellsOutLogo(foldedName, rows.slice(0, row.index))) +
+    SCORES.legalName * Number(LEGAL_NAME.test(row.text)) +
+    SCORES.shortName * Number(foldedName.length <= 4 && !isRepeated) +
+    SCORES.aboveAddress * Number(row.index === addressIndex - 1) +
+    SCORES.belowAddress * Number(row.index > addressIndex)
   );
 }
 
@@ -131,13 +144,29 @@ function spellsOutLogo(foldedName: string, rowsAbove: ReceiptRow[]): boolean {
   });
 }
 
-function getFullName({ row, name }: Candidate, rows: ReceiptRow[]): string {
-  const textBelow = rows.at(row.index + 1)?.text ?? '';
-  const fullName = NAME_CONTINUATION.test(textBelow)
-    ? `${name} ${textBelow}`
-    : completeName(
-        name,
-        rows.filter(other => other !== row).map(other => other.text),
-      );
-  return cleanName(fullName, MAX_MERCHANT_LENGTH);
+function getFullName(
+  { row, name }: Candidate,
+  { rows, addressRows, medianHeight }: PageContext,
+): string {
+  const rowBelow = rows.at(row.index + 1);
+  const isLogoLine = (line: ReceiptRow): boolean =>
+    getHeight(getMainBox(line)) >= MIN_LOGO_HEIGHT * medianHeight &&
+    SINGLE_WORD.test(line.text) &&
+    isPlausibleName(line.text);
+  if (
+    rowBelow &&
+    (NAME_CONTINUATION.test(rowBelow.text) || [row, rowBelow].every(isLogoLine))
+  ) {
+    return cleanName(`${name} ${rowBelow.text}`, MAX_MERCHANT_LENGTH);
+  }
+  const address = addressRows.map(({ text }) => text).join(' ');
+  const otherTexts = rows
+    .filter(other => other !== row)
+    .map(({ text }) => text);
+  return (
+    cleanName(
+      completeName(removeLocality(name, address), otherTexts),
+      MAX_MERCHANT_LENGTH,
+    ) || name
+  );
 }

@@ -48,6 +48,8 @@ test.each([
   '100 Plus',
   '1/2 Chicken',
   'Water 600 ml',
+  'Lager 1.50',
+  'Lunch Box 3',
   'Beef Tips',
   'Chang',
   'Promo Set B',

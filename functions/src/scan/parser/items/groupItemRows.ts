@@ -9,7 +9,7 @@ import {
   isNameRow,
   isWrappedName,
 } from './itemName';
-import { findProduct, findUnitPrice } from './quantity';
+import { findProduct, findUnitPrice } from './factors';
 
 export interface ItemGroup {
   entry: Entry;

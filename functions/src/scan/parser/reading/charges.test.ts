@@ -180,6 +180,12 @@ describe('rounding', () => {
     ).toEqual({ items: [2192], roundingAdjustment: -2, total: 2190 });
   });
 
+  test('is a tiny negative amount whose label is unread', () => {
+    expect(
+      parseAmounts('Laksa  21.92\nSubtotal  21.92\nXqz  -0.02\nTotal  21.90'),
+    ).toEqual({ items: [2192], roundingAdjustment: -2, total: 2190 });
+  });
+
   test('is not invented when no row prints it', () => {
     expect(
       parseAmounts(`

@@ -26,35 +26,54 @@ export function findForcedEntries(entries: Entry[]): Entry[] {
   );
   return entries
     .slice(0, summaryIndex < 0 ? undefined : summaryIndex)
-    .filter(({ row }, index) => index >= firstItemIndex || !row.price.isBare)
-    .filter(entry => isForced(entry, entries.indexOf(entry) > lastItemIndex));
+    .filter((entry, index) => {
+      if (entry.role === 'item') {
+        return (
+          isForcedItem(entry) ||
+          (index === lastItemIndex && followsSum(entries, index))
+        );
+      }
+      const isHeaderNumber = index < firstItemIndex && entry.row.price.isBare;
+      return !isHeaderNumber && isForcedNonItem(entry, index > lastItemIndex);
+    });
 }
 
-function isForced(
-  { row, role, penalty }: Entry,
-  isBelowItems: boolean,
-): boolean {
-  switch (role) {
-    case 'item':
-      return (
-        penalty >= MIN_FORCED_PENALTY ||
-        getPriceBox(row).confidence < MIN_PRICE_CONFIDENCE ||
-        hasKind(row, 'outsideColumn') ||
-        (hasKind(row, 'groupSum') &&
-          hasKind(row, 'subtotal', 'total', 'breakdown')) ||
-        (row.price.isBare && hasKind(row, 'note', 'subtotal', 'total')) ||
-        !hasKind(row, 'name', 'blank')
-      );
-    case 'ignored':
-      return (
-        getPriceCertainty(row) > 0 &&
-        hasKind(row, 'name') &&
-        !hasKind(row, 'outsideColumn') &&
-        !(isBelowItems && hasKind(row, ...SUMMARY_KINDS))
-      );
-    case 'discount':
-      return !hasKind(row, 'discount', 'negative');
-    default:
-      return !hasKind(row, 'subtotal', 'total', 'serviceCharge');
+/** A single item below a subtotal may be a charge whose label is misread. */
+function followsSum(entries: Entry[], index: number): boolean {
+  const previous = entries
+    .slice(0, index)
+    .findLast(
+      ({ role, row }) => role !== 'discount' && getPriceCertainty(row) > 0,
+    );
+  return (
+    previous !== undefined &&
+    previous.role !== 'item' &&
+    hasKind(previous.row, 'subtotal', 'total')
+  );
+}
+
+function isForcedItem({ row, penalty }: Entry): boolean {
+  const isDamaged =
+    penalty >= MIN_FORCED_PENALTY ||
+    getPriceBox(row).confidence < MIN_PRICE_CONFIDENCE;
+  const mayBeSum =
+    hasKind(row, 'groupSum') && hasKind(row, 'subtotal', 'total', 'breakdown');
+  const mayBeCount =
+    row.price.isBare && hasKind(row, 'note', 'subtotal', 'total');
+  const looksLikeItem =
+    hasKind(row, 'name', 'blank') && !hasKind(row, 'outsideColumn');
+  return isDamaged || mayBeSum || mayBeCount || !looksLikeItem;
+}
+
+/** True for a row that looks like an item but was given another role. */
+function isForcedNonItem({ row, role }: Entry, isBelowItems: boolean): boolean {
+  if (role === 'ignored') {
+    const isExplained =
+      hasKind(row, 'outsideColumn') ||
+      (isBelowItems && hasKind(row, ...SUMMARY_KINDS));
+    return getPriceCertainty(row) > 0 && hasKind(row, 'name') && !isExplained;
   }
+  return role === 'discount'
+    ? !hasKind(row, 'discount', 'negative')
+    : !hasKind(row, 'subtotal', 'total', 'serviceCharge');
 }

@@ -60,7 +60,7 @@ export function indexFootnotes(rows: PricedRow[]): Map<number, RowOption> {
 
 /** A discount always subtracts. Rounding is tried both ways, since OCR loses minus signs. */
 function applySign(entry: Entry, score: number): RowOption[] {
-  if (entry.amount === 0) {
+  if (entry.amount === 0 && entry.role !== 'total') {
     return [];
   }
   const negated = { ...entry, amount: -entry.amount };

@@ -11,6 +11,8 @@ const RESTATED_TAX_PENALTY = 3;
 /** Prefers an exact sum to one that is off by a rounded last digit. */
 const INEXACT_SUM_PENALTY = 3;
 const WRONG_SUBTOTAL_PENALTY = 1.5;
+/** A tiny negative amount below the items is more often rounding. */
+const TINY_DISCOUNT_PENALTY = 3;
 /** Outweighs the extra sum that a voucher would balance if it were a discount. */
 const PART_PAYMENT_PENALTY = 6;
 /** No sales tax is above this share of the bill. */
@@ -27,15 +29,10 @@ export function scoreAmount(
   ledger: Ledger,
   format: AmountFormat,
 ): number {
-  const size = Math.abs(entry.amount);
-  const { balance } = ledger;
-  const tolerance = getPrintedUnit(format);
+  if (!isPossible(entry, ledger, format)) {
+    return IMPOSSIBLE;
+  }
   switch (entry.role) {
-    case 'ignored':
-      return 0;
-    case 'item':
-      // Items cannot follow a subtotal that the items above it contradict.
-      return ledger.discrepancy === 0 ? 0 : IMPOSSIBLE;
     case 'subtotal':
       return scoreSum(entry, ledger, format);
     case 'total':
@@ -43,33 +40,81 @@ export function scoreAmount(
         scoreSum(entry, ledger, format) -
         PART_PAYMENT_PENALTY * Number(isPartPayment(entry, ledger))
       );
-    case 'rounding': {
-      const labelledLimit = hasKind(entry.row, 'rounding')
-        ? Math.max(10 ** format.exponent, MAX_ROUNDING_SHARE * balance)
-        : 0;
-      return size < Math.max(labelledLimit, MIN_CHARGE_SHARE * balance) &&
-        size < balance
-        ? 0
-        : IMPOSSIBLE;
-    }
-    case 'discount': {
-      const isMarked = hasKind(entry.row, 'discount', 'negative');
-      const isPlausible = isMarked
-        ? size <= balance
-        : size < MAX_UNMARKED_DISCOUNT_SHARE * balance;
-      return isPlausible ? scoreRate(entry, ledger, tolerance) : IMPOSSIBLE;
-    }
-    case 'serviceCharge':
-      return balance > 0 ? scoreRate(entry, ledger, tolerance) : IMPOSSIBLE;
+    case 'discount':
+      return isUnreadRounding(entry, ledger)
+        ? -TINY_DISCOUNT_PENALTY
+        : scoreRate(entry, ledger, format);
     case 'tax':
     case 'unnamedCharge':
-      if (size > MAX_TAX_SHARE * balance) {
-        return IMPOSSIBLE;
-      }
-      return size === ledger.taxSum
+      return entry.amount === ledger.taxSum
         ? -RESTATED_TAX_PENALTY
-        : scoreRate(entry, ledger, tolerance);
+        : scoreRate(entry, ledger, format);
+    case 'serviceCharge':
+      return scoreRate(entry, ledger, format);
+    default:
+      return 0;
   }
+}
+
+function isPossible(
+  entry: Entry,
+  ledger: Ledger,
+  format: AmountFormat,
+): boolean {
+  const { row, role } = entry;
+  const { balance } = ledger;
+  const size = Math.abs(entry.amount);
+  switch (role) {
+    case 'ignored':
+      return true;
+    case 'item':
+      // Items cannot follow a subtotal that the items above it contradict.
+      return ledger.discrepancy === 0;
+    case 'subtotal':
+    case 'total':
+      if (size === 0) {
+        // `Balance due 0` below a total means that the bill is paid, not that it is free.
+        return (
+          balance === 0 && ledger.itemSum > 0 && ledger.section !== 'totalled'
+        );
+      }
+      return (
+        !hasKind(row, 'negative') ||
+        hasKind(row, 'subtotal', 'total', 'payment')
+      );
+    case 'rounding':
+      return hasKind(row, 'rounding')
+        ? size <
+            Math.min(
+              balance,
+              Math.max(10 ** format.exponent, MAX_ROUNDING_SHARE * balance),
+            )
+        : isUnreadRounding(entry, ledger);
+    case 'discount':
+      return (
+        size <=
+        balance *
+          (hasKind(row, 'discount', 'negative')
+            ? 1
+            : MAX_UNMARKED_DISCOUNT_SHARE)
+      );
+    case 'serviceCharge':
+      return balance > 0;
+    case 'tax':
+    case 'unnamedCharge':
+      return size <= MAX_TAX_SHARE * balance;
+  }
+}
+
+function isUnreadRounding(
+  { row, amount }: Entry,
+  { section, balance }: Ledger,
+): boolean {
+  return (
+    section !== 'items' &&
+    !hasKind(row, 'discount') &&
+    Math.abs(amount) < MIN_CHARGE_SHARE * balance
+  );
 }
 
 /** True for cash that settles what a voucher left of a total printed above it. */
@@ -92,12 +137,6 @@ function scoreSum(
   format: AmountFormat,
 ): number {
   if (
-    hasKind(row, 'negative') &&
-    !hasKind(row, 'subtotal', 'total', 'payment')
-  ) {
-    return IMPOSSIBLE;
-  }
-  if (
     amount === ledger.balance ||
     (role === 'subtotal' && amount === ledger.itemSum)
   ) {
@@ -119,14 +158,15 @@ function scoreSum(
 function scoreRate(
   { row, amount }: Entry,
   ledger: Ledger,
-  tolerance: number,
+  format: AmountFormat,
 ): number {
   const { rate } = row;
   const matchesRate =
     rate !== null &&
     ledger.discrepancy === 0 &&
     [ledger.balance, ledger.itemSum].some(
-      base => Math.abs(base * rate - Math.abs(amount)) <= tolerance,
+      base =>
+        Math.abs(base * rate - Math.abs(amount)) <= getPrintedUnit(format),
     );
   return matchesRate ? RATE_MATCH_SCORE : 0;
 }

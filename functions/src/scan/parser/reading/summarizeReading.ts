@@ -25,6 +25,8 @@ const TEN_PERCENT_SERVICE_CURRENCIES = new Set([
   'GBP',
 ]);
 
+const MIN_GRATUITY_SHARE = 0.16;
+
 export function summarizeReading(
   entries: Entry[],
   rows: ReceiptRow[],
@@ -56,24 +58,28 @@ function sumEntries(entries: Entry[], role: Role): number {
   return Math.abs(sum) > MAX_AMOUNT ? 0 : sum;
 }
 
-/** Tax is the last charge on a bill, so a charge above another one is for service. */
+/** Tells tax from a service charge by their customary sizes and order: tax comes last. */
 function inferChargeRole(
   charge: Entry,
   entries: Entry[],
   currency: string,
 ): Role {
-  const precedesTax = entries
-    .slice(entries.indexOf(charge) + 1)
-    .some(({ role }) => role === 'tax' || role === 'unnamedCharge');
-  const share =
-    charge.amount /
-    (sumEntries(entries, 'item') + sumEntries(entries, 'discount'));
+  const base = sumEntries(entries, 'item') + sumEntries(entries, 'discount');
+  const isGratuitySized = ({ amount }: Entry): boolean =>
+    amount >= MIN_GRATUITY_SHARE * base;
+  const hasOtherTax = entries.some(
+    other =>
+      other.role === 'tax' ||
+      (other.role === 'unnamedCharge' &&
+        other.row.index > charge.row.index &&
+        !isGratuitySized(other)),
+  );
   const isCustomaryService =
     TEN_PERCENT_SERVICE_CURRENCIES.has(currency) &&
-    Math.abs(share - 0.1) < 0.005;
-  const followsTax = sumEntries(entries, 'tax') > 0;
-  const hasService = sumEntries(entries, 'serviceCharge') > 0;
-  return !hasService && (precedesTax || followsTax || isCustomaryService)
+    Math.round((100 * charge.amount) / base) === 10;
+  const hasService = entries.some(({ role }) => role === 'serviceCharge');
+  return !hasService &&
+    (hasOtherTax || isCustomaryService || isGratuitySized(charge))
     ? 'serviceCharge'
     : 'tax';
 }

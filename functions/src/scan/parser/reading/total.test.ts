@@ -41,6 +41,13 @@ test('does not take a total before added tax for an unread grand total', () => {
   ).toBeNull();
 });
 
+test('does not move the subtotal down to balance a bill whose tax is unread', () => {
+  expect(
+    parseText(`${ITEMS}\n  No ice\nSubtotal  95.00\nTotal  101.65\nThank you`)
+      .total,
+  ).toBe(10165);
+});
+
 test('does not take the cash for an unread total', () => {
   expect(
     parseText(`${ITEMS}\nTotal\nCash  100.00\nChange  5.00`).total,
@@ -51,6 +58,12 @@ test('keeps a misread tax rather than bending it to the total', () => {
   expect(
     parseAmounts(`${ITEMS}\nSubtotal  95.00\nVAT 7%  8.65\nTotal  101.65`),
   ).toEqual({ items: [6000, 3500], tax: 865, total: 10165 });
+});
+
+test('reads a total of zero after a full discount', () => {
+  expect(
+    parseAmounts(`${ITEMS}\nSubtotal  95.00\nVoucher  -95.00\nTotal  0.00`),
+  ).toEqual({ items: [6000, 3500], discount: 9500, total: 0 });
 });
 
 test('skips the subtotal of each seat', () => {

@@ -25,10 +25,12 @@ export interface PricedRow extends ReceiptRow {
 /** Bare digits may equally be an id or a count. */
 const BARE_PRICE_CERTAINTY = 0.4;
 
-/** True for a row with a price other than zero. */
+/** True for a row with a price other than zero. Only a total can be zero, after a full discount. */
 export function hasAmount(row: ReceiptRow): row is PricedRow {
   return (
-    row.price !== null && row.price.candidates.some(({ amount }) => amount > 0)
+    row.price !== null &&
+    (hasKind(row, 'total') ||
+      row.price.candidates.some(({ amount }) => amount > 0))
   );
 }
 

@@ -48,8 +48,13 @@ function listRuns(
     run.length,
   ]);
   return [...lengths]
-    .filter(length => length > 1)
+    .filter(length => length > 1 && canLosePrice(run[length - 1]))
     .map(length => run.slice(0, length));
+}
+
+/** Moving the subtotal onto the total would balance any bill by dropping its charges. */
+function canLosePrice(row: ReceiptRow): boolean {
+  return countPrices(row) > 1 || !isSummaryRow(row);
 }
 
 function isSummaryRow(row: ReceiptRow): boolean {
