@@ -1,3 +1,4 @@
+import { LOCAL_MERCHANTS } from '../../../dev/demoData/catalog';
 import {
   createEmptyDraft,
   createEmptyItem,
@@ -87,6 +88,18 @@ export const scenarios: Scenario[] = [
       });
       await press(t('actions.tryAgain'));
       await capture('viewer-loading');
+    },
+  },
+  {
+    name: 'edit',
+    setup: { records: 'demo' },
+    async run({ t, press, fill, capture, language }) {
+      await press(LOCAL_MERCHANTS.kitchen.name[language]);
+      await press(t('actions.edit'));
+      await capture('edit');
+      await fill(t('review:fields.discount'), '50');
+      await press(t('actions.close'));
+      await capture('discard-edit');
     },
   },
   {

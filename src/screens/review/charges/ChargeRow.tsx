@@ -12,6 +12,7 @@ import {
   PRESET_PERCENTS,
   setCharge,
 } from '../../../domain/draft/chargeEdits';
+import { memoizeSection } from '../memoizeSection';
 import type { DraftForm } from '../useDraftForm';
 import { AmountRow } from './AmountRow';
 
@@ -22,8 +23,7 @@ interface ChargeRowProps {
   nextRef?: RefObject<TextInput | null>;
 }
 
-/** A discount, service charge or tax, as an amount or a percentage. Its chip switches between the two. */
-export function ChargeRow({
+function ChargeRowContent({
   form: { draft, evaluated, editDraft },
   name,
   inputRef,
@@ -111,5 +111,17 @@ export function ChargeRow({
     />
   );
 }
+
+/** A discount, service charge or tax, as an amount or a percentage. Its chip switches between the two. */
+export const ChargeRow = memoizeSection(
+  ChargeRowContent,
+  ({ form: { draft, evaluated }, name }) => [
+    draft[name],
+    draft.currency,
+    draft.isTaxIncluded,
+    evaluated[name].baseAmount,
+    evaluated.subtotal,
+  ],
+);
 
 const styles = StyleSheet.create({ computedAmount: { width: '100%' } });

@@ -12,6 +12,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { SwitchRow } from '../../../components/lists/SwitchRow';
 import { SPACING } from '../../../theme/metrics';
 import type { FieldRefs } from '../fieldRefs';
+import { memoizeSection } from '../memoizeSection';
 import type { DraftForm } from '../useDraftForm';
 import { AmountRow } from './AmountRow';
 import { ChargeRow } from './ChargeRow';
@@ -22,8 +23,7 @@ interface ChargesCardProps {
   fieldRefs: FieldRefs;
 }
 
-/** Everything between the items and the total, in the order in which it applies. */
-export function ChargesCard({ form, fieldRefs }: ChargesCardProps): ReactNode {
+function ChargesCardContent({ form, fieldRefs }: ChargesCardProps): ReactNode {
   const { draft, evaluated, setFields } = form;
   const { currency, isRoundingNegative } = draft;
   const { t } = useTranslation(['review', 'common']);
@@ -128,6 +128,23 @@ export function ChargesCard({ form, fieldRefs }: ChargesCardProps): ReactNode {
     </View>
   );
 }
+
+/** Everything between the items and the total, in the order in which it applies. */
+export const ChargesCard = memoizeSection(
+  ChargesCardContent,
+  ({ form: { draft, evaluated } }) => [
+    evaluated.subtotal,
+    draft.items.length,
+    draft.currency,
+    draft.discount,
+    draft.serviceCharge,
+    draft.tax,
+    draft.isTaxIncluded,
+    draft.roundingText,
+    draft.isRoundingNegative,
+    draft.printedTotalText,
+  ],
+);
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm, marginTop: SPACING.md },

@@ -18,6 +18,7 @@ import { DateChip } from '../../shared/DateChip';
 import { PhotoErrorBanner } from '../../shared/PhotoErrorBanner';
 import { ReceiptThumbnail } from '../../shared/ReceiptThumbnail';
 import type { FieldRefs } from '../fieldRefs';
+import { memoizeSection } from '../memoizeSection';
 import type { DraftForm } from '../useDraftForm';
 import { AttachPhotoButton } from './AttachPhotoButton';
 
@@ -26,8 +27,7 @@ interface DetailsCardProps {
   fieldRefs: FieldRefs;
 }
 
-/** The bill's photo, merchant, date and currency. */
-export function DetailsCard({ form, fieldRefs }: DetailsCardProps): ReactNode {
+function DetailsCardContent({ form, fieldRefs }: DetailsCardProps): ReactNode {
   const { draft, evaluated, editDraft, setFields } = form;
   const { t } = useTranslation(['review', 'common']);
   const dispatch = useAppDispatch();
@@ -94,6 +94,18 @@ export function DetailsCard({ form, fieldRefs }: DetailsCardProps): ReactNode {
     </Card>
   );
 }
+
+/** The bill's photo, merchant, date and currency. */
+export const DetailsCard = memoizeSection(
+  DetailsCardContent,
+  ({ form: { draft } }) => [
+    draft.merchant,
+    draft.date,
+    draft.currency,
+    draft.photoKey,
+    draft.photoRotation,
+  ],
+);
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, marginBottom: SPACING.md, padding: SPACING.md },
