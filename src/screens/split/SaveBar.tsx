@@ -38,6 +38,9 @@ export function SaveBar({
     if (await dispatch(saveSplit(draftId))) {
       haptics.trigger('success');
       showSavedBill(navigation, draftId);
+    } else if (navigation.isFocused()) {
+      // A change of account has closed the draft.
+      navigation.popToTop();
     }
   });
   const isBlocked = unassignedCount > 0;

@@ -11,7 +11,7 @@ import type { DraftItem } from '../../../domain/draft/billDraft';
 import { evaluateItem } from '../../../domain/draft/evaluateItem';
 import { createStyleHook } from '../../../theme/createStyleHook';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../theme/metrics';
-import { useItemName } from '../useItemName';
+import { useItemNameFormatter } from '../../shared/useItemNameFormatter';
 import { useSplitLayout } from '../useSplitLayout';
 import { AssignmentSummary } from './AssignmentSummary';
 
@@ -40,7 +40,8 @@ export const ItemCard = memo(function ItemCardContent({
   const { t } = useTranslation('split');
   const styles = useStyles();
   const { isNarrow } = useSplitLayout();
-  const name = useItemName(item, index);
+  const formatItemName = useItemNameFormatter();
+  const name = formatItemName(item, index);
   const evaluated = evaluateItem(item, currency);
   const isUnassigned = item.assignments.length === 0;
   const hasPortions = isSelected && item.assignments.length > 1;

@@ -12,8 +12,8 @@ import { evaluateItem } from '../../../domain/draft/evaluateItem';
 import { setWeight } from '../../../domain/draft/splitEdits';
 import { formatMoney } from '../../../domain/money';
 import { sumWeights } from '../../../domain/split';
+import { useItemNameFormatter } from '../../shared/useItemNameFormatter';
 import { usePersonResolver } from '../../shared/usePersonResolver';
-import { useItemName } from '../useItemName';
 import type { SplitActions } from '../useSplitActions';
 import { PortionRow } from './PortionRow';
 
@@ -49,7 +49,8 @@ function PortionList({
 }: PortionListProps): ReactNode {
   const { t } = useTranslation('split');
   const resolvePerson = usePersonResolver();
-  const name = useItemName(items[itemIndex], itemIndex);
+  const formatItemName = useItemNameFormatter();
+  const name = formatItemName(items[itemIndex], itemIndex);
   const { id, assignments, lineTotal } = evaluateItem(
     items[itemIndex],
     currency,

@@ -13,7 +13,7 @@ import {
 } from '../../../domain/draft/splitEdits';
 import type { Share } from '../../../domain/records/bill';
 import { SPACING } from '../../../theme/metrics';
-import { useItemName } from '../useItemName';
+import { useItemNameFormatter } from '../../shared/useItemNameFormatter';
 import type { SplitActions } from '../useSplitActions';
 import { NextItemButton } from './NextItemButton';
 import { PeopleGrid } from './PeopleGrid';
@@ -37,8 +37,9 @@ export function PeoplePanel({
   onEditPeople,
 }: PeoplePanelProps): ReactNode {
   const { t } = useTranslation('split');
+  const formatItemName = useItemNameFormatter();
   const item = draft.items[selectedIndex];
-  const title = t('panel.title', { name: useItemName(item, selectedIndex) });
+  const title = t('panel.title', { name: formatItemName(item, selectedIndex) });
   useAnnouncement(title);
 
   // The ref keeps `togglePerson` stable, so selecting an item renders only the tiles that change.
