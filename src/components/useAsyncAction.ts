@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-interface AsyncAction<Args extends unknown[]> {
+export interface AsyncAction<Args extends unknown[]> {
   /** Starts the action unless it is running. Never rejects: a failure sets `error`. */
   run(...args: Args): Promise<void>;
   isPending: boolean;

@@ -32,6 +32,17 @@ export function parseAmount(text: string, currency: string): DecimalResult {
   });
 }
 
+/** Like `parseAmount`, for a field that needs an amount above zero. */
+export function parsePositiveAmount(
+  text: string,
+  currency: string,
+): DecimalResult | { ok: false; reason: 'zero' } {
+  const result = parseAmount(text, currency);
+  return result.ok && result.amount === 0
+    ? { ok: false, reason: 'zero' }
+    : result;
+}
+
 export function getAmountParts(amount: number, currency: string): AmountParts {
   const [integer, fraction] = formatPlainAmount(
     Math.abs(amount),

@@ -1,10 +1,18 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { type ReactNode, useMemo, useState } from 'react';
+import { NotificationHandler } from '../screens/notifications/NotificationHandler';
 import { useTheme } from '../theme/ThemeProvider';
 import { RootNavigator } from './RootNavigator';
+import type { StackParamList } from './routes';
 
 export function AppNavigation(): ReactNode {
   const { scheme, colors } = useTheme();
+  const navigation = useNavigationContainerRef<StackParamList>();
+  const [isReady, setIsReady] = useState(false);
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -14,8 +22,13 @@ export function AppNavigation(): ReactNode {
     [scheme, colors],
   );
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigation}
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+    >
       <RootNavigator />
+      {isReady && <NotificationHandler navigation={navigation} />}
     </NavigationContainer>
   );
 }

@@ -18,6 +18,7 @@ export interface LocalNotification {
 
 export interface Notifications {
   permission: Permission;
+  /** Adds to the system's notification list. While the app is open there is no system banner. */
   display(notification: LocalNotification): Promise<void>;
   schedule(notification: LocalNotification, timestamp: number): Promise<void>;
   /** Cancels a scheduled notification. One that is already displayed stays. */

@@ -11,6 +11,8 @@ import {
   listenForDraftChanges,
   listenForReleasedPhotos,
 } from './editor/editorListeners';
+import { listenForBudgetAlerts } from './notifications/budgetAlerts';
+import { listenForSummaryChanges } from './notifications/monthlySummary';
 import { listenForBillPhotoChanges } from './photos/photoListeners';
 import { listenForEntitlementTriggers } from './premium/premiumListeners';
 import { rootReducer, type RootState } from './rootReducer';
@@ -35,6 +37,8 @@ export function createStore(services: Services): AppStore {
   listenForBillPhotoChanges(startListening);
   listenForSyncTriggers(startListening);
   listenForEntitlementTriggers(startListening);
+  listenForBudgetAlerts(startListening);
+  listenForSummaryChanges(startListening);
 
   const store = configureStore({
     reducer: rootReducer,

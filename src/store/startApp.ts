@@ -1,4 +1,5 @@
 import { watchDevice } from './device/watchDevice';
+import { watchNotificationPermission } from './notifications/permissionThunks';
 import { loadActiveAccount } from './session/sessionThunks';
 import { watchAuth } from './session/watchAuth';
 import { startSync } from './sync/syncScheduler';
@@ -12,6 +13,7 @@ export function startApp(): AppThunk<() => void> {
       dispatch(watchDevice()),
       dispatch(startSync()),
       dispatch(watchAuth()),
+      dispatch(watchNotificationPermission()),
     ];
     return () => stopFunctions.forEach(stop => stop());
   };

@@ -108,6 +108,10 @@ export function buildExpense(fields: Partial<Expense> = {}): Expense {
   };
 }
 
+export function buildExpenseEntry(fields: Partial<Expense> = {}): RecordEntry {
+  return { collection: 'expenses', record: buildExpense(fields) };
+}
+
 export function buildRepayment(
   fields: Partial<Repayment> & { personId: string },
 ): Repayment {
@@ -133,6 +137,10 @@ export function buildBudget(fields: Partial<Budget> = {}): Budget {
     ...fields,
   };
   return { ...budget, id: getBudgetId(budget) };
+}
+
+export function buildBudgetEntry(fields: Partial<Budget> = {}): RecordEntry {
+  return { collection: 'budgets', record: buildBudget(fields) };
 }
 
 export function buildCategory(

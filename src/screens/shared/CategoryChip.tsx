@@ -6,11 +6,9 @@ import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useSheet } from '../../components/sheets/useSheet';
 import { getCategoryName } from '../../domain/categories';
 import { useLanguage } from '../../i18n/useLanguage';
-import {
-  selectCategories,
-  selectCategory,
-} from '../../store/categories/categorySelectors';
+import { selectCategory } from '../../store/categories/categorySelectors';
 import { useAppSelector } from '../../store/hooks';
+import { useCategoryOptions } from './useCategoryOptions';
 
 interface CategoryChipProps {
   categoryId: string;
@@ -25,7 +23,7 @@ export function CategoryChip({
 }: CategoryChipProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const categories = useAppSelector(selectCategories);
+  const options = useCategoryOptions();
   const selectedCategory = useAppSelector(state =>
     selectCategory(state, categoryId),
   );
@@ -43,11 +41,7 @@ export function CategoryChip({
       <OptionSheet
         {...sheet.props}
         title={t('fields.category')}
-        options={categories.map(category => ({
-          value: category.id,
-          label: getCategoryName(category, language),
-          leading: <CategoryIcon category={category} size="small" />,
-        }))}
+        options={options}
         selectedValue={selectedCategory.id}
         onSelect={onChange}
       />

@@ -18,12 +18,9 @@ export function useSelectedCurrency(): SelectedCurrency {
   const currency = useAppSelector(selectSelectedCurrency);
   return {
     currency,
-    async changeCurrency(nextCurrency) {
-      if (nextCurrency !== currency) {
-        await dispatch(saveSelectedCurrency(nextCurrency)).catch(() =>
-          showToast({ message: t('errors.saveFailed') }),
-        );
-      }
-    },
+    changeCurrency: nextCurrency =>
+      dispatch(saveSelectedCurrency(nextCurrency)).catch(() =>
+        showToast({ message: t('errors.saveFailed') }),
+      ),
   };
 }

@@ -91,9 +91,10 @@ export function createNotifications(): Notifications {
     permission: notificationPermission,
 
     async display(notification) {
-      await notifee.displayNotification(
-        await prepareNotification(notification),
-      );
+      await notifee.displayNotification({
+        ...(await prepareNotification(notification)),
+        ios: { foregroundPresentationOptions: { alert: false, banner: false } },
+      });
     },
 
     async schedule(notification, timestamp) {

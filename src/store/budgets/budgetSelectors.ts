@@ -3,6 +3,7 @@ import { getTotalBudgetLimit } from '../../domain/budgets/budgetProgress';
 import { FREE_BUDGET_COUNT } from '../../domain/limits';
 import type { Budget, BudgetScope } from '../../domain/records/budget';
 import { selectCategories } from '../categories/categorySelectors';
+import { selectSelectedCurrency } from '../preferences/preferenceSelectors';
 import { selectIsPremium } from '../premium/premiumSelectors';
 import { listActiveRecords } from '../records/recordTables';
 import type { RootState } from '../rootReducer';
@@ -34,6 +35,27 @@ export const selectBudgets = createSelector(
   (_: RootState, _month: string, currency: string) => currency,
   (budgets, currency) => budgets.filter(budget => budget.currency === currency),
 );
+
+export function selectHasBudget(
+  state: RootState,
+  { month, currency, categoryId }: BudgetScope,
+): boolean {
+  return selectBudgets(state, month, currency).some(
+    budget => budget.categoryId === categoryId,
+  );
+}
+
+/** Suggests all spending or, if that has a budget, the first category without one. */
+export function selectNewBudgetScope(
+  state: RootState,
+  month: string,
+): BudgetScope {
+  const currency = selectSelectedCurrency(state);
+  const scopes = [null, ...selectCategories(state).map(({ id }) => id)].map(
+    categoryId => ({ month, currency, categoryId }),
+  );
+  return scopes.find(scope => !selectHasBudget(state, scope)) ?? scopes[0];
+}
 
 /** Null when the month has no budget in `currency`. */
 export function selectTotalBudgetLimit(

@@ -2,7 +2,10 @@ import { type Preferences, PROFILE_ID } from '../../domain/records/profile';
 import { commitChanges } from '../persistence/commitChanges';
 import { saveRecords } from '../records/saveRecords';
 import type { AppThunk } from '../thunk';
-import { selectPreferences } from './preferenceSelectors';
+import {
+  selectPreferences,
+  selectSelectedCurrency,
+} from './preferenceSelectors';
 
 export function savePreferences(
   changes: Partial<Preferences>,
@@ -24,6 +27,9 @@ export function saveSelectedCurrency(
   selectedCurrency: string | null,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    if (selectedCurrency === selectSelectedCurrency(getState())) {
+      return;
+    }
     await dispatch(
       commitChanges(getState().session.ownerId, () => ({
         values: { selectedCurrency },

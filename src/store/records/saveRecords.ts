@@ -10,6 +10,7 @@ import type { RecordContent } from '../../domain/records/fields';
 import { commitChanges } from '../persistence/commitChanges';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../thunk';
+import type { RecordTables } from './recordTables';
 
 export type RecordEdit = {
   [C in Collection]: {
@@ -19,7 +20,10 @@ export type RecordEdit = {
 }[Collection];
 
 /** Follows each stored edit of the user's. A sync pull never dispatches it. */
-export const recordsEdited = createAction<RecordEdit[]>('records/edited');
+export const recordsEdited = createAction<{
+  edits: RecordEdit[];
+  previousRecords: RecordTables;
+}>('records/edited');
 
 /**
  * Stores the user's `edits` atomically, as unsynced records with one shared
@@ -28,17 +32,19 @@ export const recordsEdited = createAction<RecordEdit[]>('records/edited');
 export function saveRecords(edits: RecordEdit[]): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     const { ownerId } = getState().session;
+    let previousRecords = getState().records;
     const isCommitted = await dispatch(
-      commitChanges(ownerId, state => ({
-        entries: createEntries(state, edits, clock.now()),
-      })),
+      commitChanges(ownerId, state => {
+        previousRecords = state.records;
+        return { entries: createEntries(state, edits, clock.now()) };
+      }),
     );
     if (!isCommitted) {
       throw new Error(
         `The active account changed from ownerId "${ownerId}" before the save`,
       );
     }
-    dispatch(recordsEdited(edits));
+    dispatch(recordsEdited({ edits, previousRecords }));
   };
 }
 

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useRef,
+} from 'react';
+import { useListPadding } from '../../../components/layout/insets';
+import { ListCell } from '../../../components/lists/ListCell';
+import type { Expense } from '../../../domain/records/expense';
+import {
+  type ExpenseListRow,
+  isExpense,
+} from '../../../domain/spending/expenseList';
+import type { StackNavigation } from '../../../navigation/routes';
+import { useAppSelector } from '../../../store/hooks';
+import { selectExpenseRows } from '../../../store/spending/spendingSelectors';
+import { useSyncRefreshControl } from '../../shared/useSyncRefreshControl';
+import { DayHeading } from './DayHeading';
+import { ExpenseRow } from './ExpenseRow';
+
+/** The end of `header`, with the filter's name, that stays visible after filtering. */
+const VISIBLE_HEADER_HEIGHT = 52;
+
+interface ExpenseListProps {
+  month: string;
+  currency: string;
+  /** Null lists every category. Setting one scrolls to the first row. */
+  categoryId: string | null;
+  /** The list scrolls to this expense. */
+  highlightedExpenseId: string | null;
+  header: ReactElement;
+  emptyState: ReactElement;
+  /** Called for a manual expense. A bill's expense opens its bill. */
+  onEdit(expense: Expense): void;
+}
+
+/** A month's expenses by day. */
+export function ExpenseList({
+  month,
+  currency,
+  categoryId,
+  highlightedExpenseId,
+  header,
+  emptyState,
+  onEdit,
+}: ExpenseListProps): ReactNode {
+  const navigation = useNavigation<StackNavigation>();
+  const padding = useListPadding('tabBar');
+  const refreshControl = useSyncRefreshControl();
+  const listRef = useRef<FlashListRef<ExpenseListRow>>(null);
+  const rows = useAppSelector(state =>
+    selectExpenseRows(state, month, currency, categoryId),
+  );
+  const highlightedIndex = rows.findIndex(
+    row => isExpense(row) && row.id === highlightedExpenseId,
+  );
+
+  useEffect(() => {
+    if (categoryId !== null) {
+      listRef.current?.scrollToIndex({
+        index: 0,
+        viewOffset: -VISIBLE_HEADER_HEIGHT,
+        animated: true,
+      });
+    }
+  }, [categoryId]);
+
+  useEffect(() => {
+    if (highlightedIndex !== -1) {
+      listRef.current?.scrollToIndex({
+        index: highlightedIndex,
+        viewPosition: 0.4,
+        animated: true,
+      });
+    }
+  }, [highlightedIndex]);
+
+  const openExpense = useCallback(
+    (expense: Expense) =>
+      expense.billId === null
+        ? onEdit(expense)
+        : navigation.navigate('BillDetail', { billId: expense.billId }),
+    [navigation, onEdit],
+  );
+
+  function renderRow(row: ExpenseListRow, index: number): ReactElement {
+    return isExpense(row) ? (
+      <ListCell
+        isFirst={!isExpense(rows[index - 1])}
+        isLast={!isExpense(rows[index + 1])}
+      >
+        <ExpenseRow
+          expense={row}
+          isHighlighted={index === highlightedIndex}
+          onPress={openExpense}
+        />
+      </ListCell>
+    ) : (
+      <DayHeading {...row} currency={currency} isFirst={index === 0} />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={row => (isExpense(row) ? row.id : row.date)}
+      getItemType={row => (isExpense(row) ? 'expense' : 'day')}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      refreshControl={refreshControl}
+      // Anchoring to a row would move the chart when the rows change.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={padding}
+    />
+  );
+}
