@@ -7,6 +7,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { Skeleton } from '../../components/Skeleton';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectBills } from '../../store/bills/billSelectors';
 import { selectTotalBudgetLimit } from '../../store/budgets/budgetSelectors';
@@ -27,6 +28,8 @@ import { DraftCard } from './DraftCard';
 import { MonthCard } from './MonthCard';
 import { RecentBills } from './RecentBills';
 
+const BILL_LIST_HEIGHT = 320;
+
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation();
   const { startScan, startManualBill, continueDraft, sheets } = useStartBill();
@@ -43,7 +46,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   const isRestoring = useAppSelector(
     state => selectRestoreProgress(state) !== null,
   );
-  const isEmpty = !hasBills && spent === 0 && limit === null && !isRestoring;
+  const hasData = hasBills || spent > 0 || limit !== null;
 
   return (
     <Screen>
@@ -53,7 +56,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
         trailing={<SelectedCurrencyChip />}
       />
       <ScreenScroll hasTabBar refreshControl={refreshControl}>
-        {isEmpty ? (
+        {!hasData && !isRestoring ? (
           <>
             <DraftCard onPress={continueDraft} />
             <NoBillsState
@@ -64,12 +67,14 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
         ) : (
           <>
             <RestoreProgressCard />
-            <MonthCard
-              month={month}
-              currency={currency}
-              spent={spent}
-              limit={limit}
-            />
+            {hasData && (
+              <MonthCard
+                month={month}
+                currency={currency}
+                spent={spent}
+                limit={limit}
+              />
+            )}
             <ButtonRow>
               <Button
                 label={t('actions.scanReceipt')}
@@ -84,11 +89,15 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
               />
             </ButtonRow>
             <DraftCard onPress={continueDraft} />
-            <BalanceCards
-              currency={currency}
-              onPress={() => navigation.navigate('Friends')}
-            />
-            {(hasBills || !isRestoring) && (
+            {hasData && (
+              <BalanceCards
+                currency={currency}
+                onPress={() => navigation.navigate('Friends')}
+              />
+            )}
+            {isRestoring && !hasBills ? (
+              <Skeleton height={BILL_LIST_HEIGHT} />
+            ) : (
               <RecentBills onSeeAll={() => navigation.navigate('Bills')} />
             )}
           </>

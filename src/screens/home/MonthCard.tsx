@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Amount } from '../../components/Amount';
-import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDate } from '../../domain/dateFormat';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { TabScreenProps } from '../../navigation/routes';
-import { SPACING } from '../../theme/metrics';
+import { createStyleHook } from '../../theme/createStyleHook';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import { BudgetSummary } from './BudgetSummary';
 
 interface MonthCardProps {
@@ -29,6 +30,7 @@ export function MonthCard({
   limit,
 }: MonthCardProps): ReactNode {
   const { t } = useTranslation('home');
+  const styles = useStyles();
   const language = useLanguage();
   const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
   return (
@@ -50,19 +52,31 @@ export function MonthCard({
         )}
       </Touchable>
       {limit === null && (
-        <Button
-          label={t('budget.invitation')}
-          icon={Wallet}
-          variant="accent"
-          size="small"
+        <Touchable
           onPress={() => navigation.navigate('Budgets', { month })}
           style={styles.invitation}
-        />
+        >
+          <Icon icon={Wallet} size={18} color="accent" />
+          <Text variant="label" color="onSummaryCard" style={styles.label}>
+            {t('budget.invitation')}
+          </Text>
+          <Icon icon={ChevronRight} size={18} color="onSummaryCardVariant" />
+        </Touchable>
       )}
     </SummaryCard>
   );
 }
 
-const styles = StyleSheet.create({
-  invitation: { alignSelf: 'flex-start', marginTop: SPACING.md },
-});
+const useStyles = createStyleHook(({ colors }) => ({
+  invitation: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.summaryCardTrack,
+  },
+  label: { flex: 1 },
+}));
