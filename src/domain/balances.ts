@@ -54,9 +54,12 @@ export function computeBalances(
     { personId, amount }: BalanceChange,
     currency: string,
   ): void {
-    const amounts = amountsByPerson.get(personId) ?? new Map<string, number>();
-    amounts.set(currency, (amounts.get(currency) ?? 0) + amount);
-    amountsByPerson.set(personId, amounts);
+    const amounts = amountsByPerson.get(personId);
+    if (amounts === undefined) {
+      amountsByPerson.set(personId, new Map([[currency, amount]]));
+    } else {
+      amounts.set(currency, (amounts.get(currency) ?? 0) + amount);
+    }
   }
 
   for (const bill of bills) {

@@ -1,4 +1,6 @@
 import {
+  act,
+  fireEvent,
   fireEventAsync,
   screen,
   userEvent,
@@ -6,13 +8,26 @@ import {
 
 const CONTROL_ROLE = /^(button|tab|radio|checkbox|link|menuitem)$/;
 
-/** Waits for an enabled control named `name` and presses it. Of several, it takes the last, which is topmost. */
-export async function press(name: string | RegExp): Promise<void> {
+/** Waits for an enabled control named `name`. Of several, it takes the last, which is topmost. */
+async function findControl(name: string | RegExp) {
   const controls = await screen.findAllByRole(CONTROL_ROLE, {
     name,
     disabled: false,
   });
-  await userEvent.press(controls[controls.length - 1]);
+  return controls[controls.length - 1];
+}
+
+export async function press(name: string | RegExp): Promise<void> {
+  await userEvent.press(await findControl(name));
+}
+
+/** Presses a control twice in one tick, with no render in between. */
+export async function pressTwice(name: string | RegExp): Promise<void> {
+  const control = await findControl(name);
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
 }
 
 /** Waits for the text field labelled `label` and replaces its text. */

@@ -42,7 +42,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'edge-cases',
     setup: ({ today }) => ({ records: buildEdgeCaseRecords(today) }),
-    async run({ t, press, scrollBy, capture }) {
+    async run({ t, press, scrollBy, waitForText, capture }) {
       await press(t('tabs.Bills'));
       await capture('long-list');
       await press(LONG_MERCHANT);
@@ -56,6 +56,7 @@ export const scenarios: Scenario[] = [
       await press(t('bills:detail.delete'));
       await capture('delete-only-me');
       await press(t('actions.delete'));
+      await waitForText(LONG_MERCHANT);
       await capture('deleted');
     },
   },

@@ -7,16 +7,15 @@ export const scenarios: Scenario[] = [
     name: 'repayment',
     setup: { records: 'demo' },
     async run({ t, press, fill, capture, language }) {
-      const name = FRIENDS.ploy[language];
       await press(t('tabs.Friends'));
       await capture('list');
-      await press(name);
+      await press(FRIENDS.ploy[language]);
       await capture('detail');
       await press(t('friends:repayment.record'));
       await capture('repayment');
       await fill(t('fields.amount'), '500');
       await press(t('actions.save'));
-      await press(t('friends:history.toMe', { name }));
+      await press('−฿500.00');
       await fill(t('fields.amount'), '1000');
       await capture('edit-overpayment');
       await press(t('friends:repayment.delete'));
@@ -46,7 +45,7 @@ export const scenarios: Scenario[] = [
       await press(LONG_NAME);
       await capture('long-detail');
       await press(t('friends:repayment.record'));
-      await fill(t('fields.amount'), '12.5');
+      await fill(t('fields.amount'), '0');
       await press(t('actions.save'));
       await capture('invalid-repayment');
     },

@@ -29,12 +29,15 @@ interface BillRowProps extends Pick<
   bill: Bill;
   /** What follows the date. */
   detail?: 'personCount' | 'backup';
+  /** Replaces opening Bill detail. */
+  onPress?(): void;
 }
 
 /** A bill in a list. It opens Bill detail. */
 export const BillRow = memo(function BillRowContent({
   bill,
   detail = 'personCount',
+  onPress,
   ...accessibilityProps
 }: BillRowProps): ReactNode {
   const { t } = useTranslation(['bills', 'common']);
@@ -54,6 +57,10 @@ export const BillRow = memo(function BillRowContent({
       ? `${dateLabel} · ${t('common:personCount', { count: personIds.length })}`
       : dateLabel;
 
+  function openDetail(): void {
+    navigation.navigate('BillDetail', { billId: bill.id });
+  }
+
   function formatMyShare(): string {
     if (!isShared) {
       return t('onlyMe');
@@ -72,7 +79,7 @@ export const BillRow = memo(function BillRowContent({
     <Touchable
       {...accessibilityProps}
       aria-label={detail === 'backup' ? `${label}, ${backup.label}` : label}
-      onPress={() => navigation.navigate('BillDetail', { billId: bill.id })}
+      onPress={onPress ?? openDetail}
       style={styles.row}
     >
       <CategoryIcon

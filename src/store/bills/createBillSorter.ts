@@ -1,6 +1,6 @@
 import { compareByRecency, mergeByRecency } from '../../domain/recency';
 import type { Bill } from '../../domain/records/bill';
-import { listActiveRecords, type RecordTable } from '../records/recordTables';
+import type { RecordTable } from '../records/recordTables';
 
 /**
  * Returns a function that lists a table's active bills, newest first. It sorts
@@ -8,17 +8,22 @@ import { listActiveRecords, type RecordTable } from '../records/recordTables';
  * rest, so that a save costs linear time.
  */
 export function createBillSorter(): (table: RecordTable<'bills'>) => Bill[] {
-  let previousTable: RecordTable<'bills'> = new Map();
+  let previousBills: Bill[] = [];
   let sortedBills: Bill[] = [];
   return table => {
-    const unchangedBills = sortedBills.filter(
-      bill => table.get(bill.id) === bill,
+    // A save leaves every other record at its index, so comparing by index finds the changes.
+    const bills = Array.from(table.values());
+    const staleBills = new Set(
+      previousBills.filter((bill, index) => bill !== bills[index]),
     );
-    const changedBills = listActiveRecords(table)
-      .filter(bill => previousTable.get(bill.id) !== bill)
-      .sort(compareByRecency);
-    previousTable = table;
-    sortedBills = mergeByRecency(unchangedBills, changedBills);
+    const newBills = bills.filter(
+      (bill, index) => bill !== previousBills[index] && !bill.deleted,
+    );
+    previousBills = bills;
+    sortedBills = mergeByRecency(
+      sortedBills.filter(bill => !staleBills.has(bill)),
+      newBills.sort(compareByRecency),
+    );
     return sortedBills;
   };
 }

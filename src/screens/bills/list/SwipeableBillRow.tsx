@@ -5,6 +5,7 @@ import {
   type RefObject,
   useLayoutEffect,
   useRef,
+  useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import Swipeable, {
@@ -33,6 +34,7 @@ export const SwipeableBillRow = memo(function SwipeableBillRowContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const rowRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   // The list recycles this component, and the next bill must not appear swiped.
   useLayoutEffect(() => {
@@ -43,7 +45,12 @@ export const SwipeableBillRow = memo(function SwipeableBillRowContent({
     }
   }, [bill.id, openRowRef]);
 
-  function closeOtherRow(): void {
+  function endSwipe(): void {
+    setIsSwiping(false);
+  }
+
+  function startSwipe(): void {
+    setIsSwiping(true);
     if (openRowRef.current !== rowRef.current) {
       openRowRef.current?.close();
       openRowRef.current = rowRef.current;
@@ -80,7 +87,9 @@ export const SwipeableBillRow = memo(function SwipeableBillRowContent({
       ref={rowRef}
       overshootRight={false}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={closeOtherRow}
+      onSwipeableOpenStartDrag={startSwipe}
+      onSwipeableOpen={endSwipe}
+      onSwipeableClose={endSwipe}
       childrenContainerStyle={styles.row}
     >
       <BillRow
@@ -88,6 +97,8 @@ export const SwipeableBillRow = memo(function SwipeableBillRowContent({
         detail="backup"
         accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
         onAccessibilityAction={requestDeletion}
+        // The release that ends a swipe must not open the bill.
+        onPress={isSwiping ? endSwipe : undefined}
       />
     </Swipeable>
   );

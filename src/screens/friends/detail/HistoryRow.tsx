@@ -14,6 +14,7 @@ import { selectCategoryResolver } from '../../../store/categories/categorySelect
 import { useAppSelector } from '../../../store/hooks';
 import { useDateLabel } from '../../shared/useDateLabel';
 import { usePersonResolver } from '../../shared/usePersonResolver';
+import { isLongName } from '../isLongName';
 
 interface HistoryRowProps {
   record: HistoryRecord;
@@ -34,10 +35,16 @@ export const HistoryRow = memo(function HistoryRowContent({
   const amount = getHistoryAmount(record, personId);
   const amountProps = { amount, currency: record.currency, hasPlusSign: true };
 
+  function formatPayment(key: 'toMe' | 'fromMe' | 'paidByFriend'): string {
+    return isLongName(name)
+      ? t(`history.${key}Short`)
+      : t(`history.${key}`, { name });
+  }
+
   if (isRepayment(record)) {
     return (
       <ListRow
-        title={t(`history.${record.direction}`, { name })}
+        title={formatPayment(record.direction)}
         subtitle={record.note ? `${dateLabel} · ${record.note}` : dateLabel}
         leading={<IconTile icon={HandCoins} />}
         trailing={<Amount {...amountProps} />}
@@ -46,7 +53,7 @@ export const HistoryRow = memo(function HistoryRowContent({
     );
   }
   const payer =
-    amount > 0 ? t('history.paidByMe') : t('history.paidByFriend', { name });
+    amount > 0 ? t('history.paidByMe') : formatPayment('paidByFriend');
   return (
     <ListRow
       title={record.merchant || t('common:untitledBill')}

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, memo, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../../components/Amount';
 import { Avatar } from '../../../components/Avatar';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Text } from '../../../components/Text';
 import type { StackNavigation } from '../../../navigation/routes';
 import type { FriendSummary } from '../../../store/people/friendSelectors';
+import { SPACING } from '../../../theme/metrics';
 import { usePersonResolver } from '../../shared/usePersonResolver';
 
 /** A friend with one balance a currency. It opens Friend detail. */
@@ -22,8 +24,11 @@ export const FriendRow = memo(function FriendRowContent({
     billCount === 0
       ? t('row.noBills')
       : t('row.billCount', { count: billCount });
-  const amounts = balances.map(({ currency, amount }) => (
-    <Fragment key={currency}>
+  const amounts = balances.map(({ currency, amount }, index) => (
+    <View
+      key={currency}
+      style={[styles.balance, index > 0 && styles.laterBalance]}
+    >
       <Amount
         amount={Math.abs(amount)}
         currency={currency}
@@ -32,7 +37,7 @@ export const FriendRow = memo(function FriendRowContent({
       <Text variant="caption" color="onSurfaceVariant" align="right">
         {t(amount > 0 ? 'row.owedToMe' : 'row.owedByMe')}
       </Text>
-    </Fragment>
+    </View>
   ));
   return (
     <ListRow
@@ -49,4 +54,9 @@ export const FriendRow = memo(function FriendRowContent({
       onPress={() => navigation.navigate('FriendDetail', { personId })}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  balance: { maxWidth: '100%', alignItems: 'flex-end' },
+  laterBalance: { marginTop: SPACING.sm },
 });

@@ -20,12 +20,11 @@ import { CurrencyChip } from '../../shared/CurrencyChip';
 import { DateField } from '../../shared/DateField';
 import { usePersonResolver } from '../../shared/usePersonResolver';
 import { useResultingBalanceFormatter } from '../../shared/useResultingBalanceFormatter';
+import { isLongName } from '../isLongName';
 import { DeleteRepaymentSheet } from './DeleteRepaymentSheet';
 import { type RepaymentTarget, useRepaymentForm } from './useRepaymentForm';
 
 const DIRECTIONS = ['toMe', 'fromMe'] as const;
-/** A longer name would push the words that give the direction out of its segment. */
-const MAX_SEGMENT_NAME_LENGTH = 12;
 
 interface RepaymentSheetProps extends SheetVisibilityProps {
   summary: FriendSummary;
@@ -58,10 +57,9 @@ export function RepaymentSheet({
 
   const directionOptions = DIRECTIONS.map(value => ({
     value,
-    label:
-      name.length > MAX_SEGMENT_NAME_LENGTH
-        ? t(`repayment.${value}Short`)
-        : t(`repayment.${value}`, { name }),
+    label: isLongName(name)
+      ? t(`repayment.${value}Short`)
+      : t(`repayment.${value}`, { name }),
   }));
   return (
     <FormSheet

@@ -1,0 +1,49 @@
+import {
+  buildBill,
+  buildItem,
+  buildRepayment,
+} from '../../tests/support/recordFactories';
+import { getHistoryAmount, listFriendHistory } from './friendHistory';
+
+function listAmounts(bills, repayments = []) {
+  return listFriendHistory(bills, repayments, 'a').map(record =>
+    getHistoryAmount(record, 'a'),
+  );
+}
+
+const personIds = ['me', 'a', 'b'];
+
+test('a bill that the friend paid subtracts my share', () => {
+  expect(listAmounts([buildBill({ personIds, payerPersonId: 'a' })])).toEqual([
+    -3333,
+  ]);
+});
+
+test('a debt between two friends is not a row', () => {
+  expect(listAmounts([buildBill({ personIds, payerPersonId: 'b' })])).toEqual(
+    [],
+  );
+});
+
+test('a zero share is not a row', () => {
+  expect(
+    listAmounts([buildBill({ personIds, items: [buildItem(1)] })]),
+  ).toEqual([]);
+});
+
+test("another friend's repayment is not a row", () => {
+  expect(listAmounts([], [buildRepayment({ personId: 'b' })])).toEqual([]);
+});
+
+test('bills and repayments are interleaved, newest first', () => {
+  const bills = ['2027-01-04', '2027-01-02'].map(date =>
+    buildBill({ personIds, date }),
+  );
+  const repayments = ['2027-01-01', '2027-01-05', '2027-01-03'].map(date =>
+    buildRepayment({ personId: 'a', date }),
+  );
+  const days = listFriendHistory(bills, repayments, 'a').map(({ date }) =>
+    date.slice(-2),
+  );
+  expect(days).toEqual(['05', '04', '03', '02', '01']);
+});
