@@ -35,6 +35,9 @@ const SPLIT_SEPARATOR = /(?<=\d) ?[.,]?([.,]) ?(?=\d\d(?![\d.,])|\d{3}(?!\d))/g;
 /** Swiss `1'659.80` and French `1 659,80`. */
 const GROUP_SPACE =
   /(?<=\d)['’](?=\d{3}\b)|(?<=(?:^|\t)\d{1,3}) (?=\d{3},\d\d\b|0\d\d$)/g;
+/** Double-width digits, which OCR reads one at a time: `9 . 1 8`. */
+const SPACED_DIGITS =
+  /(?<![\d.,])(?:\d ){0,4}\d ?[.,] ?\d \d$|(?<![\d.,])(?:\d ){2,4}[.,] ?\d\d$/;
 /** The point where a unit price runs into its line total: `2x8,5017,00`. */
 const JOINED_AMOUNTS =
   /([x@*×] ?\d+([.,])\d\d)(?=\d+\2\d\d(?!\d))|(\d[.,]\d\d)(?=\d{2,}[.,]\d\d(?![\d.,]))/g;
@@ -47,6 +50,7 @@ export function repairNumerals(text: string): string {
         letters.replace(/./g, letter => DIGIT_BY_LOOKALIKE[letter]),
       ),
     text
+      .replace(SPACED_DIGITS, digits => digits.replace(/ /g, ''))
       .replace(GROUP_SPACE, '')
       .replace(SPLIT_SEPARATOR, '$1')
       .replace(JOINED_AMOUNTS, '$& '),

@@ -33,6 +33,7 @@ test.each([
   ['a space after the comma', '1, 240.00'],
   ['a space after the point', '1,240. 00'],
   ['a space inside the digits', '12 40.00'],
+  ['double-width digits', '1 2 4 0 . 0 0'],
   ['a point for the comma', '1.240.00'],
   ['a colon for the point', '1240:00'],
   ['no point', '124000'],

@@ -83,7 +83,7 @@ function coverWithTerms(text: string, boundaries: Set<number>): Cover {
   return covers[text.length];
 }
 
-/** Matches `term` exactly anywhere, or approximately at the start of a word. */
+/** Matches `term` at `startIndex`, exactly or with its allowed number of errors. */
 function matchTerm(
   term: Term,
   text: string,
@@ -100,18 +100,17 @@ function matchTerm(
     }[term.scope];
     return isInScope ? { endIndex: exactEnd, errorCount: 0 } : null;
   }
-  if (term.maxErrorCount === 0 || !boundaries.has(startIndex)) {
+  if (term.maxErrorCount === 0) {
     return null;
   }
   const wordEnd = [exactEnd, exactEnd - 1, exactEnd + 1].find(index =>
     boundaries.has(index),
   );
   // Thai has no spaces between words. In Latin text, `chick` in `chicken` is not a misread `check`.
-  if (
-    wordEnd === undefined &&
-    term.maxErrorCount === 1 &&
-    /[a-z]/.test(term.text)
-  ) {
+  const isDelimited =
+    boundaries.has(startIndex) &&
+    (wordEnd !== undefined || term.maxErrorCount > 1);
+  if (!isDelimited && /^[a-z]/.test(term.text)) {
     return null;
   }
   const endIndex = wordEnd ?? exactEnd;

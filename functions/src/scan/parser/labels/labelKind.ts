@@ -34,6 +34,8 @@ export type LabelKind =
   | 'groupSum'
   /** A row under an item, whose price that item may already contain. */
   | 'modifier'
+  /** A row between the summaries of two seats. */
+  | 'seatItem'
   /** A row whose position and size suit sales tax, although its label does not. */
   | 'unreadTax'
   /** A price to the left of the price column, such as a unit price under a name. */

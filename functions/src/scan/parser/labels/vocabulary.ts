@@ -87,12 +87,12 @@ const EUROPEAN: Vocabulary = {
   discount: `rabatt, nachlass, gutschein, korting, remise, réduction, rabais, descuento, sconto, desconto, rabat, sleva`,
   rounding: `rundung, afronding, arrondi, redondeo, arrotondamento`,
   payment: `bar, bargeld, barzahlung, gegeben, karte, kartenzahlung, girocard, contant, pin, pinnen,
-    betaald, espèces, carte, carte bancaire, efectivo, tarjeta, entregado, contanti, pagamento, gotówka`,
+    betaald, espèces, carte, carte bancaire, efectivo, tarjeta, entregado, contanti, pagamento, pagato, gotówka`,
   change: `rückgeld, zurück, wisselgeld, terug, rendu, monnaie, cambio, troco, reszta`,
   breakdown: `speisen, getränke`,
   note: `tisch, tafel, mesa, tavolo, rechnung, rekening, beleg, bon, nr, datum, kasse, caisse`,
   heading: `menge, artikel, preis, aantal, omschrijving, prijs, qté, prix, désignation, precio`,
-  filler: `inkl, enthalten, davon, dont, di cui, incluido, stk`,
+  filler: `inkl, enthalten, davon, dont, di cui, incluido, complessivo, stk`,
 };
 
 /** Japanese, Chinese, Korean and Vietnamese. */

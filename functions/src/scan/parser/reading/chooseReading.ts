@@ -51,6 +51,7 @@ export function chooseReading(
     const footnotes = indexFootnotes([row, ...rowsBelow]);
     const itemOptions = listRowOptions(row, false, rowsBelow);
     const summaryOptions = listRowOptions(row, true, rowsBelow);
+
     const openLedgers: (Ledger | null)[] = [];
     const newlyClosed: (Ledger | null)[] = [];
     for (const ledger of beam) {

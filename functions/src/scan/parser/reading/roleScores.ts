@@ -23,6 +23,7 @@ const SCORES_BY_KIND: Record<LabelKind, RoleScores> = {
   percentage: { ignored: -2, unnamedCharge: -2.25, discount: -3 },
   groupSum: { subtotal: 0, ignored: -0.5 },
   modifier: { ignored: 0 },
+  seatItem: {},
   unreadTax: { unnamedCharge: 1.5 },
   outsideColumn: { ignored: 0 },
   breakdown: { item: 0, ignored: 0.25, subtotal: -1, total: -2 },
@@ -66,6 +67,8 @@ const AMBIGUOUS_KINDS = new Set<LabelKind>([
   'heading',
 ]);
 const AMBIGUOUS_TERM_PENALTIES = { ignored: 1.75, other: 1 };
+/** ยอดรวม and `jumlah` label both subtotals and totals. */
+const AMBIGUOUS_TOTAL_PENALTY = 1.5;
 /** The first term leads: `Service charge incl. GST` is not tax. */
 const LATER_TERM_PENALTY = 0.05;
 /** These kinds count against an item without ruling it out: a minus sign can be a pen mark. */
@@ -77,7 +80,7 @@ export function scoreRoles(row: PricedRow, isBelowItems: boolean): RoleScores {
   for (const [index, kind] of row.kinds.entries()) {
     const isUnexplained = kind === 'name' || kind === 'blank';
     const kindScores =
-      isUnexplained && isBelowItems
+      isUnexplained && isBelowItems && !hasKind(row, 'seatItem')
         ? UNREAD_LABEL_SCORES
         : SCORES_BY_KIND[kind];
     const isAmbiguous = AMBIGUOUS_KINDS.has(kind) && hasKind(row, 'name');
@@ -93,6 +96,13 @@ export function scoreRoles(row: PricedRow, isBelowItems: boolean): RoleScores {
     scores.item -= UNLIKELY_ITEM_PENALTY;
   }
 
+  if (
+    scores.total !== undefined &&
+    hasKind(row, 'subtotal') &&
+    hasKind(row, 'total')
+  ) {
+    scores.total -= AMBIGUOUS_TOTAL_PENALTY;
+  }
   scores.ignored = (scores.ignored ?? 0) * getPriceCertainty(row);
   return scores;
 }

@@ -80,6 +80,21 @@ test('skips the subtotal of each seat', () => {
   ).toEqual({ items: [900, 300, 800], tax: 160, total: 2160 });
 });
 
+test('reads a bill that taxes each seat separately', () => {
+  expect(
+    parseAmounts(`
+      Pho        12.00
+      Subtotal   12.00
+      Tax         0.96
+      Total      12.96
+      Tea         3.00
+      Subtotal    3.00
+      Tax         0.24
+      Total       3.24
+      Total due  16.20`),
+  ).toEqual({ items: [1200, 300], tax: 120, total: 1620 });
+});
+
 test('finds a total that is printed above the items', () => {
   expect(parseAmounts(`      Total         95.00${ITEMS}`)).toEqual({
     items: [6000, 3500],

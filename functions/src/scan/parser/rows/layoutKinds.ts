@@ -20,6 +20,8 @@ const NEIGHBOUR_COUNT = 4;
 /** The longest run of prices that is tested as the parts of a group subtotal. */
 const MAX_GROUP_SIZE = 30;
 
+/** In `Extra cheese ($0.75)` the parentheses enclose a remark, not a negative amount. */
+const PRICE_REMARK = /(?:^| )\([^()]*[.,]\d+\)$/;
 const SALES_TAX_CURRENCIES = new Set(['USD', 'CAD']);
 const SALES_TAX_RATE = { minimum: 0.04, maximum: 0.15 };
 const MAX_TAX_LABEL_LENGTH = 4;
@@ -33,6 +35,9 @@ export function listLayoutKinds(
     .filter(({ index }) => index < row.index)
     .reverse();
   const rowsBelow = pricedRows.filter(({ index }) => index > row.index);
+  if (PRICE_REMARK.test(row.text) && !hasKind(row, 'discount', 'rounding')) {
+    return ['outsideColumn'];
+  }
   const nearRowsAbove = rowsAbove.slice(0, NEIGHBOUR_COUNT);
   if (
     isOutsideColumn(row, [
@@ -40,8 +45,7 @@ export function listLayoutKinds(
       ...rowsBelow.slice(0, NEIGHBOUR_COUNT),
     ])
   ) {
-    // Parentheses outside the column enclose a remark, not a negative amount.
-    return row.price.isNegative && !row.text.endsWith(')')
+    return row.price.isNegative
       ? ['outsideColumn', 'negative']
       : ['outsideColumn'];
   }

@@ -18,6 +18,8 @@ const MIN_SHORT_BOX_CONFIDENCE = 0.6;
 const MIN_COLUMN_GAP = 0.6;
 /** In text heights: about one character. */
 const MIN_INDENT = 0.45;
+/** A box that holds only a price, with any symbol and tax code. */
+export const PRICE_BOX = /^\D{0,4}\d[\d.,: ]+\D{0,3}\d?$/;
 const TRAILING_AMOUNT = /\d[.,]\d{2,3}[^\d%]{0,4}$/;
 /** Fewer amounts than this do not show where the price column is. */
 const MIN_COLUMN_SIZE = 3;
@@ -100,7 +102,12 @@ function isNoise({ text, confidence }: TextBox): boolean {
 /** Text that starts to the right of the price column belongs to another object in the photo. */
 function findRightMargin(boxRows: TextBox[][]): number {
   const margins = boxRows
-    .flatMap(boxes => boxes.slice(-1))
+    .flatMap(
+      boxes =>
+        boxes.findLast(
+          ({ text }) => PRICE_BOX.test(text) || TRAILING_AMOUNT.test(text),
+        ) ?? [],
+    )
     .filter(box => TRAILING_AMOUNT.test(box.text))
     .map(box => box.right + getHeight(box) / 2);
   return margins.length < MIN_COLUMN_SIZE ? Infinity : Math.max(...margins);

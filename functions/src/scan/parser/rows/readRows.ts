@@ -21,6 +21,8 @@ export function readRows(lines: Line[], format: AmountFormat): ReceiptRow[] {
     .filter(hasAmount)
     .filter(row => getPriceCertainty(row) > 0);
   const pricedIndexes = new Set(pricedRows.map(row => row.index));
+  const taxRows = pricedRows.filter(row => hasKind(row, 'tax'));
+  const subtotalRows = pricedRows.filter(row => hasKind(row, 'subtotal'));
   const itemBlock = findItemBlock(pricedRows);
   return rows.map(row => {
     if (!hasAmount(row)) {
@@ -45,8 +47,25 @@ export function readRows(lines: Line[], format: AmountFormat): ReceiptRow[] {
     if (itemBlock.has(row) && mayBeName) {
       kinds.push('name');
     }
+    if (isBetweenSeats(row, taxRows, subtotalRows)) {
+      kinds.push('seatItem');
+    }
     return { ...row, kinds };
   });
+}
+
+/** A bill that is taxed seat by seat has items between one seat's tax and the next seat's summary. */
+function isBetweenSeats(
+  row: ReceiptRow,
+  taxRows: ReceiptRow[],
+  subtotalRows: ReceiptRow[],
+): boolean {
+  const subtotalIndex =
+    subtotalRows.find(({ index }) => index > row.index)?.index ?? Infinity;
+  return (
+    taxRows.some(({ index }) => index < row.index) &&
+    taxRows.some(({ index }) => index > subtotalIndex)
+  );
 }
 
 /** Suggested tips add up like a real gratuity, so the rows end where they start. */

@@ -1,10 +1,9 @@
 /** On curled paper, row grouping can pair a run of prices with the labels one line off. */
-import { createLine, getLastBox, type Line } from './lines';
+import { createLine, getLastBox, type Line, PRICE_BOX } from './lines';
 import { hasKind, type ReceiptRow } from './receiptRow';
 
 /** Each copy is searched afresh, so the number of lines in all copies is bounded. */
 const MAX_COPIED_LINE_COUNT = 400;
-const PRICE_BOX = /^\D{0,4}\d[\d.,: ]+\D{0,3}\d?$/;
 
 /**
  * Lists copies of the page with one run of prices moved down or up a line, the
