@@ -1,0 +1,58 @@
+import {
+  findAdjacentMonths,
+  formatCompactAmount,
+  listChartBars,
+} from './spendingChart';
+
+function buildHistory(isPremium, months = []) {
+  const spendingByMonth = new Map(
+    months.map(month => [month, { total: 100, expenses: [] }]),
+  );
+  return { spendingByMonth, currentMonth: '2027-01', isPremium };
+}
+
+test.each([
+  [false, '2027-01', '2026-08', '2027-01'],
+  [false, '2026-08', '2026-08', '2027-01'],
+  [false, '2026-07', '2026-08', '2027-01'],
+  [false, '2027-02', '2027-02', '2027-07'],
+  [true, '2026-02', '2026-02', '2027-01'],
+  [true, '2026-01', '2025-02', '2026-01'],
+])(
+  'with isPremium %s, the chart for %s runs from %s to %s',
+  (isPremium, month, firstMonth, lastMonth) => {
+    const bars = listChartBars(buildHistory(isPremium), month);
+    expect([bars[0].month, bars.at(-1).month]).toEqual([firstMonth, lastMonth]);
+  },
+);
+
+test('the free plan has no month before the last six', () => {
+  const history = buildHistory(false, ['2026-07']);
+  expect(findAdjacentMonths(history, '2026-08').previousMonth).toBeNull();
+});
+
+test('Premium steps over empty years to the oldest expense', () => {
+  const history = buildHistory(true, ['2019-03']);
+  expect(findAdjacentMonths(history, '2026-02').previousMonth).toBe('2019-03');
+});
+
+test('an expense in a distant future month is one step away', () => {
+  const history = buildHistory(false, ['2570-01']);
+  expect(findAdjacentMonths(history, '2027-01').nextMonth).toBe('2570-01');
+});
+
+test('without future expenses the current month is the last', () => {
+  expect(
+    findAdjacentMonths(buildHistory(true), '2027-01').nextMonth,
+  ).toBeNull();
+});
+
+test.each([
+  [850, 'USD', '8.5'],
+  [85000, 'THB', '850'],
+  [1_124_000, 'THB', '11.2k'],
+  [163_400, 'JPY', '163k'],
+  [999_999_999, 'VND', '1B'],
+])('%d %s is labelled %s', (amount, currency, expected) => {
+  expect(formatCompactAmount(amount, currency)).toBe(expected);
+});
