@@ -47,7 +47,7 @@ test('currencies have separate balances', () => {
 });
 
 test.each([
-  ['toMe', 7500, []],
+  ['toMe', 7500, undefined],
   ['toMe', 10000, [{ currency: 'THB', amount: -2500 }]],
   ['fromMe', 500, [{ currency: 'THB', amount: 8000 }]],
 ])(

@@ -15,6 +15,11 @@ export interface Balance {
   amount: number;
 }
 
+export type BalancesByPerson = Map<string, Balance[]>;
+
+/** Running sums by person id, then by currency. */
+type AmountsByPerson = Map<string, Map<string, number>>;
+
 /** The sums over all friends in one currency. Both are non-negative. */
 export interface BalanceTotal {
   currency: string;
@@ -48,41 +53,46 @@ export function getRepaymentBalanceChange({
 export function computeBalances(
   bills: readonly Bill[],
   repayments: readonly Repayment[],
-): Map<string, Balance[]> {
-  const amountsByPerson = new Map<string, Map<string, number>>();
-  function applyChange(
-    { personId, amount }: BalanceChange,
-    currency: string,
-  ): void {
-    const amounts = amountsByPerson.get(personId);
-    if (amounts === undefined) {
-      amountsByPerson.set(personId, new Map([[currency, amount]]));
-    } else {
-      amounts.set(currency, (amounts.get(currency) ?? 0) + amount);
-    }
-  }
-
+): BalancesByPerson {
+  const amounts: AmountsByPerson = new Map();
   for (const bill of bills) {
     for (const change of getBillBalanceChanges(bill)) {
-      applyChange(change, bill.currency);
+      applyChange(amounts, change, bill.currency);
     }
   }
   for (const repayment of repayments) {
-    applyChange(getRepaymentBalanceChange(repayment), repayment.currency);
+    applyChange(
+      amounts,
+      getRepaymentBalanceChange(repayment),
+      repayment.currency,
+    );
   }
+  return listBalances(amounts);
+}
 
+export function sumBalances(terms: BalancesByPerson[]): BalancesByPerson {
+  const amounts: AmountsByPerson = new Map();
+  for (const [personId, balances] of terms.flatMap(term => Array.from(term))) {
+    for (const { currency, amount } of balances) {
+      applyChange(amounts, { personId, amount }, currency);
+    }
+  }
+  return listBalances(amounts);
+}
+
+export function negateBalances(
+  balancesByPerson: BalancesByPerson,
+): BalancesByPerson {
   return new Map(
-    Array.from(amountsByPerson, ([personId, amounts]) => [
+    Array.from(balancesByPerson, ([personId, balances]) => [
       personId,
-      Array.from(amounts, ([currency, amount]) => ({ currency, amount }))
-        .filter(balance => balance.amount !== 0)
-        .sort(compareCurrencies),
+      balances.map(({ currency, amount }) => ({ currency, amount: -amount })),
     ]),
   );
 }
 
 export function computeBalanceTotals(
-  balancesByPerson: Map<string, Balance[]>,
+  balancesByPerson: BalancesByPerson,
 ): BalanceTotal[] {
   const totals = new Map<string, BalanceTotal>();
   for (const { currency, amount } of [...balancesByPerson.values()].flat()) {
@@ -102,6 +112,36 @@ export function getBalanceAmount(
   currency: string,
 ): number {
   return balances.find(balance => balance.currency === currency)?.amount ?? 0;
+}
+
+function applyChange(
+  amountsByPerson: AmountsByPerson,
+  { personId, amount }: BalanceChange,
+  currency: string,
+): void {
+  const amounts = amountsByPerson.get(personId);
+  if (amounts === undefined) {
+    amountsByPerson.set(personId, new Map([[currency, amount]]));
+  } else {
+    amounts.set(currency, (amounts.get(currency) ?? 0) + amount);
+  }
+}
+
+/** Omits zero balances, and friends who have no other. */
+function listBalances(amountsByPerson: AmountsByPerson): BalancesByPerson {
+  const balancesByPerson: BalancesByPerson = new Map();
+  for (const [personId, amounts] of amountsByPerson) {
+    const balances = Array.from(amounts, ([currency, amount]) => ({
+      currency,
+      amount,
+    }))
+      .filter(balance => balance.amount !== 0)
+      .sort(compareCurrencies);
+    if (balances.length > 0) {
+      balancesByPerson.set(personId, balances);
+    }
+  }
+  return balancesByPerson;
 }
 
 function compareCurrencies(

@@ -21,11 +21,14 @@ const normalizedMerchantCache = new Map<string, string>();
 export function filterBills(
   bills: readonly Bill[],
   { query, currency }: BillFilter,
-): Bill[] {
+): readonly Bill[] {
   const words = normalizeSearchText(query)
     .split(' ')
     .map(word => word.replace(IGNORED_CHARACTERS, ''))
     .filter(Boolean);
+  if (words.length === 0 && currency === null) {
+    return bills;
+  }
   return bills.filter(
     bill =>
       (currency === null || bill.currency === currency) &&

@@ -1,5 +1,4 @@
 import { getBillBalanceChanges, getRepaymentBalanceChange } from './balances';
-import { compareByRecency, mergeByRecency } from './recency';
 import type { Bill } from './records/bill';
 import type { Repayment } from './records/repayment';
 
@@ -18,19 +17,4 @@ export function getHistoryAmount(
     ? [getRepaymentBalanceChange(record)]
     : getBillBalanceChanges(record);
   return changes.find(change => change.personId === personId)?.amount ?? 0;
-}
-
-/** Returns the records that make up one friend's balances. `bills` and the result are newest first. */
-export function listFriendHistory(
-  bills: readonly Bill[],
-  repayments: readonly Repayment[],
-  personId: string,
-): HistoryRecord[] {
-  function changesBalance(record: HistoryRecord): boolean {
-    return getHistoryAmount(record, personId) !== 0;
-  }
-  return mergeByRecency(
-    bills.filter(changesBalance),
-    repayments.filter(changesBalance).sort(compareByRecency),
-  );
 }

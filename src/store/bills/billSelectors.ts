@@ -6,23 +6,44 @@ import {
   type SyncState,
 } from '../../domain/records/collections';
 import { selectPreferences } from '../preferences/preferenceSelectors';
+import { createIncrementalSelector } from '../records/createIncrementalSelector';
 import type { RootState } from '../rootReducer';
-import { createBillSorter } from './createBillSorter';
+import { updateBillCounts, updateSortedBills } from './billChanges';
+
+const selectStoredBills = createSelector(
+  (state: RootState) => state.records.bills,
+  (table): Bill[] => Array.from(table.values()),
+);
 
 /** Newest first. */
-export const selectBills = createSelector(
-  (state: RootState) => state.records.bills,
-  createBillSorter(),
+export const selectBills = createIncrementalSelector(
+  selectStoredBills,
+  [],
+  (bills: Bill[], changes): Bill[] =>
+    updateSortedBills(bills, changes, bill => !bill.deleted),
+);
+
+/** The number of bills that each person is in, by person id. */
+export const selectBillCountsByPerson = createIncrementalSelector(
+  selectBills,
+  new Map<string, number>(),
+  (counts, changes) =>
+    updateBillCounts(counts, changes, bill => bill.personIds),
+);
+
+const selectBillCountsByCurrency = createIncrementalSelector(
+  selectBills,
+  new Map<string, number>(),
+  (counts, changes) =>
+    updateBillCounts(counts, changes, bill => [bill.currency]),
 );
 
 /** The currencies that have a bill, the default one first. */
 export const selectBillCurrencies = createSelector(
-  selectBills,
+  selectBillCountsByCurrency,
   (state: RootState) => selectPreferences(state).defaultCurrency,
-  (bills, defaultCurrency): string[] =>
-    Array.from(new Set(bills.map(bill => bill.currency))).sort(
-      createCurrencyComparator(defaultCurrency),
-    ),
+  (counts, defaultCurrency): string[] =>
+    Array.from(counts.keys()).sort(createCurrencyComparator(defaultCurrency)),
 );
 
 export function selectBill(state: RootState, billId: string): Bill | null {

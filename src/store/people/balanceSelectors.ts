@@ -1,7 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { computeBalances, computeBalanceTotals } from '../../domain/balances';
+import {
+  type BalancesByPerson,
+  computeBalances,
+  computeBalanceTotals,
+  negateBalances,
+  sumBalances,
+} from '../../domain/balances';
 import type { Repayment } from '../../domain/records/repayment';
 import { selectBills } from '../bills/billSelectors';
+import { createIncrementalSelector } from '../records/createIncrementalSelector';
 import { listActiveRecords } from '../records/recordTables';
 import type { RootState } from '../rootReducer';
 
@@ -10,10 +17,23 @@ export const selectRepayments = createSelector(
   (repayments): Repayment[] => listActiveRecords(repayments),
 );
 
-export const selectBalances = createSelector(
+const selectBillBalances = createIncrementalSelector(
   selectBills,
+  computeBalances([], []),
+  (balances, { added, removed }): BalancesByPerson =>
+    sumBalances([
+      balances,
+      computeBalances(added, []),
+      negateBalances(computeBalances(removed, [])),
+    ]),
+);
+
+/** A friend who is settled in every currency has no entry. */
+export const selectBalances = createSelector(
+  selectBillBalances,
   selectRepayments,
-  computeBalances,
+  (billBalances, repayments): BalancesByPerson =>
+    sumBalances([billBalances, computeBalances([], repayments)]),
 );
 
 export const selectBalanceTotals = createSelector(

@@ -1,12 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Balance } from '../../domain/balances';
 import { createCurrencyComparator } from '../../domain/currency';
-import { listFriendHistory } from '../../domain/friendHistory';
 import type { Person } from '../../domain/records/person';
-import { selectBills } from '../bills/billSelectors';
+import { selectBillCountsByPerson } from '../bills/billSelectors';
 import { selectPreferences } from '../preferences/preferenceSelectors';
 import type { RootState } from '../rootReducer';
-import { selectBalances, selectRepayments } from './balanceSelectors';
+import { selectBalances } from './balanceSelectors';
 
 export type FriendStatus = 'active' | 'archived' | 'deleted';
 
@@ -18,24 +17,11 @@ export interface FriendSummary {
   billCount: number;
 }
 
-const selectBillCounts = createSelector(
-  selectBills,
-  (bills): Map<string, number> => {
-    const counts = new Map<string, number>();
-    for (const { personIds } of bills) {
-      for (const personId of personIds) {
-        counts.set(personId, (counts.get(personId) ?? 0) + 1);
-      }
-    }
-    return counts;
-  },
-);
-
 /** Everyone with a record or a balance: unsettled friends first, then in order of creation. */
 const selectFriendSummaries = createSelector(
   (state: RootState) => state.records.people,
   selectBalances,
-  selectBillCounts,
+  selectBillCountsByPerson,
   (state: RootState) => selectPreferences(state).defaultCurrency,
   (people, balancesByPerson, billCounts, defaultCurrency): FriendSummary[] => {
     const compareCurrencies = createCurrencyComparator(defaultCurrency);
@@ -85,13 +71,6 @@ export function selectFriendSummary(
     ) ?? null
   );
 }
-
-export const selectFriendHistory = createSelector(
-  selectBills,
-  selectRepayments,
-  (_state: RootState, personId: string) => personId,
-  listFriendHistory,
-);
 
 export function hasBalance({ balances }: FriendSummary): boolean {
   return balances.length > 0;

@@ -39,7 +39,7 @@ export function renameFriend(
 /** Rejects unless the balance is zero in every currency. The tombstone keeps the name for old bills. */
 export function deleteFriend(friend: Person): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    if (selectBalances(getState()).get(friend.id)?.length) {
+    if (selectBalances(getState()).has(friend.id)) {
       throw new Error(`Friend "${friend.id}" has a non-zero balance`);
     }
     await dispatch(

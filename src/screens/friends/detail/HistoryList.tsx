@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { useListPadding } from '../../../components/layout/insets';
@@ -9,7 +9,7 @@ import { SectionHeader } from '../../../components/lists/SectionHeader';
 import { StatusMessage } from '../../../components/StatusMessage';
 import type { HistoryRecord } from '../../../domain/friendHistory';
 import { useAppSelector } from '../../../store/hooks';
-import { selectFriendHistory } from '../../../store/people/friendSelectors';
+import { createFriendHistorySelector } from '../../../store/people/historySelectors';
 import { HistoryRow } from './HistoryRow';
 
 interface HistoryListProps {
@@ -28,7 +28,11 @@ export function HistoryList({
 }: HistoryListProps): ReactNode {
   const { t } = useTranslation('friends');
   const padding = useListPadding('footer');
-  const records = useAppSelector(state => selectFriendHistory(state, personId));
+  const selectHistory = useMemo(
+    () => createFriendHistorySelector(personId),
+    [personId],
+  );
+  const records = useAppSelector(selectHistory);
   return (
     <FlashList
       data={records}

@@ -2,11 +2,24 @@ import {
   buildBill,
   buildItem,
   buildRepayment,
-} from '../../tests/support/recordFactories';
-import { getHistoryAmount, listFriendHistory } from './friendHistory';
+} from '../../../tests/support/recordFactories';
+import { getHistoryAmount } from '../../domain/friendHistory';
+import { recordsStored } from '../records/recordsReducer';
+import { rootReducer } from '../rootReducer';
+import { createFriendHistorySelector } from './historySelectors';
+
+function listHistory(bills, repayments) {
+  const entries = [
+    ...bills.map(record => ({ collection: 'bills', record })),
+    ...repayments.map(record => ({ collection: 'repayments', record })),
+  ];
+  return createFriendHistorySelector('a')(
+    rootReducer(undefined, recordsStored(entries)),
+  );
+}
 
 function listAmounts(bills, repayments = []) {
-  return listFriendHistory(bills, repayments, 'a').map(record =>
+  return listHistory(bills, repayments).map(record =>
     getHistoryAmount(record, 'a'),
   );
 }
@@ -42,8 +55,6 @@ test('bills and repayments are interleaved, newest first', () => {
   const repayments = ['2027-01-01', '2027-01-05', '2027-01-03'].map(date =>
     buildRepayment({ personId: 'a', date }),
   );
-  const days = listFriendHistory(bills, repayments, 'a').map(({ date }) =>
-    date.slice(-2),
-  );
+  const days = listHistory(bills, repayments).map(({ date }) => date.slice(-2));
   expect(days).toEqual(['05', '04', '03', '02', '01']);
 });
