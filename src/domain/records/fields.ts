@@ -1,4 +1,7 @@
-/** Field schemas that several records and requests share. */
+/**
+ * Field schemas that several records and requests share. Start-up validates every
+ * record, so the most frequent fields use one predicate in place of a pipe.
+ */
 import * as v from 'valibot';
 import { isCurrencyCode } from '../currency';
 import { isValidDate } from '../dates';
@@ -8,11 +11,13 @@ export function createIntegerSchema(
   minimum: number,
   maximum: number,
 ): v.GenericSchema<number> {
-  return v.pipe(
-    v.number(),
-    v.integer(),
-    v.minValue(minimum),
-    v.maxValue(maximum),
+  return v.custom<number>(
+    value =>
+      typeof value === 'number' &&
+      Number.isInteger(value) &&
+      value >= minimum &&
+      value <= maximum,
+    `Expected an integer from ${minimum} to ${maximum}`,
   );
 }
 
@@ -23,10 +28,12 @@ export function createTextSchema(
   return v.pipe(v.string(), v.minLength(minLength), v.maxLength(maxLength));
 }
 
+const ID_PATTERN = /^[A-Za-z0-9][\w-]{0,127}$/;
+
 /** Safe as one segment of a storage key, a file path or a Firestore path. */
-export const idSchema = v.pipe(
-  v.string(),
-  v.regex(/^[A-Za-z0-9][\w-]{0,127}$/),
+export const idSchema = v.custom<string>(
+  value => typeof value === 'string' && ID_PATTERN.test(value),
+  `Expected an id that matches ${ID_PATTERN}`,
 );
 export const amountSchema = createIntegerSchema(0, MAX_AMOUNT);
 export const positiveAmountSchema = createIntegerSchema(1, MAX_AMOUNT);

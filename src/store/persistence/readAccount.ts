@@ -35,12 +35,16 @@ export async function readAccount(
 ): Promise<StoredAccount> {
   const keys = await listAccountKeys(storage, ownerId);
   const textByKey = await storage.getMany(keys);
+  const textsByPrefix = new Map<string, (string | null)[]>(
+    COLLECTIONS.map(name => [getCollectionPrefix(ownerId, name), []]),
+  );
+  for (const key of keys) {
+    const prefix = key.slice(0, key.lastIndexOf('/') + 1);
+    textsByPrefix.get(prefix)?.push(textByKey[key]);
+  }
   const tables = COLLECTIONS.map(collection => {
-    const prefix = getCollectionPrefix(ownerId, collection);
-    const texts = keys
-      .filter(key => key.startsWith(prefix))
-      .map(key => textByKey[key]);
-    return [collection, parseTable(collection, texts)];
+    const texts = textsByPrefix.get(getCollectionPrefix(ownerId, collection));
+    return [collection, parseTable(collection, texts ?? [])];
   });
   return {
     ownerId,
