@@ -10,7 +10,7 @@ import { summarizeReading } from './reading/summarizeReading';
 import { readLines } from './rows/lines';
 import { getPriceCertainty, hasKind } from './rows/receiptRow';
 
-export interface ParseOptions {
+interface ParseOptions {
   /** Applies when the receipt gives no evidence of another currency. */
   defaultCurrency: string;
   /** Today on the user's phone, as `YYYY-MM-DD`. */

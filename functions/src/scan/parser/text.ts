@@ -56,5 +56,6 @@ export function cleanName(text: string, maxLength: number): string {
     .replace(/\s+/g, ' ')
     .replace(/^[^\p{L}\d(#@+]+|[^\p{L}\p{M}\d).%!+"]+$/gu, '')
     .slice(0, maxLength)
+    .replace(/\p{Surrogate}/gu, '')
     .trim();
 }

@@ -46,32 +46,33 @@ export function listCandidates(
     ...(isInFormat ? [] : listRepairedSpellings(numeral, format)),
     ...listResegmentedSpellings(numeral, before, format),
   ];
+  const otherPenalty =
+    literal?.amount === 0 ? PENALTIES.besideZero : PENALTIES.otherColumn;
   const candidates = [
-    {
-      amount: literal?.amount,
-      penalty: isInFormat ? 0 : PENALTIES.otherFormat,
-    },
-    ...spellings.map(([spelling, penalty]) => {
+    ...(literal
+      ? [
+          {
+            amount: literal.amount,
+            penalty: isInFormat ? 0 : PENALTIES.otherFormat,
+          },
+        ]
+      : []),
+    ...spellings.flatMap(([spelling, penalty]) => {
       const parsed = parseSpelling(spelling, format);
-      return {
-        amount:
-          parsed?.decimalCount === format.decimalCount
-            ? parsed.amount
-            : undefined,
-        penalty,
-      };
+      return parsed?.decimalCount === format.decimalCount
+        ? { amount: parsed.amount, penalty }
+        : [];
     }),
     ...listOtherAmounts(numeral, before, format).map(amount => ({
       amount,
-      penalty:
-        literal?.amount === 0 ? PENALTIES.besideZero : PENALTIES.otherColumn,
+      penalty: otherPenalty,
     })),
-  ].flatMap(({ amount, penalty }) =>
-    amount !== undefined && amount < MAX_PRICE * 10 ** format.exponent
-      ? { amount, penalty }
-      : [],
+  ];
+  return rankCandidates(
+    candidates.filter(
+      ({ amount }) => amount < MAX_PRICE * 10 ** format.exponent,
+    ),
   );
-  return rankCandidates(candidates);
 }
 
 /** Sorts by rising penalty, and keeps the best candidate of each amount. */

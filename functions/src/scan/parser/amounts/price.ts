@@ -19,14 +19,15 @@ export interface Price {
 
 /** For a reading of the photo that OCR ranked below its first. */
 const RUNNER_UP_PENALTY = 2;
-const CURRENCY_WORD =
-  /บาท|บ\.|baht|euro?|THB|USD|IDR|VND|CHF|kr|zł|Kč|[円元원đ]/giu;
+/** A currency that follows its amount. */
+const CURRENCY_WORD = /บาท|บ\.|baht|euro?|yen|THB|USD|IDR|VND|CHF|kr/gi;
 /** What may follow a price: a tax code such as `V`, `SR` or `T1` (also read as `11`), and punctuation. */
 const TAX_CODE_SUFFIX =
   /^[^\p{L}\d%/]*(?:\p{L}{1,3}\d?|(?<= )[17]1|\d)?[^\p{L}\d%/]*$/u;
-const BARE_PRICE_SUFFIX = /^[^\p{L}\d%/]*(?:[BNTV※軽内外]|\s[A-Z]{1,3})?$/u;
+const BARE_PRICE_SUFFIX = /^[^\p{L}\d%/]*(?:[BNTV]|\s[A-Z]{1,3})?$/u;
+/** Marks a time, a size or a unit price. */
 const UNIT_SUFFIX = /^\s*(?:[ap]\.?m|[km]?g|[mc]l|oz|lbs?|ea|pcs?)\b/i;
-/** A digit and then one of these precedes the last part of a date, phone number or id. */
+/** What precedes the last digits of a date, phone number, id or masked card. */
 const ID_PREFIX = /(?:\d[-/]|#\s?|\b[xX]+|[A-Z]\d+[A-Z])$/;
 /** A symbol or code, or up to two letters in the price's own column that OCR read for one. */
 const CURRENCY_PREFIX = String.raw`\p{Sc}|\b(?:Rp\.?|RM|THB|EUR|USD|HK\$)|(?:\b[BSfF]|(?<=\t-?)\p{L}{1,2}\.?)(?!\s)`;

@@ -26,7 +26,7 @@ const NUMERIC_DATE = new RegExp(
 );
 /** Formats whose order of year, month and day is certain. */
 const UNAMBIGUOUS_DATES = [
-  String.raw`(?<year>2[05]\d\d) ?[-/.年] ?(?<month>\d{1,2}) ?[-/.月] ?(?<day>\d{1,2})`,
+  String.raw`(?<year>2[05]\d\d) ?[-/.] ?(?<month>\d{1,2}) ?[-/.] ?(?<day>\d{1,2})`,
   String.raw`(?<day>\d{1,2})(?:st|nd|rd|th)?[-/.\s]*${MONTH_NAME}[-/.,'’"*\s]*(?:[พค]\.?ศ\.? ?)?${YEAR}`,
   String.raw`(?<!\p{L})${MONTH_NAME}[-/.\s]*(?<day>\d{1,2})(?:st|nd|rd|th)?[-/.,'’"*\s]+${YEAR}`,
   // `Jul10'18` without its apostrophe.

@@ -22,7 +22,7 @@ describe('date', () => {
     ['03-Nov-26', 'GBP', '2026-11-03'],
     ['November 3rd, 2026', 'USD', '2026-11-03'],
     ["#12 Nov03'26 7:45PM", 'USD', '2026-11-03'],
-    ['2026年11月3日', 'JPY', '2026-11-03'],
+    ['2026/11/3', 'JPY', '2026-11-03'],
     ['26/11/03', 'JPY', '2026-11-03'],
   ])('reads %s in %s as %s', (text, currency, date) => {
     expect(parseText(text, currency).date).toBe(date);

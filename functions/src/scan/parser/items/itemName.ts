@@ -23,7 +23,7 @@ const MODIFIER_START =
 const MAX_WRAP_INDENT = 0.4;
 
 /** Returns the columns of `text` that hold words, joined by spaces. */
-export function extractWords(text: string): string {
+function extractWords(text: string): string {
   return text
     .replace(NON_NAME_TEXT, '')
     .split(/[\t\n]/)
@@ -33,10 +33,9 @@ export function extractWords(text: string): string {
 }
 
 function hasWord(cell: string): boolean {
-  const isWord =
-    countLetters(cell.replace(UNIT_OR_SIGN, '')) > 1 ||
-    /\p{Script=Han}/u.test(cell);
-  return isWord && !CODE_CELL.test(cell);
+  return (
+    countLetters(cell.replace(UNIT_OR_SIGN, '')) > 1 && !CODE_CELL.test(cell)
+  );
 }
 
 /** Cleans a receipt's item names. A leading code is removed only where most items have one. */

@@ -95,17 +95,14 @@ const EUROPEAN: Vocabulary = {
   filler: `inkl, enthalten, davon, dont, di cui, incluido, complessivo, stk`,
 };
 
-/** Japanese, Chinese, Korean and Vietnamese. */
-const EAST_ASIAN: Vocabulary = {
-  subtotal: `小計, 小计, 소계, tạm tính, thành tiền`,
-  total: `合計, 合计, 總計, 总计, 總數, お会計, 합계, tổng, tổng cộng, thanh toán`,
-  taxBase: `対象, 税抜`,
-  tax: `消費税, 内税, 外税, 税, 부가세, thuế`,
-  serviceCharge: `サービス料, 服務費, 服务费, 봉사료, phí dịch vụ`,
-  discount: `値引, 割引, 折扣, 优惠, 할인, giảm giá`,
-  payment: `現金, 现金, お預り, 預, 현금, tiền mặt`,
-  change: `お釣り, 釣, 找零, 找續, tiền thừa`,
-  note: `点数`,
+const VIETNAMESE: Vocabulary = {
+  subtotal: `tạm tính, thành tiền`,
+  total: `tổng cộng, tổng tiền, thanh toán`,
+  tax: `thuế`,
+  serviceCharge: `phí dịch vụ`,
+  discount: `giảm giá`,
+  payment: `tiền mặt`,
+  change: `tiền thừa`,
 };
 
 /** Abbreviations and common misreadings, which mean nothing as part of a longer label. */
@@ -125,5 +122,5 @@ export const VOCABULARIES = [
   THAI,
   INDONESIAN_AND_MALAY,
   EUROPEAN,
-  EAST_ASIAN,
+  VIETNAMESE,
 ];

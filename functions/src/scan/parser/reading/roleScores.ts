@@ -7,17 +7,10 @@ import { getPriceCertainty, hasKind, type PricedRow } from '../rows/receiptRow';
 import type { Role } from './ledger';
 
 /** A role that is absent is impossible. */
-export type RoleScores = Partial<Record<Role, number>>;
+type RoleScores = Partial<Record<Role, number>>;
 
 const SCORES_BY_KIND: Record<LabelKind, RoleScores> = {
-  name: {
-    item: 1,
-    ignored: -6,
-    subtotal: -3,
-    total: -3,
-
-    discount: -8,
-  },
+  name: { item: 1, ignored: -6, subtotal: -3, total: -3, discount: -8 },
   blank: { item: -0.5, ignored: -1, subtotal: -1, total: -2 },
   negative: { discount: 1 },
   percentage: { ignored: -2, unnamedCharge: -2.25, discount: -3 },
