@@ -1,4 +1,3 @@
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ import {
   selectMonthTotal,
 } from '../../store/spending/spendingSelectors';
 import { selectRestoreProgress } from '../../store/sync/syncSelectors';
+import { EnterManuallyButton } from '../shared/EnterManuallyButton';
 import { NoBillsState } from '../shared/NoBillsState';
 import { RestoreProgressCard } from '../shared/RestoreProgressCard';
 import { SelectedCurrencyChip } from '../shared/SelectedCurrencyChip';
@@ -81,12 +81,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
                 icon={ScanLine}
                 onPress={startScan}
               />
-              <Button
-                label={t('actions.enterManually')}
-                icon={PencilLine}
-                variant="tonal"
-                onPress={startManualBill}
-              />
+              <EnterManuallyButton onPress={startManualBill} />
             </ButtonRow>
             <DraftCard onPress={continueDraft} />
             {hasData && (

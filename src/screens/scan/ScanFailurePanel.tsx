@@ -4,7 +4,6 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import LogIn from 'lucide-react-native/icons/log-in';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -22,6 +21,7 @@ import type { StackNavigation } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import type { ScanFailure } from '../../store/scan/scanSlice';
 import { retryScan } from '../../store/scan/scanThunks';
+import { EnterManuallyButton } from '../shared/EnterManuallyButton';
 import { useScanFlow } from '../shared/useScanFlow';
 
 /** With large system text the message scrolls, so that the buttons stay on screen. */
@@ -88,12 +88,7 @@ export function ScanFailurePanel({
         />
       </ScrollView>
       <Button {...getMainAction()} />
-      <Button
-        label={t('common:actions.enterManually')}
-        icon={PencilLine}
-        variant="tonal"
-        onPress={enterManually}
-      />
+      <EnterManuallyButton onPress={enterManually} />
     </>
   );
 }

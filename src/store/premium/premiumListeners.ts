@@ -18,7 +18,9 @@ export function listenForEntitlementTriggers(
       (isRenewalDue(state) &&
         !isRenewalDue(previousState) &&
         selectCanSync(state)),
-    effect: (_, { dispatch }) => dispatch(refreshEntitlement()),
+    effect: async (_, { dispatch }) => {
+      await dispatch(refreshEntitlement());
+    },
   });
 }
 
