@@ -1,6 +1,5 @@
 import { type Balance, getBalanceAmount } from './balances';
-import type { DecimalResult } from './decimal';
-import { formatPlainAmount, parseAmount } from './money';
+import { formatPlainAmount } from './money';
 import type { Repayment } from './records/repayment';
 
 export interface RepaymentForm extends Pick<
@@ -58,14 +57,4 @@ export function changeRepaymentCurrency(
         amountText: formatPlainAmount(Math.abs(balance), currency),
         direction: balance > 0 ? 'toMe' : 'fromMe',
       };
-}
-
-export function parseRepaymentAmount({
-  amountText,
-  currency,
-}: RepaymentForm): DecimalResult | { ok: false; reason: 'zero' } {
-  const result = parseAmount(amountText, currency);
-  return result.ok && result.amount === 0
-    ? { ok: false, reason: 'zero' }
-    : result;
 }

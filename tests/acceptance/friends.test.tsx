@@ -154,12 +154,12 @@ test('a friend is added only under a new name', async () => {
   await openFriends([]);
   await press('Add friend');
   await fill('Name', ' ploy ');
-  await press('Add');
+  await press('Save');
   expect(
     await screen.findByText('You already have a friend called Ploy.'),
   ).toBeOnTheScreen();
   await fill('Name', 'Nat');
-  await press('Add');
+  await press('Save');
   expect(await screen.findByText('Nat')).toBeOnTheScreen();
 });
 

@@ -9,17 +9,25 @@ export const scenarios: Scenario[] = [
     async run({ t, press, fill, capture, page, language }) {
       await press(t('tabs.Bills'));
       await capture('list');
-      await page
-        .getByRole('button', { name: LOCAL_MERCHANTS.coffee.name[language] })
-        .first()
-        .hover();
+      await fill(t('bills:search'), 'Sushi');
+      await capture('no-results');
+      await press(t('bills:noResults.action'));
+      // Recycled rows are in no particular order, so the date tells this one from older ones.
+      const row = page.getByRole('button', {
+        name: `${LOCAL_MERCHANTS.coffee.name[language]}, ${t('dates.yesterday')},`,
+      });
+      await row.hover();
       await page.mouse.down();
       await page.mouse.move(20, 400, { steps: 8 });
       await page.mouse.up();
       await capture('swiped');
-      await fill(t('bills:search'), 'Sushi');
-      await capture('no-results');
-      await press(t('bills:noResults.action'));
+      await page
+        .locator('div', { has: row, hasText: t('actions.delete') })
+        .last()
+        .getByText(t('actions.delete'))
+        .click();
+      await capture('swipe-delete');
+      await press(t('actions.delete'));
       await press('JPY');
       await press(t('bills:newBill'));
       await capture('new-bill');

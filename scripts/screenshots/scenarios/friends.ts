@@ -58,7 +58,7 @@ export const scenarios: Scenario[] = [
       for (const name of [FRIENDS.ploy[language], FRIENDS.ploy[language]]) {
         await press(t('friends:add'));
         await fill(t('fields.name'), name);
-        await press(t('actions.add'));
+        await press(t('actions.save'));
       }
       await capture('duplicate-name');
     },

@@ -19,21 +19,17 @@ export function ListCell({
   const styles = useStyles();
   return (
     <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Divider />}
       {children}
-      {!isFirst && (
-        <View style={styles.divider}>
-          <Divider />
-        </View>
-      )}
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
   cell: { overflow: 'hidden', backgroundColor: colors.surface },
-  // Takes no height, so a recycled cell measures the same in any position.
-  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
   first: {
+    // In place of the divider, so that a recycled cell has one height in any position.
+    paddingTop: 1,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },

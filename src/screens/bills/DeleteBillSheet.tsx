@@ -46,7 +46,7 @@ export function DeleteBillSheet({
     <ConfirmSheet
       {...sheetProps}
       title={t('delete.title')}
-      message={sentences.filter(Boolean).join(' ')}
+      message={sentences.filter(Boolean).join('\n')}
       confirmLabel={t('common:actions.delete')}
       onConfirm={async () => {
         await dispatch(deleteBill(bill));

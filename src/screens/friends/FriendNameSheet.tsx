@@ -1,10 +1,9 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { TextField } from '../../components/fields/TextField';
 import { FormSheet } from '../../components/sheets/FormSheet';
+import { SaveFooter } from '../../components/sheets/SaveFooter';
 import type { SheetVisibilityProps } from '../../components/sheets/Sheet';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
@@ -73,18 +72,7 @@ export function FriendNameSheet({
       title={t(friend ? 'menu.rename' : 'add')}
       isDirty={text.trim() !== initialText}
       initialFocusRef={inputRef}
-      footer={
-        <>
-          {save.error && (
-            <Banner tone="negative" message={t('common:errors.saveFailed')} />
-          )}
-          <Button
-            label={t(friend ? 'common:actions.save' : 'common:actions.add')}
-            isLoading={save.isPending}
-            onPress={save.run}
-          />
-        </>
-      }
+      footer={<SaveFooter save={save} />}
     >
       <TextField
         ref={inputRef}

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../../components/Amount';
 import { AvatarStack } from '../../../components/AvatarStack';
 import { Row } from '../../../components/layout/Row';
-import { ListRow } from '../../../components/lists/ListRow';
 import { Text } from '../../../components/Text';
 import type { Bill } from '../../../domain/records/bill';
 import { hasCustomWeights } from '../../../domain/weight';
+import { SPACING } from '../../../theme/metrics';
 import { usePersonResolver } from '../../shared/usePersonResolver';
 import { BILL_TEXT_NAMESPACES, formatItemName } from './billText';
 
@@ -42,31 +42,33 @@ export const BillItemRow = memo(function BillItemRowContent({
   }
 
   return (
-    <ListRow
-      accessible
-      title={`${quantity}× ${formatItemName(t, bill, itemIndex)}`}
-      titleVariant="body"
-      subtitle={
-        hasAssignees && (
-          <Row gap="xs">
-            <View aria-hidden>
-              <AvatarStack people={people} maxCount={MAX_AVATAR_COUNT} />
-            </View>
-            <Text
-              variant="caption"
-              color="onSurfaceVariant"
-              style={styles.assignees}
-            >
-              {formatAssignees()}
-            </Text>
-          </Row>
-        )
-      }
-      trailing={
+    <View accessible style={styles.row}>
+      <Row gap="md" align="flex-start">
+        <Text style={styles.name}>
+          {`${quantity}× ${formatItemName(t, bill, itemIndex)}`}
+        </Text>
         <Amount amount={lineTotal} currency={bill.currency} hasSymbol={false} />
-      }
-    />
+      </Row>
+      {hasAssignees && (
+        <Row gap="xs">
+          <View aria-hidden>
+            <AvatarStack people={people} maxCount={MAX_AVATAR_COUNT} />
+          </View>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            style={styles.assignees}
+          >
+            {formatAssignees()}
+          </Text>
+        </Row>
+      )}
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ assignees: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  name: { flex: 1, minWidth: '40%' },
+  assignees: { flex: 1 },
+});

@@ -24,7 +24,9 @@ export function TotalsCard({ bill }: { bill: Bill }): ReactNode {
     return (
       <Row key={label} accessible>
         <Text color="onSurfaceVariant" style={styles.label}>
-          {rate === null ? label : `${label} · ${(rate * 100) / FULL_RATE}%`}
+          {rate === null
+            ? label
+            : `${label} ·\u00a0${(rate * 100) / FULL_RATE}%`}
         </Text>
         <Amount
           amount={amount}

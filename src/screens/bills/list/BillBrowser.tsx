@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import type { BillFilter } from '../../../domain/billList';
 import type { Bill } from '../../../domain/records/bill';
 import { selectBillCurrencies } from '../../../store/bills/billSelectors';
@@ -17,8 +17,6 @@ export function BillBrowser({
   const currencies = useAppSelector(selectBillCurrencies);
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const clearFilter = useCallback(() => setFilter(EMPTY_FILTER), []);
-  // A keystroke appears in the field without waiting for the rows.
-  const listFilter = useDeferredValue(filter);
 
   // A currency's chip disappears with its last bill.
   if (filter.currency !== null && !currencies.includes(filter.currency)) {
@@ -32,11 +30,7 @@ export function BillBrowser({
         currencies={currencies}
         onChange={setFilter}
       />
-      <BillList
-        {...listFilter}
-        onClearFilter={clearFilter}
-        onDelete={onDelete}
-      />
+      <BillList {...filter} onClearFilter={clearFilter} onDelete={onDelete} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   memo,
@@ -50,6 +51,7 @@ export const BillList = memo(function BillListContent({
     [bills, query, currency],
   );
 
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, currency]);

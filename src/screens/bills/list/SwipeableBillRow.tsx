@@ -1,4 +1,3 @@
-import Trash from 'lucide-react-native/icons/trash';
 import {
   memo,
   type ReactNode,
@@ -11,12 +10,9 @@ import { useTranslation } from 'react-i18next';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import type { Bill } from '../../../domain/records/bill';
-import { createStyleHook } from '../../../theme/createStyleHook';
 import { BillRow } from '../../shared/BillRow';
+import { SwipeDeleteButton } from './SwipeDeleteButton';
 
 interface SwipeableBillRowProps {
   bill: Bill;
@@ -32,7 +28,6 @@ export const SwipeableBillRow = memo(function SwipeableBillRowContent({
   onDelete,
 }: SwipeableBillRowProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const rowRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
 
@@ -62,35 +57,18 @@ export const SwipeableBillRow = memo(function SwipeableBillRowContent({
     onDelete(bill);
   }
 
-  function renderDeleteButton(): ReactNode {
-    return (
-      <Touchable
-        aria-hidden
-        tabIndex={-1}
-        onPress={requestDeletion}
-        style={styles.deleteButton}
-      >
-        <Icon icon={Trash} color="onNegativeFill" />
-        <Text
-          variant="captionStrong"
-          color="onNegativeFill"
-          maxFontSizeMultiplier={1.3}
-        >
-          {t('actions.delete')}
-        </Text>
-      </Touchable>
-    );
-  }
-
   return (
     <Swipeable
       ref={rowRef}
       overshootRight={false}
-      renderRightActions={renderDeleteButton}
+      renderRightActions={(_progress, translation) => (
+        <SwipeDeleteButton
+          translation={translation}
+          onPress={requestDeletion}
+        />
+      )}
       onSwipeableOpenStartDrag={startSwipe}
-      onSwipeableOpen={endSwipe}
       onSwipeableClose={endSwipe}
-      childrenContainerStyle={styles.row}
     >
       <BillRow
         bill={bill}
@@ -103,14 +81,3 @@ export const SwipeableBillRow = memo(function SwipeableBillRowContent({
     </Swipeable>
   );
 });
-
-const useStyles = createStyleHook(({ colors }) => ({
-  row: { backgroundColor: colors.surface },
-  deleteButton: {
-    width: 84,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    backgroundColor: colors.negativeFill,
-  },
-}));

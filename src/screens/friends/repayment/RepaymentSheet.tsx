@@ -1,23 +1,19 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { FieldError } from '../../../components/fields/FieldError';
 import { LargeAmountField } from '../../../components/fields/LargeAmountField';
-import { TextField } from '../../../components/fields/TextField';
 import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/layout/Row';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { FormSheet } from '../../../components/sheets/FormSheet';
+import { SaveFooter } from '../../../components/sheets/SaveFooter';
 import type { SheetVisibilityProps } from '../../../components/sheets/Sheet';
 import { useSheet } from '../../../components/sheets/useSheet';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useServices } from '../../../services/ServicesContext';
 import type { FriendSummary } from '../../../store/people/friendSelectors';
 import { CurrencyChip } from '../../shared/CurrencyChip';
-import { DateField } from '../../shared/DateField';
+import { DateAndNoteFields } from '../../shared/DateAndNoteFields';
 import { usePersonResolver } from '../../shared/usePersonResolver';
 import { useResultingBalanceFormatter } from '../../shared/useResultingBalanceFormatter';
 import { isLongName } from '../isLongName';
@@ -76,18 +72,7 @@ export function RepaymentSheet({
           />
         )
       }
-      footer={
-        <>
-          {save.error && (
-            <Banner tone="negative" message={t('common:errors.saveFailed')} />
-          )}
-          <Button
-            label={t('common:actions.save')}
-            isLoading={save.isPending}
-            onPress={save.run}
-          />
-        </>
-      }
+      footer={<SaveFooter save={save} />}
     >
       <SegmentedControl
         options={directionOptions}
@@ -108,23 +93,12 @@ export function RepaymentSheet({
         }
         onChangeText={controls.changeAmount}
       />
-      <Row align="flex-start">
-        <DateField
-          date={form.date}
-          onChange={date => controls.changeFields({ date })}
-          style={styles.half}
-        />
-        <TextField
-          label={t('common:fields.note')}
-          placeholder={t('common:optional')}
-          value={form.note}
-          isInvalid={controls.noteError !== null}
-          returnKeyType="done"
-          onChangeText={note => controls.changeFields({ note })}
-          style={styles.half}
-        />
-      </Row>
-      <FieldError message={controls.noteError} />
+      <DateAndNoteFields
+        date={form.date}
+        note={form.note}
+        noteError={controls.noteError}
+        onChange={controls.changeFields}
+      />
       {resultingBalance && (
         <Banner
           tone={resultingBalance.amount === 0 ? 'positive' : 'primary'}
@@ -141,5 +115,3 @@ export function RepaymentSheet({
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -8,12 +8,12 @@ import {
   getRepaymentBalanceChange,
 } from '../../../domain/balances';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
+import { parsePositiveAmount } from '../../../domain/money';
 import type { Repayment } from '../../../domain/records/repayment';
 import {
   changeRepaymentCurrency,
   createFormFromRepayment,
   createSettlementForm,
-  parseRepaymentAmount,
   type RepaymentForm,
 } from '../../../domain/repaymentForm';
 import { selectToday } from '../../../store/device/deviceSlice';
@@ -71,7 +71,7 @@ export function useRepaymentForm(
   const { currency, direction, date } = form;
   const note = form.note.trim();
   const isNoteTooLong = note.length > MAX_NOTE_LENGTH;
-  const parsed = parseRepaymentAmount(form);
+  const parsed = parsePositiveAmount(form.amountText, currency);
   const fields = parsed.ok
     ? { id, personId, currency, direction, date, note, amount: parsed.amount }
     : null;
