@@ -1,15 +1,18 @@
 import type { GreyImage } from './greyImage';
 import { getBendAt, toImagePoint, type OrientedBox } from './orientedBox';
+import { clamp } from './statistics';
 
 const MAX_SAMPLES_PER_SIDE = 4;
+/** The width, in source pixels, that one interpolated sample represents well. */
+const SAMPLE_WIDTH = 1.7;
 
 /** Bilinear interpolation. A point outside the image takes the nearest edge's level. */
 function sampleLevel(image: GreyImage, x: number, y: number): number {
   const { data, width, height } = image;
-  const column = Math.max(0, Math.min(width - 1.001, x - 0.5));
-  const row = Math.max(0, Math.min(height - 1.001, y - 0.5));
-  const left = Math.floor(column);
-  const top = Math.floor(row);
+  const column = clamp(x - 0.5, 0, width - 1.001);
+  const row = clamp(y - 0.5, 0, height - 1.001);
+  const left = Math.trunc(column);
+  const top = Math.trunc(row);
   const upper = top * width + left;
   const lower = upper + width;
   const upperLevel =
@@ -20,7 +23,7 @@ function sampleLevel(image: GreyImage, x: number, y: number): number {
 }
 
 function countSamples(pixelSize: number): number {
-  return Math.max(1, Math.min(MAX_SAMPLES_PER_SIDE, Math.round(pixelSize)));
+  return clamp(Math.ceil(pixelSize / SAMPLE_WIDTH), 1, MAX_SAMPLES_PER_SIDE);
 }
 
 /**

@@ -1,40 +1,54 @@
 import type { Point } from './orientedBox';
 
-/** Returns the pixels of each 4-connected region whose `values` exceed `threshold`. */
-export function findRegions(
-  values: Float32Array,
-  width: number,
-  threshold: number,
-): Point[][] {
-  const height = values.length / width;
-  const isVisited = new Uint8Array(values.length);
+const STRONG_SCORE = 0.9;
+const WEAK_SCORE = 0.1;
 
-  function visitPixel(region: Point[], x: number, y: number): void {
+/**
+ * Returns the pixels of each 4-connected region of text in a map of `scores`.
+ * Strong regions are found first and then grow at the same rate into weak
+ * pixels, so that a weak bridge does not merge two closely printed lines.
+ */
+export function findRegions(scores: Float32Array, width: number): Point[][] {
+  const height = scores.length / width;
+  const isVisited = new Uint8Array(scores.length);
+  const regions: Point[][] = [];
+  const queue: { pixel: Point; region: Point[] }[] = [];
+
+  function visitPixel(
+    region: Point[],
+    x: number,
+    y: number,
+    minScore: number,
+  ): void {
     const index = y * width + x;
     const isInside = x >= 0 && x < width && y >= 0 && y < height;
-    if (isInside && !isVisited[index] && values[index] > threshold) {
+    if (isInside && !isVisited[index] && scores[index] >= minScore) {
+      const pixel = { x, y };
       isVisited[index] = 1;
-      region.push({ x, y });
+      region.push(pixel);
+      queue.push({ pixel, region });
     }
   }
 
-  function fillRegion(seedIndex: number): Point[] {
-    const region: Point[] = [];
-    visitPixel(region, seedIndex % width, Math.floor(seedIndex / width));
-    // Breadth-first: the loop also reaches the pixels that it appends.
-    for (const { x, y } of region) {
-      visitPixel(region, x - 1, y);
-      visitPixel(region, x + 1, y);
-      visitPixel(region, x, y - 1);
-      visitPixel(region, x, y + 1);
+  function growRegions(queueStart: number, minScore: number): void {
+    for (let index = queueStart; index < queue.length; index++) {
+      const { pixel, region } = queue[index];
+      visitPixel(region, pixel.x - 1, pixel.y, minScore);
+      visitPixel(region, pixel.x + 1, pixel.y, minScore);
+      visitPixel(region, pixel.x, pixel.y - 1, minScore);
+      visitPixel(region, pixel.x, pixel.y + 1, minScore);
     }
-    return region;
   }
 
-  const regions: Point[][] = [];
-  for (let index = 0; index < values.length; index++) {
-    if (values[index] > threshold && !isVisited[index]) {
-      regions.push(fillRegion(index));
+  for (const minScore of [STRONG_SCORE, WEAK_SCORE]) {
+    growRegions(0, minScore);
+    for (let index = 0; index < scores.length; index++) {
+      if (scores[index] >= minScore && !isVisited[index]) {
+        const region: Point[] = [];
+        regions.push(region);
+        visitPixel(region, index % width, Math.floor(index / width), minScore);
+        growRegions(queue.length - 1, minScore);
+      }
     }
   }
   return regions;

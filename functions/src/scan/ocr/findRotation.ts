@@ -1,18 +1,19 @@
 import type { PhotoRotation } from '../../../../src/domain/records/bill';
-import { computeConfidence } from './glyph';
+import { isVisible } from './glyph';
 import type { GreyImage } from './greyImage';
 import type { OcrModels } from './models/ocrModels';
 import type { OrientedBox } from './orientedBox';
 import { recognizeThai } from './recognizers';
 import { computeMean } from './statistics';
 
-const SAMPLE_COUNT = 7;
+const SAMPLE_COUNT = 8;
 /** In box heights. */
 const MIN_SAMPLE_LENGTH = 2;
 const MAX_SAMPLE_LENGTH = 5;
-/** Text read this confidently is not upside down. */
-const UPRIGHT_CONFIDENCE = 0.93;
-const LEGIBLE_CONFIDENCE = 0.7;
+const CERTAIN_CONFIDENCE = 0.98;
+/** Shares of certain glyphs. Upright text typically has 0.85, and inverted text 0.3. */
+const MIN_UPRIGHT_SHARE = 0.72;
+const MIN_LEGIBLE_SHARE = 0.2;
 
 function isElongated(box: OrientedBox): boolean {
   return box.width > MIN_SAMPLE_LENGTH * box.height;
@@ -49,24 +50,26 @@ export async function findRotation(
   const isSideways = verticalBoxes.length > horizontalBoxes.length;
   const samples = selectSamples(isSideways ? verticalBoxes : horizontalBoxes);
 
-  async function measureConfidence(extraAngle: number): Promise<number> {
+  async function measureCertainShare(extraAngle: number): Promise<number> {
     const readings = await Promise.all(
       samples.map(box =>
         recognizeThai(models, image, { ...box, angle: box.angle + extraAngle }),
       ),
     );
-    return computeMean(readings.map(computeConfidence));
+    const glyphs = readings.flat().filter(isVisible);
+    return computeMean(
+      glyphs.map(glyph => Number(glyph.confidence > CERTAIN_CONFIDENCE)),
+    );
   }
 
-  const confidence = await measureConfidence(0);
-  const invertedConfidence =
-    confidence < UPRIGHT_CONFIDENCE ? await measureConfidence(Math.PI) : 0;
-    (globalThis as any).DBG = [confidence, invertedConfidence];
+  const share = await measureCertainShare(0);
+  const invertedShare =
+    share < MIN_UPRIGHT_SHARE ? await measureCertainShare(Math.PI) : 0;
   const [rotation, invertedRotation] = isSideways
     ? ([90, 270] as const)
     : ([0, 180] as const);
   return {
-    rotation: invertedConfidence > confidence ? invertedRotation : rotation,
-    isLegible: Math.max(confidence, invertedConfidence) >= LEGIBLE_CONFIDENCE,
+    rotation: invertedShare > share ? invertedRotation : rotation,
+    isLegible: Math.max(share, invertedShare) >= MIN_LEGIBLE_SHARE,
   };
 }

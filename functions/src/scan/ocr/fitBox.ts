@@ -1,4 +1,5 @@
 import {
+  measureBounds,
   toImagePoint,
   toLocalPoint,
   type OrientedBox,
@@ -9,24 +10,6 @@ import { computeMean, computeMedian } from './statistics';
 const UNCLIP_RATIO = 1.7;
 /** The length of one straight piece of the centre line, in core thicknesses. */
 const SLICE_LENGTH = 6;
-
-function measureBounds(
-  points: Point[],
-): Point & { width: number; height: number } {
-  let [left, right, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
-  for (const { x, y } of points) {
-    left = Math.min(left, x);
-    right = Math.max(right, x);
-    top = Math.min(top, y);
-    bottom = Math.max(bottom, y);
-  }
-  return {
-    x: (left + right) / 2,
-    y: (top + bottom) / 2,
-    width: right - left,
-    height: bottom - top,
-  };
-}
 
 function computeCentroid(points: Point[]): Point {
   return {

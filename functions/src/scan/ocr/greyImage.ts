@@ -1,4 +1,4 @@
-import sharp, { type Region, type Sharp } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 // Each image is processed once, so the operation cache would only retain memory.
 sharp.cache(false);
@@ -18,26 +18,12 @@ export async function toGreyImage(pipeline: Sharp): Promise<GreyImage> {
   return { data, width: info.width, height: info.height };
 }
 
-function toPipeline({ data, width, height }: GreyImage): Sharp {
-  return sharp(data, { raw: { width, height, channels: 1 } });
-}
-
-/** Stretches `area` of the image to `width` by `height` pixels. */
-export function resizeArea(
-  image: GreyImage,
-  area: Region,
-  width: number,
-  height: number,
-): Promise<GreyImage> {
-  return toGreyImage(
-    toPipeline(image).extract(area).resize(width, height, { fit: 'fill' }),
-  );
-}
-
 /** Rotates clockwise by `degrees`. */
 export function rotateImage(
-  image: GreyImage,
+  { data, width, height }: GreyImage,
   degrees: number,
 ): Promise<GreyImage> {
-  return toGreyImage(toPipeline(image).rotate(degrees));
+  return toGreyImage(
+    sharp(data, { raw: { width, height, channels: 1 } }).rotate(degrees),
+  );
 }

@@ -6,7 +6,8 @@ const MIN_PROBABILITY = 0.02;
 function isNumericChange(text: string, replacement: string): boolean {
   return (
     replacement !== text &&
-    (/\d/.test(text + replacement) || (text === '' && /[.,]/.test(replacement)))
+    (/\d/.test(text + replacement) ||
+      (!/[.,]/.test(text) && /[.,]/.test(replacement)))
   );
 }
 

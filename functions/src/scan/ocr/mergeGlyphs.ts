@@ -12,8 +12,7 @@ import {
 /** In box heights. */
 const MAX_MATCH_DISTANCE = 0.4;
 /** PP-OCR's share of a vote. */
-const DIGIT_WEIGHT = 0.65;
-const LETTER_WEIGHT = 0.55;
+const LATIN_LINE_WEIGHT = 0.6;
 const THAI_LINE_WEIGHT = 0.45;
 /** The confidence that a glyph needs when the other recogniser saw nothing there. */
 const MIN_LATIN_CONFIDENCE = 0.55;
@@ -56,10 +55,7 @@ function getLatinWeight(
   if (/[฿@]/.test(thai.text)) {
     return latin.confidence / 2;
   }
-  if (isThaiLine) {
-    return THAI_LINE_WEIGHT;
-  }
-  return /\d/.test(latin.text + thai.text) ? DIGIT_WEIGHT : LETTER_WEIGHT;
+  return isThaiLine ? THAI_LINE_WEIGHT : LATIN_LINE_WEIGHT;
 }
 
 function mergePair(latin: Glyph, thai: Glyph, isThaiLine: boolean): Glyph {

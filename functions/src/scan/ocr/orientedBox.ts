@@ -51,6 +51,21 @@ export function getCenterLinePoint(box: OrientedBox, x: number): Point {
   return toImagePoint(box, { x, y: getBendAt(box, x) });
 }
 
+/** Returns the part of `box` between the local x values `left` and `right`. */
+export function sliceBox(
+  box: OrientedBox,
+  left: number,
+  right: number,
+): OrientedBox {
+  const center = (left + right) / 2;
+  return {
+    ...box,
+    ...toImagePoint(box, { x: center, y: 0 }),
+    width: right - left,
+    bend: box.bend.map(({ x, y }) => ({ x: x - center, y })),
+  };
+}
+
 export function getLeft(box: OrientedBox): number {
   return box.x - box.width / 2;
 }
@@ -62,4 +77,27 @@ export function getRight(box: OrientedBox): number {
 /** Returns the typical height of a line of text, also in a sideways photo. */
 export function measureTextHeight(boxes: OrientedBox[]): number {
   return computeMedian(boxes.map(box => Math.min(box.width, box.height)));
+}
+
+export function measureTextAngle(boxes: OrientedBox[]): number {
+  return computeMedian(boxes.map(box => box.angle));
+}
+
+/** Returns the centre and size of the smallest level rectangle around `points`. */
+export function measureBounds(
+  points: Point[],
+): Point & { width: number; height: number } {
+  let [left, right, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    right = Math.max(right, x);
+    top = Math.min(top, y);
+    bottom = Math.max(bottom, y);
+  }
+  return {
+    x: (left + right) / 2,
+    y: (top + bottom) / 2,
+    width: right - left,
+    height: bottom - top,
+  };
 }

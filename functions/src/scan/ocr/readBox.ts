@@ -1,41 +1,17 @@
 import { applyContext } from './applyContext';
-import {
-  computeConfidence,
-  isThaiGlyph,
-  isVisible,
-  joinGlyphs,
-  type Glyph,
-} from './glyph';
+import { findDoubtfulSpan } from './findDoubtfulSpan';
+import { computeConfidence, isThaiGlyph, type Glyph } from './glyph';
 import type { GreyImage } from './greyImage';
 import { mergeGlyphs } from './mergeGlyphs';
 import type { OcrModels } from './models/ocrModels';
-import type { OrientedBox } from './orientedBox';
+import { sliceBox, type OrientedBox } from './orientedBox';
 import { recognizeLatin, recognizeThai } from './recognizers';
 import { computeMean } from './statistics';
 
-const POSSIBLE_AMOUNT = /\d[.,]\d|\d$/;
-/** A second reading of a shorter text costs too little to save. */
-const MIN_SKIPPED_LENGTH = 12;
-const CERTAIN_CONFIDENCE = 0.9;
 const MIN_THAI_LETTER_COUNT = 2;
-const MIN_THAI_CONFIDENCE = 0.7;
+const MIN_THAI_CONFIDENCE = 0.5;
 /** In box heights. */
 const MAX_RIVAL_DISTANCE = 0.25;
-
-function needsSecondReading(thai: Glyph[]): boolean {
-  const text = joinGlyphs(thai);
-  return (
-    text.length < MIN_SKIPPED_LENGTH ||
-    POSSIBLE_AMOUNT.test(text) ||
-    computeConfidence(thai) < CERTAIN_CONFIDENCE ||
-    thai.some(
-      glyph =>
-        isVisible(glyph) &&
-        !isThaiGlyph(glyph) &&
-        glyph.confidence < CERTAIN_CONFIDENCE,
-    )
-  );
-}
 
 /** True if the Thai letters are more confident than what PP-OCR read at their positions. */
 function isThaiLine(latin: Glyph[], thai: Glyph[]): boolean {
@@ -55,16 +31,26 @@ function isThaiLine(latin: Glyph[], thai: Glyph[]): boolean {
   );
 }
 
-/** Reads with the faster Thai recogniser, and also with PP-OCR for amounts and doubtful text. */
+/** Reads with the faster Thai recogniser, then has PP-OCR vote on amounts and doubtful words. */
 export async function readBox(
   models: OcrModels,
   image: GreyImage,
   box: OrientedBox,
 ): Promise<Glyph[]> {
-  const thai = await recognizeThai(models, image, box);
-  if (!needsSecondReading(thai)) {
-    return thai;
+  const glyphs = await recognizeThai(models, image, box);
+  const span = findDoubtfulSpan(glyphs);
+  if (!span) {
+    return glyphs;
   }
-  const latin = await recognizeLatin(models, image, box);
-  return applyContext(mergeGlyphs(latin, thai, isThaiLine(latin, thai)));
+  const halfLength = box.width / box.height / 2;
+  const left = glyphs[span.start - 1]?.position ?? -halfLength;
+  const right = glyphs[span.end]?.position ?? halfLength;
+  const spanBox = sliceBox(box, left * box.height, right * box.height);
+  const latin = (await recognizeLatin(models, image, spanBox)).map(glyph => ({
+    ...glyph,
+    position: glyph.position + (left + right) / 2,
+  }));
+  const thai = glyphs.slice(span.start, span.end);
+  const merged = mergeGlyphs(latin, thai, isThaiLine(latin, glyphs));
+  return applyContext(glyphs.toSpliced(span.start, thai.length, ...merged));
 }

@@ -1,5 +1,8 @@
-import { toLocalPoint, type OrientedBox } from './orientedBox';
-import { computeMedian } from './statistics';
+import {
+  measureTextAngle,
+  toLocalPoint,
+  type OrientedBox,
+} from './orientedBox';
 
 interface Span<Box> {
   box: Box;
@@ -32,7 +35,7 @@ export function splitColumns<Box extends OrientedBox>(boxes: Box[]): Box[][] {
   const paperAxes = {
     x: 0,
     y: 0,
-    angle: computeMedian(boxes.map(box => box.angle)),
+    angle: measureTextAngle(boxes),
   };
   return splitSpans(
     boxes.map(box => {

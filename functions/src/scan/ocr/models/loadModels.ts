@@ -7,20 +7,35 @@ import { editModel, type Graph } from './graph';
 import type { Network, OcrModels } from './ocrModels';
 import { mergeColorChannels, selectClasses } from './pruneLayers';
 
-const LATIN_CLASS_PATTERN = /^[ -~£€¥×éèàüöäÉÜÖÄ]?$/;
+/** The CTC blank and Latin text, without the semicolon, which on a receipt is a smudged comma. */
+const LATIN_CLASS_PATTERN = /^[ -:<-~£€¥éèàüöäÉÜÖÄ]?$/;
 /** PP-OCR often reads punctuation as its Chinese, full-width form. */
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e\uffe5]/g;
 
-async function loadPaddleNetwork(
+/** The function's CPU count. */
+const THREAD_COUNT = 2;
+const DETECTOR_OPTIONS = {
+  mean: 114.5,
+  deviation: 57.6,
+  threadCount: THREAD_COUNT,
+};
+const LATIN_OPTIONS = {
+  mean: 127.5,
+  deviation: 127.5,
+  threadCount: THREAD_COUNT,
+};
+/** This network normalises its own input, and its LSTM is slower on two threads. */
+const THAI_OPTIONS = { mean: 0, deviation: 1, threadCount: 1 };
+
+async function readPaddleModel(
   modelPath: string,
   editOutput?: (graph: Graph) => void,
-): Promise<Network> {
-  const model = editModel(await readFile(modelPath), graph => {
+): Promise<Uint8Array> {
+  return editModel(await readFile(modelPath), graph => {
     mergeColorChannels(graph);
     fuseLayers(graph);
     editOutput?.(graph);
   });
-  return createNetwork(model, level => level / 127.5 - 1);
 }
 
 async function loadPaddleAlphabet(): Promise<string[]> {
@@ -28,6 +43,7 @@ async function loadPaddleAlphabet(): Promise<string[]> {
   const characters = dictionary
     .trimEnd()
     .replace(FULL_WIDTH_PATTERN, character => character.normalize('NFKC'))
+    .replace('×', 'x')
     .split('\n');
   return ['', ...characters, ' '];
 }
@@ -39,15 +55,20 @@ export async function loadModels(modelDirectory: string): Promise<OcrModels> {
     LATIN_CLASS_PATTERN.test(paddleAlphabet[index]),
   );
   return {
-    detector: await loadPaddleNetwork(paddlePaths.detectionPath),
-    latinRecognizer: await loadPaddleNetwork(
-      paddlePaths.recognitionPath,
-      graph => selectClasses(graph, latinIndexes),
+    detector: await createNetwork(
+      await readPaddleModel(paddlePaths.detectionPath),
+      DETECTOR_OPTIONS,
+    ),
+    latinRecognizer: await createNetwork(
+      await readPaddleModel(paddlePaths.recognitionPath, graph =>
+        selectClasses(graph, latinIndexes),
+      ),
+      LATIN_OPTIONS,
     ),
     latinAlphabet: latinIndexes.map(index => paddleAlphabet[index]),
     thaiRecognizer: await createNetwork(
       await readFile(path.join(modelDirectory, 'thai-recognizer.onnx')),
-      level => level,
+      THAI_OPTIONS,
     ),
     thaiAlphabet: JSON.parse(
       await readFile(path.join(modelDirectory, 'thai-alphabet.json'), 'utf8'),

@@ -1,0 +1,74 @@
+import { detectBoxes, IDEAL_TEXT_HEIGHT } from './detectBoxes';
+import type { GreyImage } from './greyImage';
+import type { Network } from './models/ocrModels';
+import {
+  measureTextAngle,
+  measureTextHeight,
+  toLocalPoint,
+  type OrientedBox,
+} from './orientedBox';
+
+/** The size of a box that may hold several lines, in typical text heights. */
+const MIN_STACK_HEIGHT = 1.7;
+const MIN_STACK_WIDTH = 1.3;
+const MAX_STACK_WIDTH = 7;
+const MAX_STACK_COUNT = 6;
+const MAX_PIXEL_COUNT = 100_000;
+const HORIZONTAL_STRETCH = 1.8;
+
+function containsCenter(outer: OrientedBox, inner: OrientedBox): boolean {
+  const { x, y } = toLocalPoint(outer, inner);
+  return Math.abs(x) < outer.width / 2 && Math.abs(y) < outer.height / 2;
+}
+
+/**
+ * The detector can take a tight column of short amounts for one vertical word.
+ * Detecting such a box again, stretched sideways, separates its lines.
+ */
+export async function splitStackedBoxes(
+  detector: Network,
+  image: GreyImage,
+  boxes: OrientedBox[],
+): Promise<OrientedBox[]> {
+  const textHeight = measureTextHeight(boxes);
+  const angle = measureTextAngle(boxes);
+  const stacks = boxes.filter(
+    ({ width, height }) =>
+      height > MIN_STACK_HEIGHT * textHeight &&
+      width > MIN_STACK_WIDTH * textHeight &&
+      width < MAX_STACK_WIDTH * textHeight,
+  );
+  let result = boxes;
+  for (const stack of stacks.slice(0, MAX_STACK_COUNT)) {
+    const area = { ...stack, width: stack.width + textHeight, angle, bend: [] };
+    const pixelCount =
+      HORIZONTAL_STRETCH *
+      area.width *
+      area.height *
+      (IDEAL_TEXT_HEIGHT / textHeight) ** 2;
+    const parts = await detectBoxes(
+      detector,
+      image,
+      area,
+      Math.min(MAX_PIXEL_COUNT, pixelCount),
+      HORIZONTAL_STRETCH,
+    );
+    const others = result.filter(box => box !== stack);
+    const lines = parts.filter(
+      part =>
+        part.width > part.height &&
+        !others.some(box => containsCenter(box, part)),
+    );
+      console.log(
+        globalThis.ID,
+        (stack.width / textHeight).toFixed(1),
+        (stack.height / textHeight).toFixed(1),
+        parts.length,
+        lines.length,
+      );
+    if (lines.length > 1) {
+      result = [...others, ...lines];
+    }
+  }
+  return result;
+}
