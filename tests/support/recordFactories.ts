@@ -17,6 +17,7 @@ import {
 } from '../../src/domain/records/collections';
 import type { Expense } from '../../src/domain/records/expense';
 import type { Person } from '../../src/domain/records/person';
+import { type Profile, PROFILE_ID } from '../../src/domain/records/profile';
 import type { Repayment } from '../../src/domain/records/repayment';
 import { computeShares } from '../../src/domain/split';
 
@@ -166,4 +167,21 @@ export function buildDraftItem(
 
 export function buildDraft(fields: Partial<BillDraft> = {}): BillDraft {
   return { ...createEmptyDraft(DATE, 'THB'), ...fields };
+}
+
+export function buildProfileEntry(fields: Partial<Profile> = {}): RecordEntry {
+  return {
+    collection: 'profiles',
+    record: {
+      ...buildMetadata(),
+      id: PROFILE_ID,
+      createdAt: 1,
+      displayName: 'Mali',
+      defaultCurrency: 'THB',
+      language: 'en',
+      budgetAlerts: true,
+      monthlySummary: true,
+      ...fields,
+    },
+  };
 }

@@ -33,3 +33,33 @@ export const selectCategoryResolver = createSelector(
 export function selectCategory(state: RootState, categoryId: string): Category {
   return selectCategoryResolver(state)(categoryId);
 }
+
+/** Tombstones count too, so that a new category sorts last. */
+export function selectNextCategoryColorIndex(state: RootState): number {
+  return Math.max(
+    BUILT_IN_CATEGORIES.length,
+    ...Array.from(
+      state.records.categories.values(),
+      ({ colorIndex }) => colorIndex + 1,
+    ),
+  );
+}
+
+/** The number of expenses and of budgets in a category, over all months and currencies. */
+export const selectCategoryUsage = createSelector(
+  (state: RootState) => state.records.expenses,
+  (state: RootState) => state.records.budgets,
+  (_: RootState, categoryId: string) => categoryId,
+  (
+    expenses,
+    budgets,
+    categoryId,
+  ): { expenseCount: number; budgetCount: number } => ({
+    expenseCount: listActiveRecords(expenses).filter(
+      expense => expense.categoryId === categoryId,
+    ).length,
+    budgetCount: listActiveRecords(budgets).filter(
+      budget => budget.categoryId === categoryId,
+    ).length,
+  }),
+);

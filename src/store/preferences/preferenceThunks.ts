@@ -37,3 +37,13 @@ export function saveSelectedCurrency(
     );
   };
 }
+
+/** Also returns Home, Spending and Budgets to the default currency. */
+export function saveDefaultCurrency(
+  defaultCurrency: string,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(savePreferences({ defaultCurrency }));
+    await dispatch(saveSelectedCurrency(null));
+  };
+}

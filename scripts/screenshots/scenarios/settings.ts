@@ -1,0 +1,73 @@
+import type { Scenario } from '../scenario';
+import { createAccountSetup, DISPLAY_NAMES } from '../settingsSetups';
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'signed-out',
+    async run({ t, press, changeSettings, waitForText, capture }) {
+      await press(t('tabs.Settings'));
+      await capture('signed-out');
+      await press(t('settings:account.unnamed'));
+      await capture('profile-signed-out');
+      await press(t('actions.back'));
+      await changeSettings({
+        faults: { 'database.pullRecords': { delayMs: 600_000 } },
+      });
+      await press(t('settings:account.signIn'));
+      await press(t('signIn:providers.google'));
+      await waitForText(t('settings:backup.restoring'));
+      await capture('restoring');
+    },
+  },
+  {
+    name: 'free',
+    setup: createAccountSetup(),
+    async run({ t, press, waitForText, capture, language }) {
+      await press(t('tabs.Settings'));
+      await waitForText(t('settings:backup.justNow'));
+      await capture('free');
+      await press(DISPLAY_NAMES[language]);
+      await capture('profile');
+      await press(t('settings:profile.displayName'));
+      await capture('display-name');
+      await press(t('actions.save'));
+      await press(t('settings:language'));
+      await capture('language');
+    },
+  },
+  {
+    name: 'failures',
+    setup: createAccountSetup({
+      isPremium: true,
+      settings: {
+        faults: {
+          'database.pushRecords': { code: 'unavailable' },
+          'sharing.shareFile': { code: 'unknown' },
+        },
+      },
+    }),
+    async run({ t, press, waitForText, changeSettings, capture }) {
+      await press(t('tabs.Settings'));
+      await waitForText(t('settings:backup.error'));
+      await capture('backup-failed');
+      await changeSettings({ isOnline: false });
+      await capture('offline');
+      await press(t('settings:export.title'));
+      await capture('export-failed');
+      await press(t('actions.notNow'));
+      await press(t('settings:signOut.label'));
+      await capture('sign-out');
+    },
+  },
+  {
+    name: 'premium',
+    setup: { isPremium: true },
+    async run({ t, press, page, capture }) {
+      await press(t('tabs.Settings'));
+      await page.evaluate('standIns.services.auth.signOut()');
+      await capture('session-expired');
+      await press(t('settings:export.title'));
+      await capture('export-empty');
+    },
+  },
+];

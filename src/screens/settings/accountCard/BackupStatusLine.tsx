@@ -1,0 +1,56 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/layout/Row';
+import { Text } from '../../../components/Text';
+import type { BackupStatus } from '../../../store/sync/syncSelectors';
+import { useBackupTimeLabel } from './useBackupTimeLabel';
+
+const APPEARANCE_BY_STATE = {
+  signedOut: { icon: Smartphone, color: 'onSurfaceVariant' },
+  sessionExpired: { icon: CloudOff, color: 'warning' },
+  deletionPending: { icon: CloudOff, color: 'warning' },
+  offline: { icon: CloudOff, color: 'onSurfaceVariant' },
+  restoring: { icon: CloudDownload, color: 'primary' },
+  syncing: { icon: CloudUpload, color: 'primary' },
+  error: { icon: CloudAlert, color: 'negative' },
+  synced: { icon: CloudCheck, color: 'onSurfaceVariant' },
+} as const;
+
+export function BackupStatusLine({
+  status,
+}: {
+  status: BackupStatus;
+}): ReactNode {
+  const { state, pendingCount, lastSyncedAt } = status;
+  const { t } = useTranslation('settings');
+  const timeLabel = useBackupTimeLabel(lastSyncedAt);
+  const { icon, color } = APPEARANCE_BY_STATE[state];
+  return (
+    <Row align="flex-start" style={styles.line}>
+      <Icon icon={icon} size={17} color={color} />
+      <View style={styles.labels}>
+        <Text variant="caption" color={color}>
+          {state === 'synced' ? timeLabel : t(`backup.${state}`)}
+        </Text>
+        {state !== 'signedOut' && pendingCount > 0 && (
+          <Text variant="caption" color="onSurfaceVariant">
+            {t('backup.pending', { count: pendingCount })}
+          </Text>
+        )}
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { columnGap: 6 },
+  labels: { flex: 1 },
+});

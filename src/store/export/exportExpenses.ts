@@ -1,0 +1,43 @@
+import { getCategoryName } from '../../domain/categories';
+import { type CsvRow, formatExpenseCsv } from '../../domain/expenseCsv';
+import { formatPlainAmount } from '../../domain/money';
+import { compareByRecency } from '../../domain/recency';
+import { selectBill } from '../bills/billSelectors';
+import { selectCategoryResolver } from '../categories/categorySelectors';
+import { selectToday } from '../device/deviceSlice';
+import { selectLanguage } from '../preferences/preferenceSelectors';
+import { listActiveRecords } from '../records/recordTables';
+import type { RootState } from '../rootReducer';
+import type { AppThunk } from '../thunk';
+
+/** Offers every expense as a CSV file in the share sheet. Resolves to false if there is none. */
+export function exportExpenses(header: CsvRow): AppThunk<Promise<boolean>> {
+  return async (_, getState, { sharing }) => {
+    const rows = listCsvRows(getState());
+    if (rows.length === 0) {
+      return false;
+    }
+    await sharing.shareFile({
+      name: `salueng-expenses-${selectToday(getState())}.csv`,
+      mimeType: 'text/csv',
+      content: formatExpenseCsv(header, rows),
+    });
+    return true;
+  };
+}
+
+function listCsvRows(state: RootState): CsvRow[] {
+  const language = selectLanguage(state);
+  const resolveCategory = selectCategoryResolver(state);
+  return listActiveRecords(state.records.expenses)
+    .sort(compareByRecency)
+    .map(({ date, billId, categoryId, amount, currency, note }) => ({
+      date,
+      merchant:
+        billId === null ? '' : (selectBill(state, billId)?.merchant ?? ''),
+      category: getCategoryName(resolveCategory(categoryId), language),
+      amount: formatPlainAmount(amount, currency),
+      currency,
+      note,
+    }));
+}
