@@ -11,6 +11,7 @@ import {
   useRef,
   useState,
 } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   FOOTER_OVERLAP,
   useListPadding,
@@ -19,7 +20,7 @@ import type { BillDraft, DraftItem } from '../../../domain/draft/billDraft';
 import { ItemCard } from './ItemCard';
 
 /** Where a revealed item rests, as a fraction of the list's height, so that the next one shows too. */
-const REVEAL_POSITION = 0.3;
+const REVEAL_POSITION = 0.4;
 
 interface ItemListProps {
   draft: BillDraft;
@@ -39,14 +40,17 @@ export function ItemList({
 }: ItemListProps): ReactNode {
   const listRef = useRef<FlashListRef<DraftItem>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
+  // Shrinks when the people panel grows, which can cover the selected item.
+  const [visibleHeight, setVisibleHeight] = useState(0);
   const padding = useListPadding('footer');
   const personCount = personIds.length;
 
   useEffect(() => {
-    if (isLoaded && listRef.current && selectedIndex !== null) {
-      revealItem(listRef.current, selectedIndex);
+    const isLaidOut = isLoaded && visibleHeight > 0;
+    if (isLaidOut && listRef.current && selectedIndex !== null) {
+      revealItem(listRef.current, selectedIndex, visibleHeight);
     }
-  }, [isLoaded, selectedIndex]);
+  }, [isLoaded, selectedIndex, visibleHeight]);
 
   const renderItem = useCallback<ListRenderItem<DraftItem>>(
     ({ item, index }) => (
@@ -63,15 +67,22 @@ export function ItemList({
     [currency, onOpenPortions, onSelect, personCount, selectedIndex],
   );
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={getItemKey}
-      contentContainerStyle={padding}
-      ListHeaderComponent={header}
-      onLoad={() => setIsLoaded(true)}
-    />
+    <View
+      style={styles.frame}
+      onLayout={({ nativeEvent }) =>
+        setVisibleHeight(nativeEvent.layout.height - FOOTER_OVERLAP)
+      }
+    >
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        contentContainerStyle={padding}
+        ListHeaderComponent={header}
+        onLoad={() => setIsLoaded(true)}
+      />
+    </View>
   );
 }
 
@@ -80,14 +91,17 @@ function getItemKey(item: DraftItem): string {
 }
 
 /** Scrolls only if part of the item is out of view, so that a tap does not move the list. */
-function revealItem(list: FlashListRef<DraftItem>, index: number): void {
+function revealItem(
+  list: FlashListRef<DraftItem>,
+  index: number,
+  visibleHeight: number,
+): void {
   const layout = list.getLayout(index);
   if (layout === undefined) {
     return;
   }
   const top =
     list.getFirstItemOffset() + layout.y - list.getAbsoluteLastScrollOffset();
-  const visibleHeight = list.getWindowSize().height - FOOTER_OVERLAP;
   if (top < 0 || top + layout.height > visibleHeight) {
     list.scrollToIndex({
       index,
@@ -96,3 +110,5 @@ function revealItem(list: FlashListRef<DraftItem>, index: number): void {
     });
   }
 }
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

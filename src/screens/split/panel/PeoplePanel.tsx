@@ -15,6 +15,7 @@ import type { Share } from '../../../domain/records/bill';
 import { SPACING } from '../../../theme/metrics';
 import { useItemNameFormatter } from '../../shared/useItemNameFormatter';
 import type { SplitActions } from '../useSplitActions';
+import { useSplitLayout } from '../useSplitLayout';
 import { NextItemButton } from './NextItemButton';
 import { PeopleGrid } from './PeopleGrid';
 
@@ -37,6 +38,7 @@ export function PeoplePanel({
   onEditPeople,
 }: PeoplePanelProps): ReactNode {
   const { t } = useTranslation('split');
+  const { isNarrow } = useSplitLayout();
   const formatItemName = useItemNameFormatter();
   const item = draft.items[selectedIndex];
   const title = t('panel.title', { name: formatItemName(item, selectedIndex) });
@@ -60,8 +62,8 @@ export function PeoplePanel({
       <Row>
         <Text
           role="heading"
-          variant="heading"
-          numberOfLines={1}
+          variant={isNarrow ? 'label' : 'heading'}
+          numberOfLines={isNarrow ? 2 : 1}
           maxFontSizeMultiplier={1.3}
           style={styles.title}
         >
