@@ -42,7 +42,6 @@ export function SystemOverlay({ settings, outputs }: StandIns): ReactElement {
   const state = useSyncExternalStore(outputs.subscribe, outputs.get);
   const [notification, dismissNotification] = useLatestItem(
     state.displayedNotifications,
-    BANNER_DURATION_MS,
   );
   const [link, dismissLink] = useLatestItem(
     state.openedLinks,
@@ -54,16 +53,20 @@ export function SystemOverlay({ settings, outputs }: StandIns): ReactElement {
   return (
     <>
       {notification && (
-        <button
-          className="banner"
-          onClick={() => {
-            settings.set({ pressedNotification: notification.target });
-            dismissNotification();
-          }}
-        >
-          <strong>{notification.title}</strong>
-          {notification.body}
-        </button>
+        // As on a phone, a notification from the open app only marks the status bar.
+        <details className="notification-list">
+          <summary aria-label="Notification list" />
+          <button
+            className="banner"
+            onClick={() => {
+              settings.set({ pressedNotification: notification.target });
+              dismissNotification();
+            }}
+          >
+            <strong>{notification.title}</strong>
+            {notification.body}
+          </button>
+        </details>
       )}
       {link && (
         <button className="banner" onClick={dismissLink}>

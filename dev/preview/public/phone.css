@@ -112,6 +112,18 @@ textarea {
   width: calc(100% - 16px);
   cursor: pointer;
 }
+.notification-list summary {
+  position: fixed;
+  top: calc(var(--inset-top) / 2 - 5px);
+  left: calc(var(--inset-top) * 0.65 + 38px);
+  z-index: 10001;
+  display: block;
+  width: 10px;
+  height: 10px;
+  border-radius: 50%;
+  background: #e9ae4b;
+  cursor: pointer;
+}
 .share-sheet {
   inset: auto 8px calc(var(--inset-bottom) + 8px);
 }

@@ -5,6 +5,8 @@ import {
 } from '../../../tests/support/recordFactories';
 import type { Scenario } from '../scenario';
 
+const SCROLL_DURATION_MS = 1200;
+
 function getFirstDate(today: string, monthOffset: number): string {
   return `${shiftMonth(getMonth(today), monthOffset)}-01`;
 }
@@ -13,12 +15,13 @@ export const scenarios: Scenario[] = [
   {
     name: 'demo',
     setup: { records: 'demo' },
-    async run({ t, press, scrollBy, capture, language }) {
+    async run({ t, press, scrollBy, capture, language, page }) {
       await press(t('tabs.Spending'));
       await capture('overview');
       await scrollBy(560);
       await capture('budgets-and-list');
       await press(language === 'th' ? 'เดินทาง ' : 'Transport,');
+      await page.waitForTimeout(SCROLL_DURATION_MS);
       await capture('filtered');
     },
   },
@@ -34,7 +37,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'first-expense',
     setup: { settings: { notificationPermission: 'requestable' } },
-    async run({ t, press, fill, scrollBy, capture, language }) {
+    async run({ t, press, fill, scrollBy, capture, language, page }) {
       const note = language === 'th' ? 'ก๋วยเตี๋ยวต้มยำน้ำข้น' : 'Boat noodles';
       await press(t('tabs.Spending'));
       await capture('empty');
@@ -44,6 +47,7 @@ export const scenarios: Scenario[] = [
       await fill(t('fields.amount'), '85');
       await fill(t('fields.note'), note);
       await press(t('actions.save'));
+      await page.waitForTimeout(SCROLL_DURATION_MS);
       await capture('saved');
       await scrollBy(-2000);
       await capture('one-month');

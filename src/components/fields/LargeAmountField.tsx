@@ -5,15 +5,18 @@ import { MONO_CHARACTER_WIDTH, TYPE_SCALE } from '../../theme/typography';
 import { Text } from '../Text';
 import { AmountField, type AmountFieldProps } from './AmountField';
 
-/** The width of a sheet's margins, the box's padding and a trailing currency chip. */
-const RESERVED_WIDTH = 150;
+/** The width of a sheet's margins and the box's padding. */
+const INSET_WIDTH = 74;
+const CURRENCY_CHIP_WIDTH = 76;
 
 /** A form's main amount, with its currency symbol. Long text steps down in size to fit. */
 export function LargeAmountField(fieldProps: AmountFieldProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const { symbol } = getAmountParts(0, fieldProps.currency);
   const widthInEms = (symbol + fieldProps.value).length * MONO_CHARACTER_WIDTH;
-  const maxFontSize = (width - RESERVED_WIDTH) / widthInEms / fontScale;
+  const reservedWidth =
+    INSET_WIDTH + (fieldProps.trailing ? CURRENCY_CHIP_WIDTH : 0);
+  const maxFontSize = (width - reservedWidth) / widthInEms / fontScale;
   const variant =
     (['amountLarge', 'amountMedium'] as const).find(
       name => TYPE_SCALE[name].fontSize <= maxFontSize,

@@ -27,7 +27,7 @@ export function CopyResultBanner({
     blockedCount > 0 && t('copy.blocked', { count: blockedCount }),
   ]
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
   useAnnouncement(message);
   return blockedCount > 0 ? (
     <Banner tone="warning" message={message} onPress={onUpgrade} />

@@ -79,6 +79,8 @@ export function SpendingScreen(
         }
       />
       <ExpenseList
+        // A linked month starts at the top.
+        key={view.linkCount}
         month={month}
         currency={currency}
         categoryId={categoryId}

@@ -18,6 +18,8 @@ interface SpendingView {
   /** The category that filters the list. It is null once the month has no expense in it. */
   filterCategory: Category | null;
   highlightedExpenseId: string | null;
+  /** Increases each time a link or a notification opens a month. */
+  linkCount: number;
   /** Also clears the filter. */
   changeMonth(month: string): void;
   changeFilter(categoryId: string | null): void;
@@ -38,6 +40,7 @@ export function useSpendingView({
   const [highlightedExpenseId, setHighlightedExpenseId] = useState<
     string | null
   >(null);
+  const [linkCount, setLinkCount] = useState(0);
   const month = chosenMonth ?? currentMonth;
   const filterCategory = useAppSelector(
     state =>
@@ -45,6 +48,9 @@ export function useSpendingView({
         ({ category }) => category.id === filterCategoryId,
       )?.category ?? null,
   );
+  if (filterCategoryId !== null && filterCategory === null) {
+    setFilterCategoryId(null);
+  }
 
   function changeMonth(nextMonth: string): void {
     setChosenMonth(nextMonth === currentMonth ? null : nextMonth);
@@ -54,6 +60,7 @@ export function useSpendingView({
   const applyParams = useEffectEvent(() => {
     changeMonth(params?.month ?? month);
     changeCurrency(params?.currency ?? currency);
+    setLinkCount(count => count + 1);
     navigation.setParams({ month: undefined, currency: undefined });
   });
   useEffect(() => {
@@ -78,6 +85,7 @@ export function useSpendingView({
     currency,
     filterCategory,
     highlightedExpenseId,
+    linkCount,
     changeMonth,
     changeFilter: setFilterCategoryId,
     revealExpense(expense) {

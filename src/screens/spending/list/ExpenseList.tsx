@@ -21,8 +21,9 @@ import { useSyncRefreshControl } from '../../shared/useSyncRefreshControl';
 import { DayHeading } from './DayHeading';
 import { ExpenseRow } from './ExpenseRow';
 
-/** The end of `header`, with the filter's name, that stays visible after filtering. */
-const VISIBLE_HEADER_HEIGHT = 52;
+/** Keeps the end of `header`, which names the filter, visible. */
+const FILTERED_LIST_INSET = 52;
+const HIGHLIGHTED_ROW_INSET = 200;
 
 interface ExpenseListProps {
   month: string;
@@ -60,21 +61,13 @@ export function ExpenseList({
 
   useEffect(() => {
     if (categoryId !== null) {
-      listRef.current?.scrollToIndex({
-        index: 0,
-        viewOffset: -VISIBLE_HEADER_HEIGHT,
-        animated: true,
-      });
+      scrollToRow(listRef.current, 0, FILTERED_LIST_INSET);
     }
   }, [categoryId]);
 
   useEffect(() => {
     if (highlightedIndex !== -1) {
-      listRef.current?.scrollToIndex({
-        index: highlightedIndex,
-        viewPosition: 0.4,
-        animated: true,
-      });
+      scrollToRow(listRef.current, highlightedIndex, HIGHLIGHTED_ROW_INSET);
     }
   }, [highlightedIndex]);
 
@@ -118,4 +111,19 @@ export function ExpenseList({
       contentContainerStyle={padding}
     />
   );
+}
+
+/**
+ * Scrolls the row at `index` to `inset` points below the top. `scrollToIndex`
+ * ignores the bottom padding, and so leaves the last rows under the tab bar.
+ */
+function scrollToRow(
+  list: FlashListRef<ExpenseListRow> | null,
+  index: number,
+  inset: number,
+): void {
+  list?.scrollToOffset({
+    offset: list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0) - inset,
+    animated: true,
+  });
 }
