@@ -30,7 +30,7 @@ export function ShareLineList({
       case 'item':
         return [formatItemName(t, bill, line.itemIndex), formatPortion(line)]
           .filter(Boolean)
-          .join(' ·\u00a0');
+          .join('\u00a0·\u00a0');
       case 'equal':
         return `${t('lines.equal')} · 1/${bill.personIds.length}`;
       case 'charges':

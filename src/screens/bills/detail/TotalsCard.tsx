@@ -26,7 +26,7 @@ export function TotalsCard({ bill }: { bill: Bill }): ReactNode {
         <Text color="onSurfaceVariant" style={styles.label}>
           {rate === null
             ? label
-            : `${label} ·\u00a0${(rate * 100) / FULL_RATE}%`}
+            : `${label}\u00a0·\u00a0${(rate * 100) / FULL_RATE}%`}
         </Text>
         <Amount
           amount={amount}

@@ -1,10 +1,13 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Amount } from '../../../components/Amount';
 import { CategoryIcon } from '../../../components/CategoryIcon';
 import { IconTile } from '../../../components/IconTile';
+import { Row } from '../../../components/layout/Row';
 import { ListRow } from '../../../components/lists/ListRow';
+import { Text } from '../../../components/Text';
 import {
   getHistoryAmount,
   type HistoryRecord,
@@ -41,11 +44,33 @@ export const HistoryRow = memo(function HistoryRowContent({
       : t(`history.${key}`, { name });
   }
 
+  /** A `detail` that does not fit beside the date moves to the next line whole. */
+  function renderSubtitle(detail: string): ReactNode {
+    return (
+      <Row gap="xs" canWrap>
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+        >{`${dateLabel} ·`}</Text>
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={2}
+          style={styles.detail}
+        >
+          {detail}
+        </Text>
+      </Row>
+    );
+  }
+
   if (isRepayment(record)) {
     return (
       <ListRow
+        // Focus returns here from the sheet, and must not follow a recycled row down the list.
+        key={record.id}
         title={formatPayment(record.direction)}
-        subtitle={record.note ? `${dateLabel} · ${record.note}` : dateLabel}
+        subtitle={record.note ? renderSubtitle(record.note) : dateLabel}
         leading={<IconTile icon={HandCoins} />}
         trailing={<Amount {...amountProps} />}
         onPress={() => onPress(record)}
@@ -57,7 +82,7 @@ export const HistoryRow = memo(function HistoryRowContent({
   return (
     <ListRow
       title={record.merchant || t('common:untitledBill')}
-      subtitle={`${dateLabel} · ${payer}`}
+      subtitle={renderSubtitle(payer)}
       leading={<CategoryIcon category={resolveCategory(record.categoryId)} />}
       trailing={
         <Amount {...amountProps} color={amount > 0 ? 'positive' : 'negative'} />
@@ -66,3 +91,5 @@ export const HistoryRow = memo(function HistoryRowContent({
     />
   );
 });
+
+const styles = StyleSheet.create({ detail: { flexShrink: 1 } });
