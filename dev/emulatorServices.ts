@@ -5,9 +5,11 @@ import {
   type Persistence,
 } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
-import { connectFunctionsEmulator } from 'firebase/functions';
 import firebaseDevConfig from '../firebase.dev.json';
-import { createFirebaseClients } from '../src/services/firebase/clients';
+import {
+  createFirebaseClients,
+  FUNCTIONS_REGION,
+} from '../src/services/firebase/clients';
 import { createFirebaseServices } from '../src/services/firebase/createFirebaseServices';
 import type { FirebaseServices } from '../src/services/Services';
 
@@ -24,17 +26,17 @@ export function createEmulatorServices({
   host = '127.0.0.1',
   persistence = inMemoryPersistence,
 }: EmulatorOptions = {}): FirebaseServices {
+  const { auth, firestore, functions } = firebaseDevConfig.emulators;
   const clients = createFirebaseClients({
     options: { projectId: EMULATOR_PROJECT_ID, apiKey: 'emulator' },
     persistence,
     // The session's storage key includes this name, so it must repeat after a reload.
     appName: `emulator-${getApps().length}`,
+    functionsUrl: `http://${host}:${functions.port}/${EMULATOR_PROJECT_ID}/${FUNCTIONS_REGION}`,
   });
-  const { auth, firestore, functions } = firebaseDevConfig.emulators;
   connectAuthEmulator(clients.auth, `http://${host}:${auth.port}`, {
     disableWarnings: true,
   });
   connectFirestoreEmulator(clients.firestore, host, firestore.port);
-  connectFunctionsEmulator(clients.functions, host, functions.port);
   return createFirebaseServices(clients);
 }

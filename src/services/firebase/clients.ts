@@ -7,7 +7,7 @@ import {
 } from 'firebase/firestore/lite';
 import { type Functions, getFunctions } from 'firebase/functions';
 
-const FUNCTIONS_REGION = 'asia-southeast1';
+export const FUNCTIONS_REGION = 'asia-southeast1';
 
 export interface FirebaseClients {
   auth: Auth;
@@ -21,6 +21,8 @@ interface FirebaseClientSettings {
   persistence: Persistence;
   /** Must be unique when one process holds several sets of clients. */
   appName?: string;
+  /** The URL to which a callable's name is appended. */
+  functionsUrl?: string;
 }
 
 /**
@@ -31,6 +33,7 @@ export function createFirebaseClients({
   options,
   persistence,
   appName,
+  functionsUrl = `https://${FUNCTIONS_REGION}-${options.projectId}.cloudfunctions.net`,
 }: FirebaseClientSettings): FirebaseClients {
   // The SDK would log the body of a failed request, which holds the user's
   // records. The caller still receives the error.
@@ -39,6 +42,8 @@ export function createFirebaseClients({
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
-    functions: getFunctions(app, FUNCTIONS_REGION),
+    // The SDK treats this argument as a region only if `new URL` throws for it,
+    // and React Native's `URL` accepts any text.
+    functions: getFunctions(app, functionsUrl),
   };
 }
