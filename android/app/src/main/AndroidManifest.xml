@@ -30,11 +30,12 @@
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         tools:replace="android:supportsRtl">
 
+        <!-- With singleTask, leaving for a banking app can cancel an open Google Play purchase. -->
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
-            android:launchMode="singleTask"
+            android:launchMode="singleTop"
             android:screenOrientation="portrait"
             android:theme="@style/BootTheme"
             android:windowSoftInputMode="adjustResize">
