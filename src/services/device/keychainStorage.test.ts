@@ -1,3 +1,4 @@
+import { getGenericPassword } from 'react-native-keychain';
 import { keychainStorage } from './keychainStorage';
 
 jest.mock('react-native-keychain', () => {
@@ -5,7 +6,9 @@ jest.mock('react-native-keychain', () => {
   return {
     ACCESSIBLE: {},
     STORAGE_TYPE: {},
-    getGenericPassword: async ({ service }) => items.get(service) ?? false,
+    getGenericPassword: jest.fn(
+      async ({ service }) => items.get(service) ?? false,
+    ),
     setGenericPassword: async (username, password, { service }) =>
       items.set(service, { username, password }),
     resetGenericPassword: async ({ service }) => items.delete(service),
@@ -22,6 +25,14 @@ test('keeps one value for each key', async () => {
 test('returns null for a removed key', async () => {
   await keychainStorage.setItem('user', 'session');
   await keychainStorage.removeItem('user');
+
+  expect(await keychainStorage.getItem('user')).toBeNull();
+});
+
+test('returns null for an item that cannot be decrypted', async () => {
+  await keychainStorage.setItem('user', 'session');
+  getGenericPassword.mockRejectedValueOnce(new Error('Decryption failed'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 
   expect(await keychainStorage.getItem('user')).toBeNull();
 });

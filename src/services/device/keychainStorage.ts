@@ -10,8 +10,14 @@ import {
 /** Persists the Auth session, one keychain item a key. Reading it never prompts the user. */
 export const keychainStorage: ReactNativeAsyncStorage = {
   async getItem(key) {
-    const credentials = await getGenericPassword({ service: key });
-    return credentials ? credentials.password : null;
+    try {
+      const credentials = await getGenericPassword({ service: key });
+      return credentials ? credentials.password : null;
+    } catch (error) {
+      // After a rejection Auth never reports its state. Without a session, the app offers a sign-in.
+      console.warn('The keychain item is unreadable', error);
+      return null;
+    }
   },
 
   async setItem(key, value) {
