@@ -7,6 +7,7 @@ import { readAccount } from '../../src/store/persistence/readAccount';
 import { selectPreferences } from '../../src/store/preferences/preferenceSelectors';
 import { savePreferences } from '../../src/store/preferences/preferenceThunks';
 import { selectIsPremium } from '../../src/store/premium/premiumSelectors';
+import { signIn } from '../../src/store/session/sessionThunks';
 import { syncNow } from '../../src/store/sync/syncThunks';
 import {
   buildBillEntries,
@@ -27,11 +28,12 @@ import {
   syncPhones,
 } from './support/phone';
 
-function buildFriendAndBudget(limit, updatedAt) {
-  return [
-    { collection: 'people', record: buildPerson({ name: 'A', updatedAt }) },
-    { collection: 'budgets', record: buildBudget({ limit, updatedAt }) },
-  ];
+function buildBudgetSetup(fields) {
+  return { records: [{ collection: 'budgets', record: buildBudget(fields) }] };
+}
+
+function buildFriendSetup(name) {
+  return { records: [{ collection: 'people', record: buildPerson({ name }) }] };
 }
 
 test('the first sign-in uploads the signed-out records under the uid', async () => {
@@ -80,26 +82,58 @@ test("a new phone's preferences do not overwrite the account's older profile", a
   expect(await readCloudRecords(second, 'profiles')).toMatchObject([expected]);
 });
 
-test("the account's budget wins over a newer signed-out one, and a friend of the same name is offered for merging", async () => {
+test.each([
+  ['ahead', TEST_NOW + 60_000],
+  ['behind', TEST_NOW - 60_000],
+])(
+  'a preference edit before the first pull changes only that preference, with the clock %s',
+  async (_skew, now) => {
+    const first = await startPhone();
+    await first.store.dispatch(
+      savePreferences({ displayName: 'Nok', defaultCurrency: 'JPY' }),
+    );
+    await syncPhones(first);
+    const second = await startSignedOutPhone({
+      login: first.settings.get().login,
+      now,
+      faults: { 'database.pullRecords': { code: 'unavailable' } },
+    });
+    await second.store.dispatch(signIn('google'));
+
+    await second.store.dispatch(savePreferences({ language: 'th' }));
+    second.settings.set({ isOnline: false, faults: {} });
+    await syncPhones(await second.restart());
+
+    expect(await readCloudRecords(first, 'profiles')).toMatchObject([
+      { displayName: 'Nok', defaultCurrency: 'JPY', language: 'th' },
+    ]);
+  },
+);
+
+test("the account's budget wins over a newer signed-out one", async () => {
   const first = await startPhone(
     {},
-    { records: buildFriendAndBudget(100000, 1) },
+    buildBudgetSetup({ limit: 100000, updatedAt: 1 }),
   );
 
   const second = await startSecondPhone(
     first,
     {},
-    { records: buildFriendAndBudget(500000, TEST_NOW) },
+    buildBudgetSetup({ limit: 500000, updatedAt: TEST_NOW }),
   );
 
-  const state = second.store.getState();
-  expect([...state.records.budgets.values()]).toMatchObject([
-    { limit: 100000 },
-  ]);
-  expect(await readCloudRecords(second, 'budgets')).toMatchObject([
-    { limit: 100000 },
-  ]);
-  expect(selectDuplicateFriends(state)).toMatchObject([
+  const expected = [{ limit: 100000 }];
+  const { budgets } = second.store.getState().records;
+  expect([...budgets.values()]).toMatchObject(expected);
+  expect(await readCloudRecords(second, 'budgets')).toMatchObject(expected);
+});
+
+test("a signed-out friend with the name of the account's friend is offered for merging", async () => {
+  const first = await startPhone({}, buildFriendSetup('A'));
+
+  const second = await startSecondPhone(first, {}, buildFriendSetup('A'));
+
+  expect(selectDuplicateFriends(second.store.getState())).toMatchObject([
     { friend: { name: 'A' }, duplicate: { name: 'A' } },
   ]);
 });

@@ -11,9 +11,7 @@ import {
 /** An account has one profile record. Its cloud document is `users/{ownerId}`. */
 export const PROFILE_ID = 'profile';
 
-export const profileSchema = v.object({
-  ...recordEntries,
-  createdAt: timestampSchema,
+export const preferencesSchema = v.object({
   displayName: createTextSchema(0, MAX_NAME_LENGTH),
   defaultCurrency: currencySchema,
   language: v.picklist(LANGUAGES),
@@ -21,13 +19,11 @@ export const profileSchema = v.object({
   monthlySummary: v.boolean(),
 });
 
-export type Profile = v.InferOutput<typeof profileSchema>;
+export const profileSchema = v.object({
+  ...recordEntries,
+  createdAt: timestampSchema,
+  ...preferencesSchema.entries,
+});
 
-export type Preferences = Pick<
-  Profile,
-  | 'displayName'
-  | 'defaultCurrency'
-  | 'language'
-  | 'budgetAlerts'
-  | 'monthlySummary'
->;
+export type Preferences = v.InferOutput<typeof preferencesSchema>;
+export type Profile = v.InferOutput<typeof profileSchema>;

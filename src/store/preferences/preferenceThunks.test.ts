@@ -1,6 +1,9 @@
 import { createTestStore } from '../../../tests/support/createTestStore';
-import { selectSelectedCurrency } from './preferenceSelectors';
-import { saveDefaultCurrency } from './preferenceThunks';
+import {
+  selectPreferences,
+  selectSelectedCurrency,
+} from './preferenceSelectors';
+import { saveDefaultCurrency, savePreferences } from './preferenceThunks';
 
 test('a new default currency replaces the selected currency', async () => {
   const { store } = await createTestStore({
@@ -8,4 +11,18 @@ test('a new default currency replaces the selected currency', async () => {
   });
   await store.dispatch(saveDefaultCurrency('USD'));
   expect(selectSelectedCurrency(store.getState())).toBe('USD');
+});
+
+test('two saves in one tick both apply', async () => {
+  const { store } = await createTestStore();
+
+  await Promise.all([
+    store.dispatch(savePreferences({ budgetAlerts: false })),
+    store.dispatch(savePreferences({ monthlySummary: false })),
+  ]);
+
+  expect(selectPreferences(store.getState())).toMatchObject({
+    budgetAlerts: false,
+    monthlySummary: false,
+  });
 });

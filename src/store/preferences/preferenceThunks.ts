@@ -1,6 +1,7 @@
 import { type Preferences, PROFILE_ID } from '../../domain/records/profile';
+import { selectNow } from '../device/deviceSlice';
 import { commitChanges } from '../persistence/commitChanges';
-import { saveRecords } from '../records/saveRecords';
+import { saveComputedEdits } from '../records/saveRecords';
 import type { AppThunk } from '../thunk';
 import {
   selectPreferences,
@@ -10,16 +11,23 @@ import {
 export function savePreferences(
   changes: Partial<Preferences>,
 ): AppThunk<Promise<void>> {
-  return (dispatch, getState, { clock }) => {
+  return saveComputedEdits(state => {
+    const { hasRestored, preferenceOverrides } = state.accountValues;
     const content = {
       id: PROFILE_ID,
       deleted: false,
-      createdAt: clock.now(),
-      ...selectPreferences(getState()),
+      createdAt: selectNow(state),
+      ...selectPreferences(state),
       ...changes,
     };
-    return dispatch(saveRecords([{ collection: 'profiles', content }]));
-  };
+    return {
+      edits: [{ collection: 'profiles', content }],
+      // Until the restore, the rest of `content` is this phone's and must not replace the account's.
+      values: hasRestored
+        ? {}
+        : { preferenceOverrides: { ...preferenceOverrides, ...changes } },
+    };
+  });
 }
 
 /** Null returns to the default currency. */

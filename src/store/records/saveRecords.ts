@@ -7,6 +7,7 @@ import {
   type RecordEntry,
 } from '../../domain/records/collections';
 import type { RecordContent } from '../../domain/records/fields';
+import type { AccountValues } from '../accountValues/accountValues';
 import { commitChanges } from '../persistence/commitChanges';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../thunk';
@@ -19,6 +20,12 @@ export type RecordEdit = {
   };
 }[Collection];
 
+interface ComputedEdits {
+  edits: RecordEdit[];
+  /** Stored in the same write. */
+  values?: Partial<AccountValues>;
+}
+
 /** Follows each stored edit of the user's. A sync pull never dispatches it. */
 export const recordsEdited = createAction<{
   edits: RecordEdit[];
@@ -30,13 +37,26 @@ export const recordsEdited = createAction<{
  * `updatedAt`. Rejects, and changes nothing, if a record is invalid or the write fails.
  */
 export function saveRecords(edits: RecordEdit[]): AppThunk<Promise<void>> {
+  return saveComputedEdits(() => ({ edits }));
+}
+
+/** Like `saveRecords`, for edits that depend on the state: `computeEdits` runs after every earlier save. */
+export function saveComputedEdits(
+  computeEdits: (state: RootState) => ComputedEdits,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     const { ownerId } = getState().session;
+    let edits: RecordEdit[] = [];
     let previousRecords = getState().records;
     const isCommitted = await dispatch(
       commitChanges(ownerId, state => {
+        const computed = computeEdits(state);
+        edits = computed.edits;
         previousRecords = state.records;
-        return { entries: createEntries(state, edits, clock.now()) };
+        return {
+          entries: createEntries(state, edits, clock.now()),
+          values: computed.values,
+        };
       }),
     );
     if (!isCommitted) {

@@ -6,10 +6,13 @@ import type { RootState } from '../rootReducer';
 
 /** Returns the changes that apply `cloudEntries` to this phone. The latest `updatedAt` wins. */
 export function mergeCloudEntries(
-  { accountValues, records }: RootState,
+  state: RootState,
   cloudEntries: RecordEntry[],
 ): AccountChanges {
-  const entries = cloudEntries.filter(entry => shouldAdopt(records, entry));
+  const { accountValues, records } = state;
+  const entries = cloudEntries
+    .map(entry => applyPreferenceOverrides(state, entry))
+    .filter(entry => shouldAdopt(records, entry));
   // If a losing version lacks the winner's photo, the phone that wrote it deletes the cloud copy.
   const deletedKeys = findPhotoChanges(
     records.bills,
@@ -23,6 +26,30 @@ export function mergeCloudEntries(
     photoQueue[key] = 'upload';
   }
   return { entries, values: { photoQueue } };
+}
+
+/** Turns a pulled profile into an edit that outranks both versions, if there are overrides. */
+function applyPreferenceOverrides(
+  { accountValues: { preferenceOverrides }, records }: RootState,
+  entry: RecordEntry,
+): RecordEntry {
+  const { collection, record } = entry;
+  if (
+    collection !== 'profiles' ||
+    Object.keys(preferenceOverrides).length === 0
+  ) {
+    return entry;
+  }
+  const storedUpdatedAt = records.profiles.get(record.id)?.updatedAt ?? 0;
+  return {
+    collection,
+    record: {
+      ...record,
+      ...preferenceOverrides,
+      updatedAt: Math.max(record.updatedAt, storedUpdatedAt) + 1,
+      syncState: 'local',
+    },
+  };
 }
 
 /** The server accepts one version for each `updatedAt`, so its version wins a tie. */

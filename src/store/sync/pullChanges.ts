@@ -24,9 +24,8 @@ export function pullChanges(scope: SyncScope): AppThunk<Promise<void>> {
     ]);
     await dispatch(pullCollections(scope, OTHER_COLLECTIONS));
     if (isRestore) {
-      await dispatch(
-        commitInScope(scope, () => ({ values: { hasRestored: true } })),
-      );
+      const values = { hasRestored: true, preferenceOverrides: {} };
+      await dispatch(commitInScope(scope, () => ({ values })));
     }
   };
 }

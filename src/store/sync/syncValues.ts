@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { COLLECTIONS } from '../../domain/records/collections';
 import { idSchema, timestampSchema } from '../../domain/records/fields';
+import { preferencesSchema } from '../../domain/records/profile';
 
 /** The account values that relate this phone's copy to the cloud's. */
 export const syncValuesSchema = v.object({
@@ -11,6 +12,8 @@ export const syncValuesSchema = v.object({
   lastSyncedAt: v.nullable(timestampSchema),
   /** The outstanding cloud operation for each photo key. */
   photoQueue: v.record(idSchema, v.picklist(['upload', 'delete'])),
+  /** The preferences that the user changed before `hasRestored`. They apply on top of the pulled profile. */
+  preferenceOverrides: v.partial(preferencesSchema),
   pullCursors: v.record(v.picklist(COLLECTIONS), v.nullable(v.string())),
 });
 
@@ -23,5 +26,6 @@ export const DEFAULT_SYNC_VALUES: SyncValues = {
   knownDeletionTime: null,
   lastSyncedAt: null,
   photoQueue: {},
+  preferenceOverrides: {},
   pullCursors: {},
 };
