@@ -14,7 +14,7 @@ import { selectPreferences } from '../preferences/preferenceSelectors';
 import { savePreferences } from '../preferences/preferenceThunks';
 import { selectBackupStatus } from '../sync/syncSelectors';
 import { selectIsSignedIn } from './sessionSlice';
-import { signIn, signOut } from './sessionThunks';
+import { loadActiveAccount, signIn, signOut } from './sessionThunks';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -31,6 +31,17 @@ function limitWrites(storage, writeCount) {
     });
   }
 }
+
+test('a failed load logs its cause', async () => {
+  const { store, services } = await createTestStore();
+  const error = new Error('The database is locked');
+  jest.spyOn(services.storage, 'getAllKeys').mockRejectedValue(error);
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+
+  await store.dispatch(loadActiveAccount());
+
+  expect(warn).toHaveBeenCalledWith(expect.any(String), error);
+});
 
 test('sign-in moves the records, draft and settings out of the signed-out namespace', async () => {
   const draft = buildDraft({ merchant: 'Som Tam Nua' });

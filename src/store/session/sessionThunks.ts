@@ -23,7 +23,8 @@ export function loadActiveAccount(): AppThunk<Promise<void>> {
           const ownerId = await readActiveOwnerId(storage);
           const account = await readAccount(storage, ownerId);
           dispatch(accountLoaded(await resumeDeferredDraft(storage, account)));
-        } catch {
+        } catch (error) {
+          console.warn('The active account failed to load', error);
           dispatch(accountLoadFailed());
         }
       }),
