@@ -8,10 +8,14 @@ import { draftChanged } from '../editor/editorSlice';
 import { selectRepayments } from '../people/balanceSelectors';
 import { selectFriends } from '../people/peopleSelectors';
 import { commitChanges } from '../persistence/commitChanges';
-import { type RecordEdit, saveRecords } from '../records/saveRecords';
+import { type RecordEdit, saveComputedEdits } from '../records/saveRecords';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../thunk';
-import { replacePersonInBill, replacePersonInSplit } from './replacePerson';
+import {
+  type PersonReplacement,
+  replacePersonInBill,
+  replacePersonInSplit,
+} from './replacePerson';
 
 export interface DuplicateFriends {
   /** The record that a merge retains. */
@@ -32,36 +36,19 @@ export const selectDuplicateFriends = createSelector(
       : [],
 );
 
-/** Gives the duplicate's bills and repayments to the friend and deletes the duplicate, atomically. */
-export function mergeFriends({
-  friend,
-  duplicate,
-}: DuplicateFriends): AppThunk<Promise<void>> {
+/** Gives the duplicate's bills and repayments to the friend and deletes the duplicate. */
+export function mergeFriends(pair: DuplicateFriends): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const replacement = { oldId: duplicate.id, newId: friend.id };
-    const billEdits = selectBills(getState())
-      .filter(bill => bill.personIds.includes(duplicate.id))
-      .flatMap(bill => createBillEdits(replacePersonInBill(bill, replacement)));
-    const repaymentEdits = selectRepayments(getState())
-      .filter(repayment => repayment.personId === duplicate.id)
-      .map((repayment): RecordEdit => ({
-        collection: 'repayments',
-        content: { ...repayment, personId: friend.id },
-      }));
-    const archived = friend.archived && duplicate.archived;
     await dispatch(
-      saveRecords([
-        { collection: 'people', content: { ...friend, archived } },
-        { collection: 'people', content: { ...duplicate, deleted: true } },
-        ...billEdits,
-        ...repaymentEdits,
-      ]),
+      saveComputedEdits(state => ({ edits: createMergeEdits(state, pair) })),
     );
 
     const { newBillDraft, savedBillDraft } = getState().editor;
     for (const draft of [newBillDraft, savedBillDraft]) {
-      if (draft?.personIds.includes(duplicate.id)) {
-        dispatch(draftChanged(replacePersonInSplit(draft, replacement)));
+      if (draft?.personIds.includes(pair.duplicate.id)) {
+        dispatch(
+          draftChanged(replacePersonInSplit(draft, getReplacement(pair))),
+        );
       }
     }
   };
@@ -83,6 +70,39 @@ export function dismissFriendMerge(
       })),
     );
   };
+}
+
+/** The deletion is last, so that a large merge that is interrupted is offered again. */
+function createMergeEdits(
+  state: RootState,
+  pair: DuplicateFriends,
+): RecordEdit[] {
+  const { friend, duplicate } = pair;
+  const billEdits = selectBills(state)
+    .filter(bill => bill.personIds.includes(duplicate.id))
+    .flatMap(bill =>
+      createBillEdits(replacePersonInBill(bill, getReplacement(pair))),
+    );
+  const repaymentEdits = selectRepayments(state)
+    .filter(repayment => repayment.personId === duplicate.id)
+    .map((repayment): RecordEdit => ({
+      collection: 'repayments',
+      content: { ...repayment, personId: friend.id },
+    }));
+  const archived = friend.archived && duplicate.archived;
+  return [
+    ...billEdits,
+    ...repaymentEdits,
+    { collection: 'people', content: { ...friend, archived } },
+    { collection: 'people', content: { ...duplicate, deleted: true } },
+  ];
+}
+
+function getReplacement({
+  friend,
+  duplicate,
+}: DuplicateFriends): PersonReplacement {
+  return { oldId: duplicate.id, newId: friend.id };
 }
 
 /** Every phone retains the same record of a pair, so concurrent merges cannot delete both. */
