@@ -4,13 +4,13 @@ import { parseArgs } from 'node:util';
 import { createReceiptReader } from '../../functions/src/scan/readReceipt';
 import { isCurrencyCode } from '../../src/domain/currency';
 import { isValidDate, toLocalDate } from '../../src/domain/dates';
+import { runMain } from '../dev/runMain';
 import { MODEL_DIRECTORY } from './modelDirectory';
-import { runCommand } from './runCommand';
 
 const USAGE =
   'Usage: npm run -s scan -- [--currency THB] [--date YYYY-MM-DD] <image>…';
 
-runCommand(async () => {
+runMain(async () => {
   const { values, positionals: files } = parseArgs({
     allowPositionals: true,
     options: {
