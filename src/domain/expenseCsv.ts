@@ -1,4 +1,6 @@
 import { unparse } from 'papaparse';
+import { compareByRecency } from './recency';
+import type { Expense } from './records/expense';
 
 const CSV_COLUMNS = [
   'date',
@@ -15,11 +17,39 @@ export type CsvRow = Record<(typeof CSV_COLUMNS)[number], string>;
 const BYTE_ORDER_MARK = '\ufeff';
 /** Papa Parse's default pattern misses a formula that has a line break or leading whitespace. */
 const FORMULA_PATTERN = /^\s*[=+\-@]/;
+const LINE_BREAK = '\r\n';
+
+/** Returns the file's text, newest expense first. Sorting day by day avoids a sort of the whole history. */
+export function formatExpenseCsv(
+  header: CsvRow,
+  expenses: readonly Expense[],
+  createRow: (expense: Expense) => CsvRow,
+): string {
+  const dayBlocks = groupByDate(expenses).map(dayExpenses =>
+    formatRows(dayExpenses.sort(compareByRecency).map(createRow)),
+  );
+  return (
+    BYTE_ORDER_MARK + [formatRows([header]), ...dayBlocks].join(LINE_BREAK)
+  );
+}
 
 /** A cell that a spreadsheet would evaluate gets a leading apostrophe, and stays text. */
-export function formatExpenseCsv(header: CsvRow, rows: CsvRow[]): string {
-  const table = [header, ...rows].map(row =>
-    CSV_COLUMNS.map(column => row[column]),
+function formatRows(rows: CsvRow[]): string {
+  return unparse(
+    rows.map(row => CSV_COLUMNS.map(column => row[column])),
+    { escapeFormulae: FORMULA_PATTERN, newline: LINE_BREAK },
   );
-  return BYTE_ORDER_MARK + unparse(table, { escapeFormulae: FORMULA_PATTERN });
+}
+
+/** Returns one group a date, newest first. */
+function groupByDate(expenses: readonly Expense[]): Expense[][] {
+  const expensesByDate = new Map<string, Expense[]>();
+  for (const expense of expenses) {
+    const group = expensesByDate.get(expense.date) ?? [];
+    group.push(expense);
+    expensesByDate.set(expense.date, group);
+  }
+  return Array.from(expensesByDate.values()).sort((first, second) =>
+    compareByRecency(first[0], second[0]),
+  );
 }

@@ -80,6 +80,16 @@ test('an interrupted deletion can be finished after a restart', async () => {
   expect(await countCloudBills(ownerId)).toBe(0);
 });
 
+test('stopping an interrupted deletion resumes the backup', async () => {
+  const pendingDeletion = { keepLocalData: true, isCloudDataDeleted: false };
+  await renderApp({ isSignedIn: true, values: { pendingDeletion } });
+  await press('Settings');
+  await press('Delete account');
+  await press('Stop deleting');
+
+  expect(await screen.findByText('Backed up just now')).toBeOnTheScreen();
+});
+
 test('a cancelled reauthentication deletes nothing', async () => {
   const { changeSettings, ownerId } = await openSyncedSettings();
   await changeSettings({ signInOutcome: 'cancel' });

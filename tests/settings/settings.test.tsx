@@ -92,6 +92,18 @@ describe('backup', () => {
     await press('Friends');
     await waitFor(() => expect(screen.getAllByText('Ploy')).toHaveLength(1));
   });
+
+  test('an answered merge offer is followed by the next', async () => {
+    await renderApp({
+      isSignedIn: true,
+      records: ['Nat', 'Nat', 'Ploy', 'Ploy'].map((name, colorIndex) =>
+        buildFriendEntry(name, { id: `friend-${colorIndex}`, colorIndex }),
+      ),
+    });
+    await screen.findByText('Two friends named Nat');
+    await press('They’re different people');
+    expect(await screen.findByText('Two friends named Ploy')).toBeOnTheScreen();
+  });
 });
 
 describe('categories', () => {

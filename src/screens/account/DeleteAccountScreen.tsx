@@ -15,6 +15,7 @@ import {
   selectPendingDeletion,
 } from '../../store/account/deleteAccount';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsPremium } from '../../store/premium/premiumSelectors';
 import { useOpenLink } from '../shared/useOpenLink';
 import { CancelDeletionButton } from './deletion/CancelDeletionButton';
 import { DeletionFooter } from './deletion/DeletionFooter';
@@ -31,6 +32,7 @@ export function DeleteAccountScreen({
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
   const openLink = useOpenLink();
+  const isPremium = useAppSelector(selectIsPremium);
   const pendingDeletion = useAppSelector(selectPendingDeletion);
   const isDeleted = useAppSelector(
     state => state.session.ownerId === SIGNED_OUT_OWNER_ID,
@@ -74,15 +76,16 @@ export function DeleteAccountScreen({
       <ScreenScroll>
         <DeletionWarning />
         <CancelDeletionButton onCancelled={navigation.goBack} />
-        <SectionHeader title={t('delete.localData')} />
-        <LocalDataOptions value={choice} onChange={setChoice} />
         <Banner
+          tone={isPremium ? 'warning' : 'primary'}
           message={t('delete.subscription')}
           action={{
             label: t('delete.manage'),
             onPress: () => openLink('subscriptions'),
           }}
         />
+        <SectionHeader title={t('delete.localData')} />
+        <LocalDataOptions value={choice} onChange={setChoice} />
       </ScreenScroll>
     </Screen>
   );

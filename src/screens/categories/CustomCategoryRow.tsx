@@ -4,7 +4,7 @@ import { CategoryIcon } from '../../components/CategoryIcon';
 import { ListRow } from '../../components/lists/ListRow';
 import { type Category, getCategoryName } from '../../domain/categories';
 import { useLanguage } from '../../i18n/useLanguage';
-import { selectCategoryUsage } from '../../store/categories/categorySelectors';
+import { selectExpenseCountsByCategory } from '../../store/categories/categorySelectors';
 import { useAppSelector } from '../../store/hooks';
 
 interface CustomCategoryRowProps {
@@ -18,9 +18,8 @@ export function CustomCategoryRow({
 }: CustomCategoryRowProps): ReactNode {
   const { t } = useTranslation('categories');
   const language = useLanguage();
-  const { expenseCount } = useAppSelector(state =>
-    selectCategoryUsage(state, category.id),
-  );
+  const expenseCount =
+    useAppSelector(selectExpenseCountsByCategory).get(category.id) ?? 0;
   return (
     <ListRow
       leading={<CategoryIcon category={category} size="small" />}

@@ -2,12 +2,19 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { InsetPanel } from '../../components/InsetPanel';
+import { Row } from '../../components/layout/Row';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import type { SheetVisibilityProps } from '../../components/sheets/Sheet';
+import { Text } from '../../components/Text';
 import { type Category, getCategoryName } from '../../domain/categories';
 import { useLanguage } from '../../i18n/useLanguage';
-import { selectCategoryUsage } from '../../store/categories/categorySelectors';
+import {
+  selectBudgetCountsByCategory,
+  selectExpenseCountsByCategory,
+} from '../../store/categories/categorySelectors';
 import { deleteCategory } from '../../store/categories/categoryThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
@@ -24,16 +31,21 @@ export function DeleteCategorySheet({
   const { t } = useTranslation(['categories', 'common']);
   const dispatch = useAppDispatch();
   const name = getCategoryName(category, useLanguage());
-  const { expenseCount, budgetCount } = useAppSelector(state =>
-    selectCategoryUsage(state, category.id),
-  );
+  const expenseCount =
+    useAppSelector(selectExpenseCountsByCategory).get(category.id) ?? 0;
+  const budgetCount =
+    useAppSelector(selectBudgetCountsByCategory).get(category.id) ?? 0;
+  const effects = (
+    [
+      { key: 'expenses', icon: Shapes, count: expenseCount },
+      { key: 'budgets', icon: Wallet, count: budgetCount },
+    ] as const
+  ).filter(({ count }) => count > 0);
   return (
     <ConfirmSheet
       {...sheetProps}
       title={t('delete.title', { name })}
-      message={t(
-        expenseCount + budgetCount > 0 ? 'delete.message' : 'delete.unused',
-      )}
+      message={t(effects.length > 0 ? 'delete.message' : 'delete.unused')}
       confirmLabel={t('common:actions.delete')}
       onConfirm={async () => {
         await dispatch(deleteCategory(category));
@@ -41,19 +53,20 @@ export function DeleteCategorySheet({
         onDeleted();
       }}
     >
-      {expenseCount > 0 && (
-        <Banner
-          icon={Shapes}
-          message={t('delete.expenses', { count: expenseCount })}
-        />
-      )}
-      {budgetCount > 0 && (
-        <Banner
-          icon={Wallet}
-          tone="warning"
-          message={t('delete.budgets', { count: budgetCount })}
-        />
+      {effects.length > 0 && (
+        <InsetPanel>
+          {effects.map(({ key, icon, count }) => (
+            <Row key={key} gap="md">
+              <Icon icon={icon} color="onSurfaceVariant" />
+              <Text variant="note" style={styles.effect}>
+                {t(`delete.${key}`, { count })}
+              </Text>
+            </Row>
+          ))}
+        </InsetPanel>
       )}
     </ConfirmSheet>
   );
 }
+
+const styles = StyleSheet.create({ effect: { flex: 1 } });

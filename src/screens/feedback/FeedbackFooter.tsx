@@ -3,6 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
@@ -31,7 +32,10 @@ export function FeedbackFooter({
         </Text>
         <Button
           label={t('signIn')}
-          onPress={() => navigation.navigate('SignIn', { reason: 'feedback' })}
+          onPress={() => {
+            Keyboard.dismiss();
+            navigation.navigate('SignIn', { reason: 'feedback' });
+          }}
         />
       </>
     );

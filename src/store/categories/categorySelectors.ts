@@ -45,21 +45,23 @@ export function selectNextCategoryColorIndex(state: RootState): number {
   );
 }
 
-/** The number of expenses and of budgets in a category, over all months and currencies. */
-export const selectCategoryUsage = createSelector(
+/** By category id, over all months and currencies. */
+export const selectExpenseCountsByCategory = createSelector(
   (state: RootState) => state.records.expenses,
-  (state: RootState) => state.records.budgets,
-  (_: RootState, categoryId: string) => categoryId,
-  (
-    expenses,
-    budgets,
-    categoryId,
-  ): { expenseCount: number; budgetCount: number } => ({
-    expenseCount: listActiveRecords(expenses).filter(
-      expense => expense.categoryId === categoryId,
-    ).length,
-    budgetCount: listActiveRecords(budgets).filter(
-      budget => budget.categoryId === categoryId,
-    ).length,
-  }),
+  countByCategory,
 );
+
+export const selectBudgetCountsByCategory = createSelector(
+  (state: RootState) => state.records.budgets,
+  countByCategory,
+);
+
+function countByCategory(
+  table: ReadonlyMap<string, { categoryId: string | null; deleted: boolean }>,
+): Map<string | null, number> {
+  const counts = new Map<string | null, number>();
+  for (const { categoryId } of listActiveRecords(table)) {
+    counts.set(categoryId, (counts.get(categoryId) ?? 0) + 1);
+  }
+  return counts;
+}

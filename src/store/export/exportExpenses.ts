@@ -1,7 +1,7 @@
 import { getCategoryName } from '../../domain/categories';
 import { type CsvRow, formatExpenseCsv } from '../../domain/expenseCsv';
 import { formatPlainAmount } from '../../domain/money';
-import { compareByRecency } from '../../domain/recency';
+import type { Expense } from '../../domain/records/expense';
 import { selectBill } from '../bills/billSelectors';
 import { selectCategoryResolver } from '../categories/categorySelectors';
 import { selectToday } from '../device/deviceSlice';
@@ -13,31 +13,30 @@ import type { AppThunk } from '../thunk';
 /** Offers every expense as a CSV file in the share sheet. Resolves to false if there is none. */
 export function exportExpenses(header: CsvRow): AppThunk<Promise<boolean>> {
   return async (_, getState, { sharing }) => {
-    const rows = listCsvRows(getState());
-    if (rows.length === 0) {
+    const state = getState();
+    const expenses = listActiveRecords(state.records.expenses);
+    if (expenses.length === 0) {
       return false;
     }
     await sharing.shareFile({
-      name: `salueng-expenses-${selectToday(getState())}.csv`,
+      name: `salueng-expenses-${selectToday(state)}.csv`,
       mimeType: 'text/csv',
-      content: formatExpenseCsv(header, rows),
+      content: formatExpenseCsv(header, expenses, createRowFormatter(state)),
     });
     return true;
   };
 }
 
-function listCsvRows(state: RootState): CsvRow[] {
+function createRowFormatter(state: RootState): (expense: Expense) => CsvRow {
   const language = selectLanguage(state);
   const resolveCategory = selectCategoryResolver(state);
-  return listActiveRecords(state.records.expenses)
-    .sort(compareByRecency)
-    .map(({ date, billId, categoryId, amount, currency, note }) => ({
-      date,
-      merchant:
-        billId === null ? '' : (selectBill(state, billId)?.merchant ?? ''),
-      category: getCategoryName(resolveCategory(categoryId), language),
-      amount: formatPlainAmount(amount, currency),
-      currency,
-      note,
-    }));
+  return ({ date, billId, categoryId, amount, currency, note }) => ({
+    date,
+    merchant:
+      billId === null ? '' : (selectBill(state, billId)?.merchant ?? ''),
+    category: getCategoryName(resolveCategory(categoryId), language),
+    amount: formatPlainAmount(amount, currency),
+    currency,
+    note,
+  });
 }

@@ -6,7 +6,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/layout/Row';
 import { Text } from '../../../components/Text';
@@ -33,19 +33,25 @@ export function BackupStatusLine({
   const { t } = useTranslation('settings');
   const timeLabel = useBackupTimeLabel(lastSyncedAt);
   const { icon, color } = APPEARANCE_BY_STATE[state];
+  const stateLabel = state === 'synced' ? timeLabel : t(`backup.${state}`);
+  const hasPendingLabel =
+    pendingCount > 0 && state !== 'signedOut' && state !== 'restoring';
   return (
     <Row align="flex-start" style={styles.line}>
       <Icon icon={icon} size={17} color={color} />
-      <View style={styles.labels}>
-        <Text variant="caption" color={color}>
-          {state === 'synced' ? timeLabel : t(`backup.${state}`)}
+      <Row canWrap style={styles.labels}>
+        <Text
+          variant={hasPendingLabel ? 'captionStrong' : 'caption'}
+          color={color}
+        >
+          {stateLabel}
         </Text>
-        {state !== 'signedOut' && pendingCount > 0 && (
+        {hasPendingLabel && (
           <Text variant="caption" color="onSurfaceVariant">
             {t('backup.pending', { count: pendingCount })}
           </Text>
         )}
-      </View>
+      </Row>
     </Row>
   );
 }
