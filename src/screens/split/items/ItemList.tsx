@@ -19,9 +19,6 @@ import {
 import type { BillDraft, DraftItem } from '../../../domain/draft/billDraft';
 import { ItemCard } from './ItemCard';
 
-/** Where a revealed item rests, as a fraction of the list's height, so that the next one shows too. */
-const REVEAL_POSITION = 0.4;
-
 interface ItemListProps {
   draft: BillDraft;
   /** Null while there is nobody to choose between. */
@@ -90,7 +87,7 @@ function getItemKey(item: DraftItem): string {
   return item.id;
 }
 
-/** Scrolls only if part of the item is out of view, so that a tap does not move the list. */
+/** Centres the item only if part of it is out of view, so that a tap does not move the list. */
 function revealItem(
   list: FlashListRef<DraftItem>,
   index: number,
@@ -103,11 +100,9 @@ function revealItem(
   const top =
     list.getFirstItemOffset() + layout.y - list.getAbsoluteLastScrollOffset();
   if (top < 0 || top + layout.height > visibleHeight) {
-    list.scrollToIndex({
-      index,
-      animated: true,
-      viewPosition: REVEAL_POSITION,
-    });
+    // `viewPosition` would use the list's own height, which lags behind a layout change.
+    const viewOffset = -Math.max(0, visibleHeight - layout.height) / 2;
+    list.scrollToIndex({ index, animated: true, viewOffset });
   }
 }
 
