@@ -16,7 +16,7 @@ export async function readActiveOwnerId(
   );
 }
 
-/** Stores the active owner, `changes` to its namespace and the pending `removal` in one atomic write. */
+/** Stores `changes`, the active owner and then `removal`. The order matters if the write needs several transactions. */
 export function writeActiveOwnerId(
   storage: KeyValueStorage,
   ownerId: string,

@@ -12,7 +12,7 @@ export interface AccountChanges {
   draft?: BillDraft | null;
 }
 
-/** Writes all of `changes` to one account's namespace, or none. */
+/** Writes `changes` to one account's namespace, atomically within the limit of `setMany`. */
 export function writeAccount(
   storage: KeyValueStorage,
   ownerId: string,

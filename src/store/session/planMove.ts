@@ -3,6 +3,8 @@ import {
   type RecordEntry,
   SIGNED_OUT_OWNER_ID,
 } from '../../domain/records/collections';
+import { getBillExpenseId } from '../../domain/records/expense';
+import { PROFILE_ID } from '../../domain/records/profile';
 import {
   type AccountValues,
   DEFAULT_ACCOUNT_VALUES,
@@ -50,8 +52,7 @@ function listMovedEntries(
   target: StoredAccount,
 ): RecordEntry[] {
   const isSourcePreferred = target.ownerId === SIGNED_OUT_OWNER_ID;
-  // A deleted friend's tombstone holds the name that old bills display.
-  const referencedPersonIds = collectPersonIds(source);
+  const referencedIds = collectReferencedIds(source);
   const metadata = {
     ownerId: target.ownerId,
     updatedAt: LOWEST_UPDATED_AT,
@@ -59,10 +60,12 @@ function listMovedEntries(
   };
   return COLLECTIONS.flatMap(collection =>
     [...source.records[collection].values()]
-      .filter(({ id, deleted }) => !deleted || referencedPersonIds.has(id))
-      .filter(
-        ({ id }) => isSourcePreferred || !target.records[collection].has(id),
-      )
+      .filter(({ id, deleted }) => {
+        const targetRecord = target.records[collection].get(id);
+        return targetRecord === undefined || isSourcePreferred
+          ? !deleted || referencedIds.has(id)
+          : isUnsyncedCopy(targetRecord);
+      })
       .map(
         record =>
           ({ collection, record: { ...record, ...metadata } }) as RecordEntry,
@@ -70,9 +73,28 @@ function listMovedEntries(
   );
 }
 
-function collectPersonIds({ records, draft }: StoredAccount): Set<string> {
+/** An interrupted move leaves such copies, and the user can edit the originals before the next move. */
+function isUnsyncedCopy({
+  id,
+  syncState,
+  updatedAt,
+}: RecordEntry['record']): boolean {
+  return (
+    id !== PROFILE_ID &&
+    updatedAt === LOWEST_UPDATED_AT &&
+    syncState !== 'synced'
+  );
+}
+
+/**
+ * Returns the ids whose tombstones move too. A friend's holds the name that old
+ * bills display. An expense's keeps another version of its bill from adding one.
+ */
+function collectReferencedIds({ records, draft }: StoredAccount): Set<string> {
+  const bills = listActiveRecords(records.bills);
   return new Set([
-    ...listActiveRecords(records.bills).flatMap(bill => bill.personIds),
+    ...bills.map(bill => getBillExpenseId(bill.id)),
+    ...bills.flatMap(bill => bill.personIds),
     ...listActiveRecords(records.repayments).map(({ personId }) => personId),
     ...(draft?.personIds ?? []),
   ]);
