@@ -81,50 +81,73 @@ function listLatestVersions(versions) {
     .map(version => ({ ...version, syncState: 'synced' }));
 }
 
-test(`three phones converge on the latest version of every record (seed ${SEED})`, async () => {
-  const first = await startPhone();
-  const phones = [
-    first,
-    await startSecondPhone(first),
-    await startSecondPhone(first),
-  ];
+describe(`three phones after random operations (seed ${SEED})`, () => {
   const network = {
     isLossy: true,
     random: createRandom(-SEED),
     drops: new Set(),
   };
   const versionsByPath = new Map();
-  for (const { services } of phones) {
-    injectPacketLoss(services.database, 'pushRecords', 25, network);
-    injectPacketLoss(services.database, 'pullRecords', 2, network);
-    recordSavedVersions(services.storage, versionsByPath);
-  }
+  let phones;
+  let records;
 
-  await runRandomOperations(phones, createRandom(SEED));
-  network.isLossy = false;
-  await syncPhones(...phones, ...phones);
+  beforeAll(async () => {
+    const first = await startPhone();
+    phones = [
+      first,
+      await startSecondPhone(first),
+      await startSecondPhone(first),
+    ];
+    for (const { services } of phones) {
+      injectPacketLoss(services.database, 'pushRecords', 25, network);
+      injectPacketLoss(services.database, 'pullRecords', 2, network);
+      recordSavedVersions(services.storage, versionsByPath);
+    }
 
-  expect(network.drops.size).toBeGreaterThan(2);
-  expect(versionsByPath.size).toBeGreaterThan(100);
-  const { records, session } = phones[0].store.getState();
-  for (const { services, store } of phones) {
-    const stored = await readAccount(services.storage, session.ownerId);
-    expect(store.getState().records).toEqual(records);
-    expect(stored.records).toEqual(records);
-  }
-  for (const collection of COLLECTIONS) {
+    await runRandomOperations(phones, createRandom(SEED));
+    network.isLossy = false;
+    await syncPhones(...phones, ...phones);
+    records = phones[0].store.getState().records;
+  });
+
+  test('have saved over 100 records on a lossy network', () => {
+    expect(network.drops.size).toBeGreaterThan(2);
+    expect(versionsByPath.size).toBeGreaterThan(100);
+  });
+
+  test('display the same records', () => {
+    for (const { store } of phones) {
+      expect(store.getState().records).toEqual(records);
+    }
+  });
+
+  test('have stored the records that they display', async () => {
+    for (const { services, store } of phones) {
+      const { ownerId } = store.getState().session;
+      const stored = await readAccount(services.storage, ownerId);
+      expect(stored.records).toEqual(records);
+    }
+  });
+
+  test.each(COLLECTIONS)('have the same %s as the cloud', async collection => {
     const cloudRecords = await readCloudRecords(phones[0], collection);
     expect(new Map(cloudRecords.map(record => [record.id, record]))).toEqual(
       records[collection],
     );
-  }
-  for (const [path, versions] of versionsByPath) {
-    const [collection, id] = path.split('/');
-    expect(listLatestVersions(versions)).toContainEqual(
-      records[collection].get(id),
-    );
-  }
-  for (const expense of [...records.bills.values()].map(createBillExpense)) {
-    expect(records.expenses.get(expense.id)).toMatchObject(expense);
-  }
+  });
+
+  test('have the latest saved version of every record', () => {
+    for (const [path, versions] of versionsByPath) {
+      const [collection, id] = path.split('/');
+      expect(listLatestVersions(versions)).toContainEqual(
+        records[collection].get(id),
+      );
+    }
+  });
+
+  test("have each bill's own version of its expense", () => {
+    for (const expense of [...records.bills.values()].map(createBillExpense)) {
+      expect(records.expenses.get(expense.id)).toMatchObject(expense);
+    }
+  });
 });
