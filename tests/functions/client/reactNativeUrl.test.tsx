@@ -1,5 +1,6 @@
 /** A phone has React Native's `URL`, which differs from Node's. The .tsx extension selects its Jest preset. */
 import { inMemoryPersistence } from 'firebase/auth';
+// eslint-disable-next-line @react-native/no-deep-imports -- This class has no top-level export.
 import { URL as ReactNativeUrl } from 'react-native/Libraries/Blob/URL';
 import { createEmulatorServices } from '../../../dev/emulatorServices';
 import { createFirebaseClients } from '../../../src/services/firebase/clients';
