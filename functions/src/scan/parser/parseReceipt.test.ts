@@ -64,39 +64,6 @@ test('reads a whole Thai restaurant bill', () => {
   });
 });
 
-describe('whole yen', () => {
-  test('are read beside English labels', () => {
-    expect(
-      parseAmounts(`
-      Ramen         ¥980
-      Gyoza         ¥450
-      Subtotal    ¥1,430
-      Tax 10%       ¥143
-      Total       ¥1,573`),
-    ).toEqual({ items: [980, 450], tax: 143, total: 1573 });
-  });
-
-  test.each([
-    [
-      'added',
-      '10%    ¥143\n     ¥1,573\n     ¥2,000\n       ¥427',
-      { tax: 143, total: 1573 },
-    ],
-    [
-      'included',
-      '     ¥1,430\n(10%  ¥130)\n     ¥2,000\n       ¥570',
-      { includedTax: 130, total: 1430 },
-    ],
-  ])(
-    'are read by arithmetic alone where OCR skipped the Japanese, with tax %s',
-    (_, summary, expected) => {
-      expect(
-        parseAmounts(`       ¥980\n       ¥450\n     ¥1,430\n${summary}`),
-      ).toEqual({ items: [980, 450], ...expected });
-    },
-  );
-});
-
 describe('a delivery screenshot', () => {
   const expected = {
     items: [9900, 5000],

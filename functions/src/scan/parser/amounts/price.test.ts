@@ -96,3 +96,43 @@ test('reads line totals before a column of zero discounts', () => {
     Total                   12.00`),
   ).toEqual({ items: [900, 300], total: 1200 });
 });
+
+test('prefers the runner-up reading of a charge to that of the total', () => {
+  const page = createPage('Lunch  52.00\nTax     4.60\nTotal  56.68');
+  page.rows[1].boxes[1].alternatives = ['4.68'];
+  page.rows[2].boxes[1].alternatives = ['56.60'];
+  expect(parsePage(page)).toMatchObject({ tax: 468, total: 5668 });
+});
+
+describe('whole yen', () => {
+  test('are read beside English labels', () => {
+    expect(
+      parseAmounts(`
+      Ramen         ¥980
+      Gyoza         ¥450
+      Subtotal    ¥1,430
+      Tax 10%       ¥143
+      Total       ¥1,573`),
+    ).toEqual({ items: [980, 450], tax: 143, total: 1573 });
+  });
+
+  test.each([
+    [
+      'added',
+      '10%    ¥143\n     ¥1,573\n     ¥2,000\n       ¥427',
+      { tax: 143, total: 1573 },
+    ],
+    [
+      'included',
+      '     ¥1,430\n(10%  ¥130)\n     ¥2,000\n       ¥570',
+      { includedTax: 130, total: 1430 },
+    ],
+  ])(
+    'are read by arithmetic alone where OCR skipped the Japanese, with tax %s',
+    (_, summary, expected) => {
+      expect(
+        parseAmounts(`       ¥980\n       ¥450\n     ¥1,430\n${summary}`),
+      ).toEqual({ items: [980, 450], ...expected });
+    },
+  );
+});

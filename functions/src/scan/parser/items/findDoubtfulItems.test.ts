@@ -77,3 +77,11 @@ test('flags an item without a name', () => {
     listFlaggedNames('Ramen  189.00\n        72.00\nTotal  261.00'),
   ).toEqual(['']);
 });
+
+test('flags a lone item whose duplicate was taken for the subtotal', () => {
+  expect(
+    listFlaggedNames(
+      'Ramen     189.00\nRamen     189.00\nSubtotal  189.00\nTotal     189.00',
+    ),
+  ).toEqual(['Ramen']);
+});

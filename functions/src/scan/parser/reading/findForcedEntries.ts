@@ -24,8 +24,15 @@ export function findForcedEntries(entries: Entry[]): Entry[] {
     ({ role }, index) =>
       index > lastItemIndex && role !== 'ignored' && role !== 'discount',
   );
+  // The sum of a single item could also be a second item of the same price.
+  const endIndex =
+    summaryIndex +
+    Number(
+      firstItemIndex === lastItemIndex &&
+        entries[summaryIndex]?.role === 'subtotal',
+    );
   return entries
-    .slice(0, summaryIndex < 0 ? undefined : summaryIndex)
+    .slice(0, summaryIndex < 0 ? undefined : endIndex)
     .filter((entry, index) => {
       if (entry.role === 'item') {
         return (

@@ -11,6 +11,8 @@ export interface RowOption {
 
 /** Breaks the tie between a rounding amount's printed sign and the opposite one. */
 const FLIPPED_SIGN_PENALTY = 0.25;
+/** Where another reading of either the total or a charge would balance, the total stays as read. */
+const TOTAL_REPAIR_WEIGHT = 0.2;
 const FOOTNOTE_PENALTY = 2;
 const FOOTNOTE_ROLES = [
   'tax',
@@ -36,7 +38,10 @@ export function listRowOptions(
       }
       return candidates.flatMap(({ amount, penalty }) => {
         const evidence =
-          role === 'total' ? scoreTotalEvidence(row, amount, rowsBelow) : 0;
+          role === 'total'
+            ? scoreTotalEvidence(row, amount, rowsBelow) -
+              TOTAL_REPAIR_WEIGHT * penalty
+            : 0;
         return applySign(
           { row, role, amount, penalty },
           roleScore + evidence - penalty,

@@ -1,6 +1,7 @@
 /** How well the size of an amount suits its role, given the rows above it. */
 import { type AmountFormat, getPrintedUnit } from '../amounts/amountFormat';
 import { hasKind } from '../rows/receiptRow';
+import { isPossible, isUnreadRounding } from './amountLimits';
 import { type Entry, type Ledger, matchesBalance } from './ledger';
 
 const IMPOSSIBLE = -Infinity;
@@ -15,14 +16,6 @@ const WRONG_SUBTOTAL_PENALTY = 1.5;
 const TINY_DISCOUNT_PENALTY = 3;
 /** Outweighs the extra sum that a voucher would balance if it were a discount. */
 const PART_PAYMENT_PENALTY = 6;
-/** No sales tax is above this share of the bill. */
-const MAX_TAX_SHARE = 0.35;
-/** Without this bound a tax base would pass for a discount, leaving the tax as the total. */
-const MAX_UNMARKED_DISCOUNT_SHARE = 0.6;
-/** Cash rounding is below one major unit, or below this share where prices run to thousands. */
-const MAX_ROUNDING_SHARE = 0.05;
-/** An amount with an unread label is rounding below this share, and a charge above it. */
-const MIN_CHARGE_SHARE = 0.01;
 
 export function scoreAmount(
   entry: Entry,
@@ -41,7 +34,7 @@ export function scoreAmount(
         PART_PAYMENT_PENALTY * Number(isPartPayment(entry, ledger))
       );
     case 'discount':
-      return isUnreadRounding(entry, ledger)
+      return isUnreadRounding(entry, ledger, format)
         ? -TINY_DISCOUNT_PENALTY
         : scoreRate(entry, ledger, format);
     case 'tax':
@@ -54,67 +47,6 @@ export function scoreAmount(
     default:
       return 0;
   }
-}
-
-function isPossible(
-  entry: Entry,
-  ledger: Ledger,
-  format: AmountFormat,
-): boolean {
-  const { row, role } = entry;
-  const { balance } = ledger;
-  const size = Math.abs(entry.amount);
-  switch (role) {
-    case 'ignored':
-      return true;
-    case 'item':
-      // Items cannot follow a subtotal that the items above it contradict.
-      return ledger.discrepancy === 0;
-    case 'subtotal':
-    case 'total':
-      if (size === 0) {
-        // `Balance due 0` below a total means that the bill is paid, not that it is free.
-        return (
-          balance === 0 && ledger.itemSum > 0 && ledger.section !== 'totalled'
-        );
-      }
-      return (
-        !hasKind(row, 'negative') ||
-        hasKind(row, 'subtotal', 'total', 'payment')
-      );
-    case 'rounding':
-      return hasKind(row, 'rounding')
-        ? size <
-            Math.min(
-              balance,
-              Math.max(10 ** format.exponent, MAX_ROUNDING_SHARE * balance),
-            )
-        : isUnreadRounding(entry, ledger);
-    case 'discount':
-      return (
-        size <=
-        balance *
-          (hasKind(row, 'discount', 'negative')
-            ? 1
-            : MAX_UNMARKED_DISCOUNT_SHARE)
-      );
-    case 'serviceCharge':
-      return balance > 0;
-    case 'tax':
-    case 'unnamedCharge':
-      return size <= MAX_TAX_SHARE * balance;
-  }
-}
-
-function isUnreadRounding(
-  { row, amount }: Entry,
-  { section, balance }: Ledger,
-): boolean {
-  return (
-    section !== 'items' &&
-    !hasKind(row, 'discount') &&
-    Math.abs(amount) < MIN_CHARGE_SHARE * balance
-  );
 }
 
 /** True for cash that settles what a voucher left of a total printed above it. */

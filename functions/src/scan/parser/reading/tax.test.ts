@@ -53,6 +53,17 @@ describe('tax', () => {
     ).toEqual({ items: [4000], tax: 320, total: 4320 });
   });
 
+  test('is not taken for a discount when its label is unread', () => {
+    expect(
+      parseAmounts(`
+      Larb      60.00
+      Rice      47.00
+      Xqz      107.00
+      Wvk 7%     7.00
+      Jjy      100.00`),
+    ).toEqual({ items: [6000, 4700], includedTax: 700, total: 10700 });
+  });
+
   test('sums two equal rows', () => {
     expect(
       parseAmounts(`
