@@ -1,9 +1,9 @@
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { EnterManuallyButton } from './EnterManuallyButton';
 
 interface NoBillsStateProps {
   onScan(): void;
@@ -22,12 +22,7 @@ export function NoBillsState({
         icon={ScanLine}
         onPress={onScan}
       />
-      <Button
-        label={t('common:actions.enterManually')}
-        icon={PencilLine}
-        variant="tonal"
-        onPress={onEnterManually}
-      />
+      <EnterManuallyButton onPress={onEnterManually} />
     </EmptyState>
   );
 }
