@@ -46,6 +46,10 @@ export function NotificationsScreen({
     <Screen>
       <Header title={t('title')} onBack={navigation.goBack} />
       <ScreenScroll>
+        <PermissionNotice onRequest={request.run} />
+        {request.error && (
+          <Banner tone="negative" message={t('common:errors.actionFailed')} />
+        )}
         {save.error && (
           <Banner tone="negative" message={t('common:errors.saveFailed')} />
         )}
@@ -68,10 +72,6 @@ export function NotificationsScreen({
         >
           {t('footnote')}
         </Text>
-        <PermissionNotice onRequest={request.run} />
-        {request.error && (
-          <Banner tone="negative" message={t('common:errors.actionFailed')} />
-        )}
       </ScreenScroll>
     </Screen>
   );

@@ -1,9 +1,8 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { StatusMessage } from '../../components/StatusMessage';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsAnyNotificationEnabled } from '../../store/notifications/notificationSelectors';
 import { selectNotificationPermission } from '../../store/notifications/notificationsSlice';
@@ -23,23 +22,22 @@ export function PermissionNotice({
     return null;
   }
   return (
-    <Card>
-      <StatusMessage
+    <>
+      <Banner
         icon={BellOff}
         tone="warning"
         title={t(`permission.${permission}.title`)}
         message={t(`permission.${permission}.message`)}
-      >
-        {permission === 'requestable' && (
-          <Button label={t('permission.allow')} onPress={onRequest} />
-        )}
-        {permission === 'blocked' && (
-          <Button
-            label={t('common:actions.openSettings')}
-            onPress={() => openLink('systemSettings')}
-          />
-        )}
-      </StatusMessage>
-    </Card>
+      />
+      {permission === 'requestable' && (
+        <Button label={t('permission.allow')} onPress={onRequest} />
+      )}
+      {permission === 'blocked' && (
+        <Button
+          label={t('common:actions.openSettings')}
+          onPress={() => openLink('systemSettings')}
+        />
+      )}
+    </>
   );
 }

@@ -46,7 +46,7 @@ export function CategoryTotalRow({
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       <CategoryIcon category={category} size="inline" />
-      <Row style={styles.labels}>
+      <Row canWrap style={styles.labels}>
         <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {name}
         </Text>

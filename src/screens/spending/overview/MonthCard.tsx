@@ -1,13 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Amount } from '../../../components/Amount';
 import { Card } from '../../../components/Card';
-import { Row } from '../../../components/layout/Row';
 import { MonthPicker } from '../../../components/MonthPicker';
-import { Text } from '../../../components/Text';
-import { formatShortMoney } from '../../../domain/money';
 import {
   findAdjacentMonths,
   listChartBars,
@@ -22,6 +17,7 @@ import {
 } from '../../../store/spending/spendingSelectors';
 import { SPACING } from '../../../theme/metrics';
 import { MonthChange } from './MonthChange';
+import { MonthFigures } from './MonthFigures';
 import { SpendingChart } from './SpendingChart';
 
 interface MonthCardProps {
@@ -36,13 +32,12 @@ export function MonthCard({
   currency,
   onChangeMonth,
 }: MonthCardProps): ReactNode {
-  const { t } = useTranslation('spending');
   const { haptics } = useServices();
   const navigation = useNavigation<StackNavigation>();
   const history = useAppSelector(state =>
     selectSpendingHistory(state, currency),
   );
-  const { total, expenses } = useAppSelector(state =>
+  const spending = useAppSelector(state =>
     selectMonthSpending(state, month, currency),
   );
   const { dailyAverage, change } = useAppSelector(state =>
@@ -75,23 +70,11 @@ export function MonthCard({
           onChange={stepTowardMonth}
         />
       </View>
-      <Row justify="space-between" gap="md" style={styles.figures}>
-        <Amount amount={total} currency={currency} size="large" />
-        {expenses.length > 0 && (
-          <View style={styles.details}>
-            <Text variant="caption" color="onSurfaceVariant" align="right">
-              {t('expenseCount', { count: expenses.length })}
-            </Text>
-            {dailyAverage !== null && (
-              <Text variant="caption" color="onSurfaceVariant" align="right">
-                {t('dailyAverage', {
-                  amount: formatShortMoney(dailyAverage, currency),
-                })}
-              </Text>
-            )}
-          </View>
-        )}
-      </Row>
+      <MonthFigures
+        {...spending}
+        currency={currency}
+        dailyAverage={dailyAverage}
+      />
       <SpendingChart
         bars={listChartBars(history, month)}
         currency={currency}
@@ -108,6 +91,4 @@ export function MonthCard({
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs, paddingBottom: 14 },
   picker: { marginHorizontal: -SPACING.lg },
-  figures: { marginBottom: SPACING.sm },
-  details: { maxWidth: '45%' },
 });
