@@ -195,3 +195,27 @@ test('an unfinished draft survives a scan that is abandoned', async () => {
   await press(t('home:continueDraft'));
   expect(await screen.findByDisplayValue('Soi 11 Coffee')).toBeOnTheScreen();
 });
+
+describe('Premium', () => {
+  async function openPremium(options) {
+    const app = await renderApp(options);
+    await press(t('tabs.Settings'));
+    await press(t('settings:premium.title'));
+    return app;
+  }
+
+  test('a signed-out user signs in, returns to the plans and subscribes', async () => {
+    await openPremium();
+    await press(t('premium:plans.monthly.name'));
+    await press(t('premium:signInToSubscribe'));
+    await press(t('signIn:providers.google'));
+    await press(t('premium:subscribe'));
+    await expectText(t('premium:plans.monthly.current'));
+  });
+
+  test('a subscriber can open the store’s subscription page', async () => {
+    const { outputs } = await openPremium({ isPremium: true });
+    await press(t('premium:subscriber.manage'));
+    expect(outputs.get().openedLinks).toEqual(['subscriptions']);
+  });
+});

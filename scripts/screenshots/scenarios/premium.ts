@@ -71,4 +71,26 @@ export const scenarios: Scenario[] = [
       await capture('pending');
     },
   },
+  {
+    name: 'signed-out',
+    async run({ t, press, capture }) {
+      await press(t('tabs.Settings'));
+      await press(t('settings:export.title'));
+      await capture('export');
+      await press(t('actions.close'));
+      await press(t('settings:premium.title'));
+      await capture('signed-out');
+      await press(t('premium:signInToSubscribe'));
+      await capture('sign-in');
+    },
+  },
+  {
+    name: 'subscriber',
+    setup: { isPremium: true },
+    async run({ t, press, capture }) {
+      await press(t('tabs.Settings'));
+      await press(t('settings:premium.title'));
+      await capture('subscriber');
+    },
+  },
 ];

@@ -31,7 +31,9 @@ export function PurchaseAction({
         label={isSignedIn ? purchaseLabel : t('signInToSubscribe')}
       />
       <Text variant="caption" color="onSurfaceVariant" align="center">
-        {t(trial ? 'trialRenewalTerms' : 'renewalTerms', { price })}
+        {t(trial && isSignedIn ? 'trialRenewalTerms' : 'renewalTerms', {
+          price,
+        })}
       </Text>
     </View>
   );
