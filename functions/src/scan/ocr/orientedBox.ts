@@ -18,6 +18,8 @@ export interface OrientedBox extends Axes {
   bend: Point[];
 }
 
+const MIN_LINE_ASPECT_RATIO = 1.8;
+
 export function toImagePoint(axes: Axes, { x, y }: Point): Point {
   const cos = Math.cos(axes.angle);
   const sin = Math.sin(axes.angle);
@@ -74,9 +76,13 @@ export function getRight(box: OrientedBox): number {
   return box.x + box.width / 2;
 }
 
-/** Returns the typical height of a line of text, also in a sideways photo. */
+/** Returns the typical height of a line, also in a sideways photo and ignoring specks, or 0 if there is none. */
 export function measureTextHeight(boxes: OrientedBox[]): number {
-  return computeMedian(boxes.map(box => Math.min(box.width, box.height)));
+  const lines = boxes.filter(
+    ({ width, height }) =>
+      Math.max(width / height, height / width) > MIN_LINE_ASPECT_RATIO,
+  );
+  return computeMedian(lines.map(box => Math.min(box.width, box.height)));
 }
 
 export function measureTextAngle(boxes: OrientedBox[]): number {

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import type { GreyImage } from './greyImage';
+import type { GreyImage } from './image/greyImage';
 import { readPage } from './readPage';
 
 const LINE_PITCH = 30;

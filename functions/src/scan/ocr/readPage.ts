@@ -1,14 +1,19 @@
 import { InvalidImageError } from '../InvalidImageError';
 import type { OcrPage, TextBox } from '../ocrPage';
-import { decodeImage } from './decodeImage';
-import { dropBackgroundText } from './dropBackgroundText';
-import { computeConfidence, isVisible, joinGlyphs, type Glyph } from './glyph';
-import { groupRows } from './groupRows';
-import { listAlternatives } from './listAlternatives';
-import { locateText } from './locateText';
+import { decodeImage } from './image/decodeImage';
+import { dropBackgroundText } from './detection/dropBackgroundText';
+import {
+  computeConfidence,
+  isVisible,
+  joinGlyphs,
+  type Glyph,
+} from './recognition/glyph';
+import { groupRows } from './layout/groupRows';
+import { listAlternatives } from './recognition/listAlternatives';
+import { locateText } from './detection/locateText';
 import type { OcrModels } from './models/ocrModels';
 import { getLeft, getRight, type OrientedBox } from './orientedBox';
-import { readBox } from './readBox';
+import { readBox } from './recognition/readBox';
 
 interface ReadBox extends OrientedBox {
   glyphs: Glyph[];

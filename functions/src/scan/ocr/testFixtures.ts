@@ -1,6 +1,6 @@
 /** Builders shared by the OCR unit tests. */
-import { createGlyph, type Glyph } from './glyph';
-import type { GreyImage } from './greyImage';
+import { createGlyph, type Glyph } from './recognition/glyph';
+import type { GreyImage } from './image/greyImage';
 import type { OrientedBox } from './orientedBox';
 
 export function createBox(overrides: Partial<OrientedBox>): OrientedBox {

@@ -1,9 +1,9 @@
-import type { GreyImage } from '../greyImage';
+import type { GreyImage } from '../image/greyImage';
 
 /** Runs a network on one image and returns its output, flattened. */
 export type Network = (image: GreyImage) => Promise<Float32Array>;
 
-export interface ThaiAlphabet {
+interface ThaiAlphabet {
   bases: string[];
   vowels: string[];
   tones: string[];

@@ -1,5 +1,5 @@
 import { findDoubtfulSpan } from './findDoubtfulSpan';
-import { createGlyphs } from './testFixtures';
+import { createGlyphs } from '../testFixtures';
 
 test('a confident sentence has none', () => {
   expect(findDoubtfulSpan(createGlyphs('Thank you, come again'))).toBeNull();

@@ -1,5 +1,5 @@
 /** The two recognisers make different mistakes, so they vote on each character. */
-import { findBestMatching, type Match } from './findBestMatching';
+import { findBestMatching, type Match } from '../findBestMatching';
 import {
   addCandidate,
   createGlyph,
@@ -18,6 +18,10 @@ const THAI_LINE_WEIGHT = 0.45;
 const MIN_LATIN_CONFIDENCE = 0.55;
 const MIN_THAI_SYMBOL_CONFIDENCE = 0.5;
 const MIN_THAI_LETTER_CONFIDENCE = 0.9;
+/** These match a character between its two neighbours. */
+const SEPARATOR_OR_SIGN = /\d[.,]\d|[^$][฿@][\d ]/;
+/** Not a leading digit, which is usually a £ or € that the Thai recogniser lacks. */
+const LETTER_OR_LAST_DIGIT = /.[a-z].|.\d\D/i;
 
 function scorePair(latin: Glyph, thai: Glyph): number {
   if (isVisible(latin) !== isVisible(thai)) {
@@ -86,11 +90,10 @@ function getMinThaiConfidence(thai: Glyph[], index: number): number {
   if (thai[index].text === ' ') {
     return 0;
   }
-  if (/\d[.,]\d|[^$][฿@][\d ]/.test(context)) {
+  if (SEPARATOR_OR_SIGN.test(context)) {
     return MIN_THAI_SYMBOL_CONFIDENCE;
   }
-  // A digit in front of a number is usually a £ or €, which this recogniser lacks.
-  return /.[a-z].|.\d\D/i.test(context) ? MIN_THAI_LETTER_CONFIDENCE : 1;
+  return LETTER_OR_LAST_DIGIT.test(context) ? MIN_THAI_LETTER_CONFIDENCE : 1;
 }
 
 /** A rejected glyph stays in the result with the text '', as a source of alternatives. */
@@ -100,10 +103,7 @@ export function mergeGlyphs(
   isThaiLine: boolean,
 ): Glyph[] {
   const unpairedLatin = latin.map(glyph =>
-    addOmission(
-      glyph,
-      isThaiLine ? 1 : isVisible(glyph) ? MIN_LATIN_CONFIDENCE : 0,
-    ),
+    addOmission(glyph, isThaiLine ? 1 : MIN_LATIN_CONFIDENCE),
   );
   const unpairedThai = isThaiLine
     ? thai

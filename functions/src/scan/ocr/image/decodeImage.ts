@@ -1,4 +1,4 @@
-import { openImage, rejectImage } from '../openImage';
+import { openImage, rejectImage } from '../../openImage';
 import { toGreyImage, type GreyImage } from './greyImage';
 
 /** An area rather than a side, so that a long, narrow receipt stays legible. */

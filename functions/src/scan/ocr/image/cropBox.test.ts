@@ -1,5 +1,5 @@
 import { cropBox } from './cropBox';
-import { createBox, createImage } from './testFixtures';
+import { createBox, createImage } from '../testFixtures';
 
 const GRADIENT = createImage(10, 10, (x, y) => 10 * y + x);
 

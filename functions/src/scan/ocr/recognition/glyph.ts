@@ -1,4 +1,4 @@
-import { computeMean } from './statistics';
+import { computeMean } from '../statistics';
 
 /** Probabilities by text. */
 export type Candidates = Map<string, number>;

@@ -6,7 +6,8 @@ import {
 } from './glyph';
 
 const BLANK_INDEX = 0;
-const MIN_CANDIDATE_PROBABILITY = 0.005;
+/** Below 1 ÷ the size of either alphabet, so that the best class always qualifies. */
+const MIN_CANDIDATE_PROBABILITY = 0.003;
 
 export function splitFrames(
   output: Float32Array,

@@ -1,17 +1,18 @@
 import { detectBoxes, IDEAL_TEXT_HEIGHT } from './detectBoxes';
-import type { GreyImage } from './greyImage';
-import type { Network } from './models/ocrModels';
+import type { GreyImage } from '../image/greyImage';
+import type { Network } from '../models/ocrModels';
 import {
   measureTextAngle,
   measureTextHeight,
   toLocalPoint,
   type OrientedBox,
-} from './orientedBox';
+} from '../orientedBox';
 
 /** The size of a box that may hold several lines, in typical text heights. */
 const MIN_STACK_HEIGHT = 1.7;
 const MIN_STACK_WIDTH = 1.3;
 const MAX_STACK_WIDTH = 7;
+/** Logos and QR codes have the same size, so the extra work is bounded. */
 const MAX_STACK_COUNT = 6;
 const MAX_PIXEL_COUNT = 100_000;
 const HORIZONTAL_STRETCH = 1.8;
@@ -55,18 +56,9 @@ export async function splitStackedBoxes(
     );
     const others = result.filter(box => box !== stack);
     const lines = parts.filter(
-      part =>
-        part.width > part.height &&
-        !others.some(box => containsCenter(box, part)),
+      part => !others.some(box => containsCenter(box, part)),
     );
-      console.log(
-        globalThis.ID,
-        (stack.width / textHeight).toFixed(1),
-        (stack.height / textHeight).toFixed(1),
-        parts.length,
-        lines.length,
-      );
-    if (lines.length > 1) {
+    if (lines.filter(line => line.width > line.height).length > 1) {
       result = [...others, ...lines];
     }
   }

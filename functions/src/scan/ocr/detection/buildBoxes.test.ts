@@ -1,5 +1,5 @@
 import { buildBoxes } from './buildBoxes';
-import { getCenterLinePoint } from './orientedBox';
+import { getCenterLinePoint } from '../orientedBox';
 
 const THICKNESS = 6;
 

@@ -2,8 +2,8 @@ import {
   getCenterLinePoint,
   type OrientedBox,
   type Point,
-} from './orientedBox';
-import { computeMedian } from './statistics';
+} from '../orientedBox';
+import { computeMedian } from '../statistics';
 
 /** Returns the slope, dy/dx, of the printed lines at a point of curled or tilted paper. */
 export type SlopeField = (point: Point) => number;
@@ -15,12 +15,9 @@ interface SlopeSample extends Point {
 
 /** A box that is less elongated than this has no reliable angle of its own. */
 const MIN_ASPECT_RATIO = 1.8;
-/** The remaining lengths are in box heights. */
+/** In box heights. */
 const SAMPLE_LENGTH = 4;
-const HORIZONTAL_REACH = 3;
-const VERTICAL_REACH = 3;
-const WEIGHT_POWER = 2;
-const FALL_POWER = 2;
+const SAMPLE_REACH = 3;
 
 function sampleSlopes(box: OrientedBox): SlopeSample[] {
   const sampleCount = Math.ceil(box.width / (SAMPLE_LENGTH * box.height));
@@ -32,7 +29,7 @@ function sampleSlopes(box: OrientedBox): SlopeSample[] {
       x: (start.x + end.x) / 2,
       y: (start.y + end.y) / 2,
       slope: (end.y - start.y) / (end.x - start.x),
-      weight: (length / box.height) ** WEIGHT_POWER,
+      weight: (length / box.height) ** 2,
     };
   });
 }
@@ -47,9 +44,9 @@ export function createSlopeField(boxes: OrientedBox[]): SlopeField {
     let slopeSum = 0;
     let weightSum = 0;
     for (const sample of samples) {
-      const dx = (sample.x - point.x) / (HORIZONTAL_REACH * textHeight);
-      const dy = (sample.y - point.y) / (VERTICAL_REACH * textHeight);
-      const weight = sample.weight / (1 + dx * dx + dy * dy) ** FALL_POWER;
+      const dx = (sample.x - point.x) / (SAMPLE_REACH * textHeight);
+      const dy = (sample.y - point.y) / (SAMPLE_REACH * textHeight);
+      const weight = sample.weight / (1 + dx * dx + dy * dy) ** 2;
       slopeSum += weight * sample.slope;
       weightSum += weight;
     }

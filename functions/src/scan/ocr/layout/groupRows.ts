@@ -1,14 +1,14 @@
-import { findBestMatching, type Match } from './findBestMatching';
+import { findBestMatching, type Match } from '../findBestMatching';
 import {
   getCenterLinePoint,
   getLeft,
   getRight,
   type OrientedBox,
   type Point,
-} from './orientedBox';
+} from '../orientedBox';
 import { createSlopeField, traceLine, type SlopeField } from './slopeField';
 import { splitColumns } from './splitColumns';
-import { computeMean, computeMedian } from './statistics';
+import { computeMean, computeMedian } from '../statistics';
 
 /** A box that may continue a row. */
 interface Link extends Match {

@@ -1,8 +1,8 @@
-import type { PhotoRotation } from '../../../../src/domain/records/bill';
+import type { PhotoRotation } from '../../../../../src/domain/records/bill';
 import { detectBoxes, IDEAL_TEXT_HEIGHT } from './detectBoxes';
 import { findRotation } from './findRotation';
-import { rotateImage, type GreyImage } from './greyImage';
-import type { OcrModels } from './models/ocrModels';
+import { rotateImage, type GreyImage } from '../image/greyImage';
+import type { OcrModels } from '../models/ocrModels';
 import {
   measureBounds,
   measureTextAngle,
@@ -10,11 +10,11 @@ import {
   toImagePoint,
   toLocalPoint,
   type OrientedBox,
-} from './orientedBox';
+} from '../orientedBox';
 import { splitStackedBoxes } from './splitStackedBoxes';
-import { clamp } from './statistics';
+import { clamp } from '../statistics';
 
-export interface LocatedText {
+interface LocatedText {
   /** The photo after `rotation`, which makes its text upright. */
   image: GreyImage;
   rotation: PhotoRotation;
@@ -86,7 +86,7 @@ export async function locateText(
 
   const textHeight = measureTextHeight(boxes);
   const scale = Math.sqrt(pixelCount / (image.width * image.height));
-  const isSmall = boxes.length > 0 && textHeight * scale < MIN_TEXT_HEIGHT;
+  const isSmall = textHeight > 0 && textHeight * scale < MIN_TEXT_HEIGHT;
   if (isSmall || Math.abs(measureTextAngle(boxes)) > MAX_TEXT_ANGLE) {
     const area = findTextArea(image, boxes);
     const idealPixelCount =

@@ -5,14 +5,17 @@ import {
   toLocalPoint,
   type OrientedBox,
   type Point,
-} from './orientedBox';
-import { createSlopeField } from './slopeField';
+} from '../orientedBox';
+import { createSlopeField } from '../layout/slopeField';
 
 /** In box heights. */
 const MAX_JOIN_GAP = 0.4;
 const MAX_JOIN_OFFSET = 0.3;
 const MAX_MARK_HEIGHT = 0.6;
 const MAX_JOIN_HEIGHT_RATIO = 1.5;
+/** Aspect ratios from which a box keeps its own angle. */
+const MIN_HORIZONTAL_RATIO = 3;
+const MIN_VERTICAL_RATIO = 2;
 
 function isContinuation(a: OrientedBox, b: OrientedBox): boolean {
   const [long, short] = a.width > b.width ? [a, b] : [b, a];
@@ -44,7 +47,8 @@ function fitAlignedBoxes(cores: Point[][], pixelSize: number): OrientedBox[] {
   const boxes = cores.map(core => fitBox(core, pixelSize));
   const getSlope = createSlopeField(boxes);
   return boxes.map((box, index) =>
-    box.width > 3 * box.height || box.height > 2 * box.width
+    box.width > MIN_HORIZONTAL_RATIO * box.height ||
+    box.height > MIN_VERTICAL_RATIO * box.width
       ? box
       : fitBox(cores[index], pixelSize, Math.atan(getSlope(box))),
   );

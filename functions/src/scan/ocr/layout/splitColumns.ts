@@ -2,7 +2,7 @@ import {
   measureTextAngle,
   toLocalPoint,
   type OrientedBox,
-} from './orientedBox';
+} from '../orientedBox';
 
 interface Span<Box> {
   box: Box;

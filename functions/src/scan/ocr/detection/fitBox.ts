@@ -4,8 +4,8 @@ import {
   toLocalPoint,
   type OrientedBox,
   type Point,
-} from './orientedBox';
-import { computeMean, computeMedian } from './statistics';
+} from '../orientedBox';
+import { computeMean, computeMedian } from '../statistics';
 
 const UNCLIP_RATIO = 1.7;
 /** The length of one straight piece of the centre line, in core thicknesses. */

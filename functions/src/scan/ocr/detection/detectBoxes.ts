@@ -1,15 +1,16 @@
-import { InvalidImageError } from '../InvalidImageError';
+import { InvalidImageError } from '../../InvalidImageError';
 import { buildBoxes } from './buildBoxes';
-import { cropBox } from './cropBox';
+import { cropBox } from '../image/cropBox';
 import { findRegions } from './findRegions';
-import type { GreyImage } from './greyImage';
-import type { Network } from './models/ocrModels';
-import { toImagePoint, type OrientedBox } from './orientedBox';
+import type { GreyImage } from '../image/greyImage';
+import type { Network } from '../models/ocrModels';
+import { toImagePoint, type OrientedBox } from '../orientedBox';
 
 /** The box height, in pixels of its input, at which the detector is most accurate. */
 export const IDEAL_TEXT_HEIGHT = 24;
 const SIDE_MULTIPLE = 32;
-const MIN_REGION_PIXEL_COUNT = 4;
+/** The least sum of scores in a region. A textured table gives many weaker specks. */
+const MIN_REGION_SCORE = 4;
 /** Bounds the later steps, which compare pairs of boxes. */
 const MAX_REGION_COUNT = 1500;
 
@@ -35,7 +36,9 @@ export async function detectBoxes(
   const height = computeSide(pixelCount, 1 / aspectRatio);
   const scores = await detector(cropBox(image, area, width, height));
   const regions = findRegions(scores, width).filter(
-    region => region.length >= MIN_REGION_PIXEL_COUNT,
+    region =>
+      region.reduce((sum, { x, y }) => sum + scores[y * width + x], 0) >=
+      MIN_REGION_SCORE,
   );
   if (regions.length > MAX_REGION_COUNT) {
     throw new InvalidImageError(

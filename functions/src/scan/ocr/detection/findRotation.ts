@@ -1,10 +1,10 @@
-import type { PhotoRotation } from '../../../../src/domain/records/bill';
-import { isVisible } from './glyph';
-import type { GreyImage } from './greyImage';
-import type { OcrModels } from './models/ocrModels';
-import type { OrientedBox } from './orientedBox';
-import { recognizeThai } from './recognizers';
-import { computeMean } from './statistics';
+import type { PhotoRotation } from '../../../../../src/domain/records/bill';
+import { isVisible } from '../recognition/glyph';
+import type { GreyImage } from '../image/greyImage';
+import type { OcrModels } from '../models/ocrModels';
+import type { OrientedBox } from '../orientedBox';
+import { recognizeThai } from '../recognition/recognizers';
+import { computeMean } from '../statistics';
 
 const SAMPLE_COUNT = 8;
 /** In box heights. */

@@ -1,7 +1,7 @@
-import { cropBox } from './cropBox';
-import type { GreyImage } from './greyImage';
-import { getLeft, getRight, type OrientedBox } from './orientedBox';
-import { computeMedian } from './statistics';
+import { cropBox } from '../image/cropBox';
+import type { GreyImage } from '../image/greyImage';
+import { getLeft, getRight, type OrientedBox } from '../orientedBox';
+import { computeMedian } from '../statistics';
 
 /** Boxes with a vertical gutter, which no box crosses, on either side. */
 interface Block {

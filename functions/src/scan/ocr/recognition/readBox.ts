@@ -1,12 +1,12 @@
 import { applyContext } from './applyContext';
 import { findDoubtfulSpan } from './findDoubtfulSpan';
 import { computeConfidence, isThaiGlyph, type Glyph } from './glyph';
-import type { GreyImage } from './greyImage';
+import type { GreyImage } from '../image/greyImage';
 import { mergeGlyphs } from './mergeGlyphs';
-import type { OcrModels } from './models/ocrModels';
-import { sliceBox, type OrientedBox } from './orientedBox';
+import type { OcrModels } from '../models/ocrModels';
+import { sliceBox, type OrientedBox } from '../orientedBox';
 import { recognizeLatin, recognizeThai } from './recognizers';
-import { computeMean } from './statistics';
+import { computeMean } from '../statistics';
 
 const MIN_THAI_LETTER_COUNT = 2;
 const MIN_THAI_CONFIDENCE = 0.5;

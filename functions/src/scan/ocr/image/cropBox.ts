@@ -1,6 +1,6 @@
 import type { GreyImage } from './greyImage';
-import { getBendAt, toImagePoint, type OrientedBox } from './orientedBox';
-import { clamp } from './statistics';
+import { getBendAt, toImagePoint, type OrientedBox } from '../orientedBox';
+import { clamp } from '../statistics';
 
 const MAX_SAMPLES_PER_SIDE = 4;
 /** The width, in source pixels, that one interpolated sample represents well. */

@@ -1,9 +1,9 @@
-import { cropBox } from './cropBox';
+import { cropBox } from '../image/cropBox';
 import { decodeFrames, findMaxIndex, splitFrames } from './decodeFrames';
 import type { Glyph } from './glyph';
-import type { GreyImage } from './greyImage';
-import type { OcrModels } from './models/ocrModels';
-import type { OrientedBox } from './orientedBox';
+import type { GreyImage } from '../image/greyImage';
+import type { OcrModels } from '../models/ocrModels';
+import type { OrientedBox } from '../orientedBox';
 
 /** How a recogniser expects a line of text to be cropped. */
 interface LineFormat {

@@ -1,4 +1,4 @@
-import type { Point } from './orientedBox';
+import type { Point } from '../orientedBox';
 
 const STRONG_SCORE = 0.9;
 const WEAK_SCORE = 0.1;
