@@ -5,7 +5,7 @@ import { toLocalDate } from '../../src/domain/dates';
 import type { LabelledImage } from './labelledImages';
 import type { ScanSample } from './metrics';
 
-export type OcrEngine = (image: Buffer) => Promise<OcrPage>;
+type OcrEngine = (image: Buffer) => Promise<OcrPage>;
 
 export interface TimedSample extends ScanSample {
   file: string;

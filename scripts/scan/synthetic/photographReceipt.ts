@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { MAX_PHOTO_SIDE, PHOTO_JPEG_QUALITY } from '../../../src/domain/limits';
 
-export interface PhotoStyle {
+interface PhotoStyle {
   /** Clockwise, in degrees. */
   angle?: number;
   /** The standard deviation of the lens blur, in pixels. */

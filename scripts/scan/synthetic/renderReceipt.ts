@@ -6,7 +6,7 @@ export type ReceiptLine = string | [left: string, right: string];
 
 export const RULE = '---';
 
-export interface PrintStyle {
+interface PrintStyle {
   inkColor?: string;
   paperColor?: string;
   /** Anuphan is proportional, and also supplies the Thai letters. */
