@@ -1,46 +1,33 @@
 import sharp from 'sharp';
-import type { GreyImage } from './image/greyImage';
 import { readPage } from './readPage';
 
-const LINE_PITCH = 30;
-
-/** Returns models that detect a full-width line every `LINE_PITCH` pixels and read each as a row of A. */
-function createModels() {
-  return {
-    detector: async ({ data, width }: GreyImage) =>
-      Float32Array.from(
-        data,
-        (_, index) => +((index / width) % LINE_PITCH < LINE_PITCH / 3),
-      ),
-    latinRecognizer: async () => new Float32Array(),
-    latinAlphabet: [''],
-    thaiRecognizer: jest.fn(async () =>
-      Float32Array.from(Array(20).fill([0, 1, 1, 1, 1, 0, 1, 1]).flat()),
-    ),
-    thaiAlphabet: { bases: ['', 'A'], vowels: [''], tones: [''] },
-  };
+/** Marks a line of 100 by 10 pixels every 30 rows. */
+async function detectLines({ data, width }) {
+  return Float32Array.from(data, (_, index) =>
+    index % width < 100 && (index / width) % 30 < 10 ? 1 : 0,
+  );
 }
 
-function createBlankImage() {
-  return sharp({
+test('stops recognising when the signal aborts', async () => {
+  const controller = new AbortController();
+  const models = {
+    detector: detectLines,
+    thaiRecognizer: async () => Float32Array.of(0, 1, 1, 1),
+    thaiAlphabet: { bases: ['', 'A'], vowels: [''], tones: [''] },
+    latinRecognizer: jest.fn(async () => {
+      controller.abort(new Error('Timed out'));
+      return Float32Array.of(1);
+    }),
+    latinAlphabet: [''],
+  };
+  const image = await sharp({
     create: { width: 600, height: 800, channels: 3, background: 'white' },
   })
     .png()
     .toBuffer();
-}
 
-test('stops recognising when the signal aborts', async () => {
-  const models = createModels();
-  const recognize = models.thaiRecognizer.getMockImplementation();
-  const controller = new AbortController();
-  models.thaiRecognizer.mockImplementation(() => {
-    if (models.thaiRecognizer.mock.calls.length === 12) {
-      controller.abort(new Error('Timed out'));
-    }
-    return recognize();
-  });
-  await expect(
-    readPage(models, await createBlankImage(), controller.signal),
-  ).rejects.toThrow('Timed out');
-  expect(models.thaiRecognizer).toHaveBeenCalledTimes(12);
+  await expect(readPage(models, image, controller.signal)).rejects.toThrow(
+    'Timed out',
+  );
+  expect(models.latinRecognizer).toHaveBeenCalledTimes(1);
 });
