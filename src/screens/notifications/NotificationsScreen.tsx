@@ -2,22 +2,20 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { IconTile } from '../../components/IconTile';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
+import { Footnote } from '../../components/lists/Footnote';
 import { ListCard } from '../../components/lists/ListCard';
 import { SwitchRow } from '../../components/lists/SwitchRow';
-import { Text } from '../../components/Text';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { requestNotificationPermission } from '../../store/notifications/permissionThunks';
 import { selectPreferences } from '../../store/preferences/preferenceSelectors';
 import { savePreferences } from '../../store/preferences/preferenceThunks';
-import { SPACING } from '../../theme/metrics';
 import { PermissionNotice } from './PermissionNotice';
 
 const SWITCHES = [
@@ -65,18 +63,8 @@ export function NotificationsScreen({
             />
           ))}
         </ListCard>
-        <Text
-          variant="caption"
-          color="onSurfaceVariant"
-          style={styles.footnote}
-        >
-          {t('footnote')}
-        </Text>
+        <Footnote>{t('footnote')}</Footnote>
       </ScreenScroll>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footnote: { paddingHorizontal: SPACING.xs },
-});
