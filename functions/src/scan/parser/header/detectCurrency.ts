@@ -10,6 +10,8 @@ interface CurrencyClues {
 const US_STATES =
   'A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]';
 
+const NORTH_AMERICAN_PHONE = String.raw`(?:\([2-9]\d\d\) ?|\b[2-9]\d\d[-. ])\d{3}[-.]\d{4}\b`;
+
 const CLUES_BY_CURRENCY: Record<string, CurrencyClues> = {
   THB: {
     mark: /฿|บาท|\bbaht\b/i,
@@ -20,7 +22,7 @@ const CLUES_BY_CURRENCY: Record<string, CurrencyClues> = {
     mark: /US\$/,
     // A state with a ZIP code, or a ten-digit phone number.
     locale: new RegExp(
-      String.raw`(?:\b|[a-z])(?:${US_STATES})[ .,]*\d{5}\b|\([2-9]\d\d\) ?\d{3}-\d{4}|\b[2-9]\d\d[-.]\d{3}[-.]\d{4}\b`,
+      String.raw`(?:\b|[a-z])(?:${US_STATES})[ .,]*\d{5}\b|${NORTH_AMERICAN_PHONE}`,
     ),
   },
   EUR: {
@@ -45,8 +47,9 @@ const CLUES_BY_CURRENCY: Record<string, CurrencyClues> = {
   },
   CAD: {
     mark: /\bCA?\$/,
-    locale:
-      /[A-Z]\d[A-Z] ?\d[A-Z]\d\b|\b(?:HST|PST|TPS|TVQ)\b|RT ?000\d|Canada|Toronto|Vancouver|Montr[eé]al|Calgary|Edmonton|Ottawa/,
+    locale: new RegExp(
+      String.raw`[A-Z]\d[A-Z] ?\d[A-Z]\d\b|\b(?:HST|PST|TPS|TVQ)\b|RT ?000\d|Canada|Toronto|Vancouver|Montr[eé]al|Calgary|Edmonton|Ottawa|${NORTH_AMERICAN_PHONE}`,
+    ),
   },
   HKD: { mark: /HK\$/, locale: /hong ?kong|kowloon|\.hk\b|\+852/i },
   SGD: { mark: /\bSG?\$/, locale: /singapore ?\(?\d{6}|pte\.? ?ltd|\.sg\b/i },

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { MAX_MERCHANT_LENGTH } from '../../../../../src/domain/limits';
-import { getHeight, getMainBox } from '../rows/lines';
+import { getHeight, getLastBox, getMainBox } from '../rows/lines';
 import { hasKind, type ReceiptRow } from '../rows/receiptRow';
 import { cleanName, foldText } from '../text';
 import {
@@ -80,6 +80,7 @@ export function findMerchant(
     .filter(
       row =>
         !addressRows.includes(row) &&
+        !isInRightMargin(row, rows) &&
         hasKind(row, 'name') &&
         !NAME_CONTINUATION.test(row.text),
     )
@@ -102,6 +103,13 @@ function findAddressRows(headerRows: ReceiptRow[]): ReceiptRow[] {
       isStreetAddress(row.text) ||
       (row.index - 1 === streetIndex && !BUSINESS_WORD.test(row.text)),
   );
+}
+
+/** A name is centred or starts at the left, so text that starts in the last quarter is something else. */
+function isInRightMargin(row: ReceiptRow, rows: ReceiptRow[]): boolean {
+  const left = Math.min(...rows.map(({ boxes }) => boxes[0].left));
+  const right = Math.max(...rows.map(other => getLastBox(other).right));
+  return row.boxes[0].left > right - (right - left) / 4;
 }
 
 function scoreCandidate(
@@ -159,7 +167,10 @@ function getFullName(
   ) {
     return cleanName(`${name} ${rowBelow.text}`, MAX_MERCHANT_LENGTH);
   }
-  const address = addressRows.map(({ text }) => text).join(' ');
+  const address = addressRows
+    .map(({ text }) => text)
+    .filter(isStreetAddress)
+    .join(' ');
   const otherTexts = rows
     .filter(other => other !== row)
     .map(({ text }) => text);

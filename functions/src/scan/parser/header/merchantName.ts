@@ -5,7 +5,7 @@ import { cleanName, countLetters, foldText } from '../text';
 const DOCUMENT_TITLE =
   /rece?[io]+pt|inv[o0]ice|\btax|\b(?:vat|gst|pos|reg|bill|check|copy)\b|duplicate|reprint|rechnung|beleg|ใบเสร็จ|ใบก[ำา]กับ|ใบแจ้ง|ภาษี/i;
 const ORDER_DETAIL =
-  /\b(?:table|date|number|dine ?in|take ?(?:out|away)|pick ?up)\b|^store|order|guest|cashier|server|delivery|shipping|\d:\d\d|\d[-/]\d+[-/]\d|สำนักงานใหญ่|โต๊ะ|คิว|พนักงาน|วันที่|เลข|รหัส|รายการ|จัดส่ง/i;
+  /\b(?:table|date|number|dine ?in|take ?(?:out|away)|pick ?up)\b|^store|order|guest|cashier|server|delivery|shipping|\d:\d\d|\d[-/]\d+[-/]\d|ส[ำา]นักงานใหญ่|โต๊ะ|คิว|พนักงาน|วันที่|เลข|รหัส|รายการ|จัดส่ง/i;
 /** Greetings, advertisements and other sentences. */
 const MESSAGE =
   /welcome|information|thank|survey|feedback|chance to|\b(?:your?|our|we|is|was|to)\b|^\(|ขอบคุณ|ต้อนรับ/i;
@@ -18,6 +18,8 @@ const CONTACT_DETAIL =
 const NAME_AFFIXES = [
   // A greeting: `Welcome to Noodle Bar`.
   /^.*?(?:welcome ?to|thank ?you ?for ?(?:visiting|choosing|(?:dining|shopping) ?(?:at|with))|ยินดีต้อนรับสู่)/i,
+  // A line that only names a branch, or the branch after a two-word name.
+  /^สาขา[ :]*[ก-๎].*|(?<=^\S+ \S+) .+ branch$/i,
   // A leading or trailing legal form, or a labelled branch.
   /^(?:สาขา|(?:ชื่อ)?[บม]ริ[ษมย]ั[ทต]|บจก\.?|หจก\.?)/,
   /(?<=.{3})(?:สาขา|จ[ำา]กัด|\((?:thai|ประเ..ไทย|branch)|\bco\.?,? ?ltd).*/i,

@@ -82,5 +82,6 @@ function isForcedNonItem({ row, role }: Entry, isBelowItems: boolean): boolean {
   }
   return role === 'discount'
     ? !hasKind(row, 'discount', 'negative')
-    : !hasKind(row, 'subtotal', 'total', 'serviceCharge');
+    : hasKind(row, 'name') &&
+        !hasKind(row, 'subtotal', 'total', 'serviceCharge');
 }
