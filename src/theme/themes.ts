@@ -22,7 +22,8 @@ export const DARK_THEME: Theme = {
   colors: DARK_COLORS,
   shadows: {
     raised: '0 1px 3px rgba(0, 0, 0, 0.3)',
-    floating: '0 4px 20px rgba(0, 0, 0, 0.55)',
-    panel: '0 -6px 24px rgba(0, 0, 0, 0.35)',
+    // On dark surfaces a shadow alone does not separate a bar from the card behind it.
+    floating: `0 0 0 1px ${DARK_COLORS.border}, 0 4px 20px rgba(0, 0, 0, 0.55)`,
+    panel: `0 -1px 0 ${DARK_COLORS.border}, 0 -6px 24px rgba(0, 0, 0, 0.35)`,
   },
 };

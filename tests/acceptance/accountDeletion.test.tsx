@@ -100,15 +100,22 @@ test('a cancelled reauthentication deletes nothing', async () => {
   expect(await countCloudBills(ownerId)).toBe(1);
 });
 
-test('in Thai, only the Thai confirmation enables deletion', async () => {
-  await renderApp({ isSignedIn: true, settings: { language: 'th' } });
+test('in Thai, only the Thai confirmation starts the deletion', async () => {
+  const { outputs } = await renderApp({
+    isSignedIn: true,
+    settings: { language: 'th' },
+  });
   await press('ตั้งค่า');
   await press('ลบบัญชี');
 
   await fill(/เพื่อยืนยัน/, 'DELETE');
-  expect(screen.getByRole('button', { name: 'ลบบัญชีของฉัน' })).toBeDisabled();
+  await press('ลบบัญชีของฉัน');
+  await screen.findByText(/ให้ตรงก่อน/);
+  expect(outputs.get().calls).not.toContain('identity.requestCredential');
+
   await fill(/เพื่อยืนยัน/, 'ลบบัญชี');
-  expect(screen.getByRole('button', { name: 'ลบบัญชีของฉัน' })).toBeEnabled();
+  await press('ลบบัญชีของฉัน');
+  expect(await screen.findByText('ลบบัญชีแล้ว')).toBeOnTheScreen();
 });
 
 test('a deletion by another phone is reported at the next sync', async () => {

@@ -19,7 +19,7 @@ export const scenarios: Scenario[] = [
         buildBudgetEntry({ categoryId: PETS.id }),
       ],
     },
-    async run({ t, press, fill, capture, language }) {
+    async run({ t, press, fill, capture, page, language }) {
       await press(t('tabs.Settings'));
       await press(t('categories:title'));
       await capture('list');
@@ -28,6 +28,7 @@ export const scenarios: Scenario[] = [
       await press(t('categories:delete.label'));
       await capture('delete');
       await press(t('actions.delete'));
+      await page.getByText(t('categories:edit')).waitFor({ state: 'hidden' });
       await capture('empty');
       await press(t('categories:add'));
       await fill(t('fields.name'), 'food');

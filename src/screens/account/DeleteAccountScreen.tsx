@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { TextField } from '../../components/fields/TextField';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
@@ -25,6 +26,7 @@ import {
   type LocalDataChoice,
   LocalDataOptions,
 } from './deletion/LocalDataOptions';
+import { useTypedConfirmation } from './deletion/useTypedConfirmation';
 
 export function DeleteAccountScreen({
   navigation,
@@ -42,13 +44,25 @@ export function DeleteAccountScreen({
   );
   // Another phone can delete the account while this screen is open, and that keeps the local data.
   const [appliedChoice, setAppliedChoice] = useState<LocalDataChoice>('keep');
-  const [confirmationText, setConfirmationText] = useState('');
+  const confirmation = useTypedConfirmation();
 
   const deletion = useAsyncAction(() => {
     Keyboard.dismiss();
     setAppliedChoice(choice);
     return dispatch(deleteAccount({ keepLocalData: choice === 'keep' }));
   });
+
+  function startDeletion(): void {
+    if (confirmation.validateText()) {
+      deletion.run();
+    }
+  }
+
+  function openSignIn(): void {
+    // The user can return with another account, which needs its own confirmation.
+    confirmation.clearText();
+    navigation.navigate('SignIn', { reason: 'backup' });
+  }
 
   if (deletion.isPending) {
     return <DeletionProgress choice={appliedChoice} />;
@@ -66,9 +80,9 @@ export function DeleteAccountScreen({
     <Screen
       footer={
         <DeletionFooter
-          deletion={deletion}
-          confirmationText={confirmationText}
-          onChangeText={setConfirmationText}
+          error={deletion.error}
+          onDelete={startDeletion}
+          onSignIn={openSignIn}
         />
       }
     >
@@ -86,6 +100,7 @@ export function DeleteAccountScreen({
         />
         <SectionHeader title={t('delete.localData')} />
         <LocalDataOptions value={choice} onChange={setChoice} />
+        <TextField {...confirmation.fieldProps} />
       </ScreenScroll>
     </Screen>
   );

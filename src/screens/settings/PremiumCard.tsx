@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Logo } from '../../components/Logo';
 import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
@@ -20,9 +20,13 @@ import { selectIsSignedIn } from '../../store/session/sessionSlice';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { RADIUS, SPACING } from '../../theme/metrics';
 
+/** Below this window width, at a font scale of 1, the logo would wrap the title. */
+const MIN_WIDTH_FOR_LOGO = 360;
+
 export function PremiumCard(): ReactNode {
   const { t } = useTranslation('settings');
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const language = useLanguage();
   const navigation = useNavigation<StackNavigation>();
   const isSignedIn = useAppSelector(selectIsSignedIn);
@@ -46,7 +50,9 @@ export function PremiumCard(): ReactNode {
   return (
     <Touchable onPress={() => navigation.navigate('Premium')}>
       <SummaryCard hasMark={false} style={styles.card}>
-        <Logo size={36} color="onSummaryCard" />
+        {width / fontScale >= MIN_WIDTH_FOR_LOGO && (
+          <Logo size={36} color="onSummaryCard" />
+        )}
         <View style={styles.titles}>
           <Text variant="heading" color="onSummaryCard">
             {t('premium.title')}

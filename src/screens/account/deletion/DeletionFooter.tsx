@@ -1,13 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { TextField } from '../../../components/fields/TextField';
-import type { AsyncAction } from '../../../components/useAsyncAction';
-import { normalizeSearchText } from '../../../domain/textSearch';
-import type { StackNavigation } from '../../../navigation/routes';
 import { selectPendingDeletion } from '../../../store/account/deleteAccount';
 import { selectIsOnline } from '../../../store/device/deviceSlice';
 import { useAppSelector } from '../../../store/hooks';
@@ -15,19 +10,18 @@ import { selectIsSessionExpired } from '../../../store/session/sessionSlice';
 import { DeletionFailureBanner } from './DeletionFailureBanner';
 
 interface DeletionFooterProps {
-  deletion: AsyncAction<[]>;
-  confirmationText: string;
-  onChangeText(text: string): void;
+  error: Error | null;
+  onDelete(): void;
+  onSignIn(): void;
 }
 
-/** The typed confirmation and the delete button, or what must happen before them. */
+/** The delete button, or the sign-in that must precede it. */
 export function DeletionFooter({
-  deletion,
-  confirmationText,
-  onChangeText,
+  error,
+  onDelete,
+  onSignIn,
 }: DeletionFooterProps): ReactNode {
   const { t } = useTranslation(['account', 'common']);
-  const navigation = useNavigation<StackNavigation>();
   const isOnline = useAppSelector(selectIsOnline);
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const pendingDeletion = useAppSelector(selectPendingDeletion);
@@ -37,45 +31,22 @@ export function DeletionFooter({
     return (
       <>
         <Banner tone="warning" message={t('delete.sessionExpired')} />
-        <Button
-          label={t('common:actions.signIn')}
-          onPress={() => {
-            // The user can return with another account, which needs its own confirmation.
-            onChangeText('');
-            navigation.navigate('SignIn', { reason: 'backup' });
-          }}
-        />
+        <Button label={t('common:actions.signIn')} onPress={onSignIn} />
       </>
     );
   }
 
-  const word = t('delete.confirmationWord');
-  const isConfirmed =
-    normalizeSearchText(confirmationText) === normalizeSearchText(word);
   return (
     <>
-      {isOnline && deletion.error && (
-        <DeletionFailureBanner error={deletion.error} />
-      )}
-      {isOnline ? (
-        <TextField
-          label={t('delete.confirmationLabel', { word })}
-          value={confirmationText}
-          // Caps lock would select the shifted letters of a Thai keyboard.
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="done"
-          onChangeText={onChangeText}
-        />
-      ) : (
+      {isOnline && error && <DeletionFailureBanner error={error} />}
+      {!isOnline && (
         <Banner tone="warning" icon={WifiOff} message={t('delete.offline')} />
       )}
       <Button
         label={t(pendingDeletion ? 'delete.finish' : 'delete.confirm')}
         variant="destructive"
-        isDisabled={!isOnline || !isConfirmed}
-        onPress={deletion.run}
+        isDisabled={!isOnline}
+        onPress={onDelete}
       />
     </>
   );

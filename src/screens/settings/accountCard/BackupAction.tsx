@@ -39,20 +39,24 @@ export function BackupAction({ status }: { status: BackupStatus }): ReactNode {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       );
+    // A retry keeps `errorCode`, so the banner stays and the rows below it do not move.
+    case 'syncing':
     case 'error':
       return (
-        <Banner
-          tone="negative"
-          message={t(
-            status.errorCode === 'photoQuota'
-              ? 'backup.problems.photoQuota'
-              : 'backup.problems.error',
-          )}
-          action={{
-            label: t('backup.retry'),
-            onPress: () => dispatch(syncNow()),
-          }}
-        />
+        status.errorCode !== null && (
+          <Banner
+            tone="negative"
+            message={t(
+              status.errorCode === 'photoQuota'
+                ? 'backup.problems.photoQuota'
+                : 'backup.problems.error',
+            )}
+            action={{
+              label: t('backup.retry'),
+              onPress: () => dispatch(syncNow()),
+            }}
+          />
+        )
       );
     default:
       return null;
