@@ -19,26 +19,29 @@ const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA_PATTERN = /^\s*[=+\-@]/;
 const LINE_BREAK = '\r\n';
 
-/** Returns the file's text, newest expense first. Sorting day by day avoids a sort of the whole history. */
+/**
+ * Returns the file's text, newest expense first. It sorts and joins one day at a
+ * time, so that Papa Parse's intermediate strings are collected early.
+ */
 export function formatExpenseCsv(
   header: CsvRow,
   expenses: readonly Expense[],
   createRow: (expense: Expense) => CsvRow,
 ): string {
   const dayBlocks = groupByDate(expenses).map(dayExpenses =>
-    formatRows(dayExpenses.sort(compareByRecency).map(createRow)),
+    dayExpenses
+      .sort(compareByRecency)
+      .map(expense => formatLine(createRow(expense)))
+      .join(LINE_BREAK),
   );
-  return (
-    BYTE_ORDER_MARK + [formatRows([header]), ...dayBlocks].join(LINE_BREAK)
-  );
+  return BYTE_ORDER_MARK + [formatLine(header), ...dayBlocks].join(LINE_BREAK);
 }
 
 /** A cell that a spreadsheet would evaluate gets a leading apostrophe, and stays text. */
-function formatRows(rows: CsvRow[]): string {
-  return unparse(
-    rows.map(row => CSV_COLUMNS.map(column => row[column])),
-    { escapeFormulae: FORMULA_PATTERN, newline: LINE_BREAK },
-  );
+function formatLine(row: CsvRow): string {
+  return unparse([CSV_COLUMNS.map(column => row[column])], {
+    escapeFormulae: FORMULA_PATTERN,
+  });
 }
 
 /** Returns one group a date, newest first. */
