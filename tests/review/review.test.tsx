@@ -191,22 +191,25 @@ describe('the photo', () => {
 });
 
 describe('the draft', () => {
-  test('survives a restart with the item editor open', async () => {
-    const { restart } = await openManualBill();
+  test('survives a kill in the background with the item editor open', async () => {
+    const { changeSettings, restart } = await openManualBill();
     await press(t('review:items.add'));
     await fill(t('review:fields.name'), 'ข้าวผัด');
+    await changeSettings({ isForeground: false });
     await restart();
     await press(CONTINUE_DRAFT);
     expect(await screen.findByText('ข้าวผัด')).toBeOnTheScreen();
   });
 
   test('reports a failed write until a retry succeeds', async () => {
+    const consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
     const { changeSettings } = await openDraft();
     await changeSettings({
       faults: { 'storage.setMany': { code: 'unknown' } },
     });
     await fill(t('review:fields.merchant'), 'Baan Suan');
     await screen.findByText(t('review:writeFailed'));
+    consoleWarn.mockRestore();
     await changeSettings({ faults: {} });
     await press(t('actions.tryAgain'));
     await waitFor(() =>

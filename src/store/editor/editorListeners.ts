@@ -1,15 +1,34 @@
+import { selectIsForeground } from '../device/deviceSlice';
 import type { RootState } from '../rootReducer';
 import { accountLoaded } from '../session/accountLoaded';
 import type { StartListening } from '../thunk';
+import { draftChanged } from './editorSlice';
 import { writeDraft } from './writeDraft';
 
-/** Stores the new bill's draft after each change. */
+const WRITE_DEBOUNCE_MS = 300;
+
+/**
+ * Stores the new bill's draft. Edits are debounced, so that a tap does not wait
+ * for the serialisation, except in the background, where the app can be killed.
+ */
 export function listenForDraftChanges(startListening: StartListening): void {
   startListening({
     predicate: (action, state, previousState) =>
       !accountLoaded.match(action) &&
       state.editor.newBillDraft !== previousState.editor.newBillDraft,
-    effect: (_, { dispatch }) => dispatch(writeDraft()),
+    effect: async (
+      action,
+      { cancelActiveListeners, condition, dispatch, getState },
+    ) => {
+      cancelActiveListeners();
+      if (draftChanged.match(action) && selectIsForeground(getState())) {
+        await condition(
+          (_, state) => !selectIsForeground(state),
+          WRITE_DEBOUNCE_MS,
+        );
+      }
+      await dispatch(writeDraft());
+    },
   });
 }
 

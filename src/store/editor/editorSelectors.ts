@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import isDeepEqual from 'fast-deep-equal';
 import type { BillDraft } from '../../domain/draft/billDraft';
 import { createDraftFromBill } from '../../domain/draft/createDraft';
 import { isDraftEmpty } from '../../domain/draft/draftStatus';
@@ -29,15 +30,15 @@ export function selectIsEditingSavedBill({ editor }: RootState): boolean {
   return editor.savedBillDraft !== null;
 }
 
-const selectUneditedDraftJson = createSelector(
+const selectUneditedDraft = createSelector(
   ({ editor: { savedBillDraft }, records }: RootState) =>
     savedBillDraft && records.bills.get(savedBillDraft.id),
-  bill => bill && JSON.stringify(createDraftFromBill(bill)),
+  bill => bill && createDraftFromBill(bill),
 );
 
 const selectHasSavedBillEdits = createSelector(
-  [({ editor }: RootState) => editor.savedBillDraft, selectUneditedDraftJson],
-  (draft, uneditedJson) => JSON.stringify(draft) !== uneditedJson,
+  [({ editor }: RootState) => editor.savedBillDraft, selectUneditedDraft],
+  (draft, uneditedDraft) => !isDeepEqual(draft, uneditedDraft),
 );
 
 /** True if the draft `draftId` is active and holds anything that no saved bill does. */

@@ -3,7 +3,7 @@ import type { AppThunk } from '../thunk';
 import { selectUnfinishedDraft } from './editorSelectors';
 import { draftWriteSettled } from './editorSlice';
 
-/** Stores the new bill's draft. A failure sets `hasWriteFailed`, which Review displays. */
+/** Stores the new bill's draft. A failure sets `hasWriteFailed`, which Review and Split display. */
 export function writeDraft(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     try {
@@ -13,7 +13,8 @@ export function writeDraft(): AppThunk<Promise<void>> {
         })),
       );
       dispatch(draftWriteSettled({ hasFailed: false }));
-    } catch {
+    } catch (error) {
+      console.warn('The draft write failed', error);
       dispatch(draftWriteSettled({ hasFailed: true }));
     }
   };
