@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Image, type ImageResizeMode, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import type { PhotoRotation } from '../domain/records/bill';
 
 interface RotatedImageProps {
@@ -8,7 +8,6 @@ interface RotatedImageProps {
   /** The size after the rotation. */
   width: number;
   height: number;
-  resizeMode?: ImageResizeMode;
 }
 
 export function RotatedImage({
@@ -16,7 +15,6 @@ export function RotatedImage({
   rotation,
   width,
   height,
-  resizeMode = 'cover',
 }: RotatedImageProps): ReactNode {
   const imageSize =
     rotation % 180 === 0 ? { width, height } : { width: height, height: width };
@@ -25,7 +23,6 @@ export function RotatedImage({
       <Image
         accessibilityIgnoresInvertColors
         source={{ uri }}
-        resizeMode={resizeMode}
         style={[imageSize, { transform: [{ rotate: `${rotation}deg` }] }]}
       />
     </View>

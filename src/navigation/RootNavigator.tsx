@@ -61,7 +61,12 @@ export function RootNavigator(): ReactNode {
       >
         <Stack.Screen name="Capture" component={CaptureScreen} />
         <Stack.Screen name="Scanning" component={ScanningScreen} />
-        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          // From iOS 26 a swipe anywhere goes back, which competes with panning the photo.
+          options={{ fullScreenGestureEnabled: false }}
+        />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -8,6 +8,9 @@ import type { PhotoRotation } from '../../domain/records/bill';
 /** The photo's width at full zoom, in frame widths, so that a long receipt also becomes legible. */
 const MAX_ZOOM_WIDTH = 3;
 
+/** A phone decodes a file at its view's size, so the view is laid out this many times larger and scaled down. */
+const LAYOUT_SCALE = 3;
+
 interface ZoomablePhotoProps {
   uri: string;
   rotation: PhotoRotation;
@@ -43,11 +46,25 @@ export function ZoomablePhoto({
           extendGestures
           maxScale={(MAX_ZOOM_WIDTH * frame.width) / size.width}
         >
-          <RotatedImage uri={uri} rotation={rotation} {...size} />
+          <View style={[styles.photo, size]}>
+            <RotatedImage
+              uri={uri}
+              rotation={rotation}
+              width={size.width * LAYOUT_SCALE}
+              height={size.height * LAYOUT_SCALE}
+            />
+          </View>
         </ResumableZoom>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  photo: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    transform: [{ scale: 1 / LAYOUT_SCALE }],
+  },
+});
