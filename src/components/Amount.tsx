@@ -3,17 +3,12 @@ import {
   type LayoutChangeEvent,
   StyleSheet,
   Text as NativeText,
-  useWindowDimensions,
   View,
 } from 'react-native';
 import { getAmountParts } from '../domain/money';
 import type { ColorName } from '../theme/colors';
-import { useTheme } from '../theme/ThemeProvider';
-import {
-  MAX_FONT_SCALE,
-  MONO_CHARACTER_WIDTH,
-  TYPE_SCALE,
-} from '../theme/typography';
+import { useFontScale, useTheme } from '../theme/ThemeProvider';
+import { MONO_CHARACTER_WIDTH, TYPE_SCALE } from '../theme/typography';
 import { Text } from './Text';
 
 const VARIANTS = {
@@ -53,7 +48,7 @@ export function Amount({
   hasPlusSign = false,
 }: AmountProps): ReactNode {
   const { colors } = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const [availableWidth, setAvailableWidth] = useState(Infinity);
 
   const { sign, symbol, integer, fraction } = getAmountParts(amount, currency);
@@ -80,13 +75,11 @@ export function Amount({
         variant={VARIANTS[size]}
         color={color}
         align="right"
-        allowFontScaling={false}
         style={{
           // One spare em, outside the frame, keeps the text from wrapping.
           width: (widthInEms + 1) * fontSize,
           fontSize,
           letterSpacing: type.tracking * fontSize,
-          lineHeight: type.lineHeight * fontScale,
         }}
       >
         {wholePart}

@@ -32,7 +32,6 @@ export function Avatar({
       <Text
         variant="label"
         color="onAvatar"
-        allowFontScaling={false}
         style={{ fontSize, lineHeight: size }}
       >
         {getInitial(name)}

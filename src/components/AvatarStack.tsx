@@ -39,7 +39,7 @@ export function AvatarStack({
             <Text
               variant="tab"
               color="onSurfaceVariant"
-              allowFontScaling={false}
+              maxFontSizeMultiplier={1}
             >
               +{people.length - visibleCount}
             </Text>

@@ -4,15 +4,14 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { useTheme } from '../theme/ThemeProvider';
+import { useFontScale, useTheme } from '../theme/ThemeProvider';
 import {
   getFontStyle,
   getThaiFontFamily,
-  MAX_FONT_SCALE,
   type TextVariant,
 } from '../theme/typography';
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends Omit<NativeTextProps, 'allowFontScaling'> {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
@@ -23,20 +22,23 @@ export function Text({
   variant = 'body',
   color = 'onSurface',
   align,
+  maxFontSizeMultiplier,
   style,
   children,
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const fontScale = useFontScale(maxFontSizeMultiplier);
   const text = Children.toArray(children)
     .filter(child => typeof child === 'string')
     .join('');
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
+      // Android scales `lineHeight` and `fontSize` by different factors, which cuts Thai marks.
+      allowFontScaling={false}
       style={[
-        getFontStyle(variant, text),
+        getFontStyle(variant, text, fontScale),
         { color: colors[color], textAlign: align },
         style,
       ]}

@@ -6,9 +6,10 @@ import {
   screen,
 } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { AccessibilityInfo, Modal, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Dimensions, Modal, StyleSheet } from 'react-native';
 import { parseAmount } from '../domain/money';
 import { createI18n } from '../i18n/createI18n';
+import { ThemeProvider } from '../theme/ThemeProvider';
 import { Amount } from './Amount';
 import { Button } from './Button';
 import { useAmountErrorFormatter } from './fields/useAmountErrorFormatter';
@@ -57,6 +58,20 @@ describe('Text', () => {
       fontFamily: 'Anuphan-Regular',
     });
   });
+
+  test.each([
+    [undefined, { fontSize: 30, lineHeight: 46 }],
+    [1.2, { fontSize: 18, lineHeight: 28 }],
+  ])(
+    'scales its size and line height together, with maxFontSizeMultiplier %s',
+    (multiplier, expected) => {
+      Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 3 } });
+      render(<Text maxFontSizeMultiplier={multiplier}>น้ำ</Text>, {
+        wrapper: ThemeProvider,
+      });
+      expect(screen.getByText('น้ำ')).toHaveStyle(expected);
+    },
+  );
 });
 
 test('Amount shrinks in proportion to the width that it is granted', () => {

@@ -57,9 +57,14 @@ export function getThaiFontFamily(variant: TextVariant): string {
 }
 
 /** Returns the font for the script of `text`. Anuphan also covers the Latin in mixed text. */
-export function getFontStyle(variant: TextVariant, text: string): TextStyle {
+export function getFontStyle(
+  variant: TextVariant,
+  text: string,
+  fontScale: number = 1,
+): TextStyle {
   const spec: TypeSpec = TYPE_SCALE[variant];
-  const { font, fontSize, lineHeight, tracking = 0 } = spec;
+  const { font, tracking = 0 } = spec;
+  const fontSize = spec.fontSize * fontScale;
   return THAI_CHARACTER.test(text)
     ? {
         fontFamily: FONTS[font].thai,
@@ -69,7 +74,7 @@ export function getFontStyle(variant: TextVariant, text: string): TextStyle {
     : {
         fontFamily: FONTS[font].latin,
         fontSize,
-        lineHeight,
+        lineHeight: Math.round(spec.lineHeight * fontScale),
         letterSpacing: fontSize * tracking,
       };
 }

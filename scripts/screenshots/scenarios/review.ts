@@ -95,7 +95,7 @@ export const scenarios: Scenario[] = [
     setup: { records: 'demo' },
     async run({ t, press, fill, capture, language }) {
       await press(LOCAL_MERCHANTS.kitchen.name[language]);
-      await press(t('actions.edit'));
+      await press(t('bills:detail.edit'));
       await capture('edit');
       await fill(t('review:fields.discount'), '50');
       await press(t('actions.close'));

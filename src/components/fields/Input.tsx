@@ -1,12 +1,10 @@
 import type { ReactNode, Ref, RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeProvider';
-import {
-  getFontStyle,
-  MAX_FONT_SCALE,
-  type TextVariant,
-} from '../../theme/typography';
+import { useFontScale, useTheme } from '../../theme/ThemeProvider';
+import { getFontStyle, type TextVariant } from '../../theme/typography';
+import { useFocusState } from './useFocusState';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -25,18 +23,24 @@ export function Input({
   variant = 'body',
   align,
   nextRef,
+  returnKeyType = nextRef && 'next',
+  maxFontSizeMultiplier,
+  selectTextOnFocus,
   style,
   ...inputProps
 }: InputProps): ReactNode {
+  const { t } = useTranslation();
   const { scheme, colors } = useTheme();
+  const fontScale = useFontScale(maxFontSizeMultiplier);
+  const { isFocused, focusHandlers } = useFocusState(inputProps);
   const { value, placeholder = '', multiline } = inputProps;
   // `lineHeight` is left out, because iOS draws an input's text off centre with it.
   const { fontFamily, fontSize, letterSpacing } = getFontStyle(
     variant,
     value || placeholder,
+    fontScale,
   );
   const nextKeyProps: TextInputProps | undefined = nextRef && {
-    returnKeyType: 'next',
     submitBehavior: 'submit',
     onSubmitEditing: () => nextRef.current?.focus(),
   };
@@ -44,11 +48,19 @@ export function Input({
     <TextInput
       aria-label={label}
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      allowFontScaling={false}
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}
+      returnKeyType={returnKeyType}
+      // The return key that iOS adds above a number pad is in English by default.
+      inputAccessoryViewButtonLabel={t(
+        returnKeyType === 'next' ? 'actions.next' : 'actions.done',
+      )}
       {...nextKeyProps}
       {...inputProps}
+      // While this is set, Android also selects at the next layout, so the next key would replace the text.
+      selectTextOnFocus={selectTextOnFocus && !isFocused}
+      {...focusHandlers}
       style={[
         styles.input,
         multiline && styles.multiline,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getAmountParts } from '../../domain/money';
+import { useFontScale } from '../../theme/ThemeProvider';
 import { MONO_CHARACTER_WIDTH, TYPE_SCALE } from '../../theme/typography';
 import { Text } from '../Text';
 import { AmountField, type AmountFieldProps } from './AmountField';
@@ -11,7 +12,8 @@ const CURRENCY_CHIP_WIDTH = 76;
 
 /** A form's main amount, with its currency symbol. Long text steps down in size to fit. */
 export function LargeAmountField(fieldProps: AmountFieldProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { symbol } = getAmountParts(0, fieldProps.currency);
   const widthInEms = (symbol + fieldProps.value).length * MONO_CHARACTER_WIDTH;
   const reservedWidth =

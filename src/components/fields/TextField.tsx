@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Field, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
 import { useFieldBoxStyles } from './useFieldBoxStyles';
+import { useFocusState } from './useFocusState';
 
 export interface TextFieldProps extends FieldProps, Omit<InputProps, 'style'> {
   /** Marks the box without a message, for a narrow field whose `FieldError` spans its row. */
@@ -20,12 +21,10 @@ export function TextField({
   trailing,
   style,
   boxStyle,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const boxStyles = useFieldBoxStyles();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusHandlers } = useFocusState(inputProps);
   return (
     <Field
       label={inputProps.label}
@@ -42,20 +41,7 @@ export function TextField({
         ]}
       >
         {leading}
-        <Input
-          {...inputProps}
-          // While this is set, Android also selects at the next layout, so the next key would replace the text.
-          selectTextOnFocus={inputProps.selectTextOnFocus && !isFocused}
-          style={styles.input}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-        />
+        <Input {...inputProps} style={styles.input} {...focusHandlers} />
         {trailing}
       </View>
     </Field>

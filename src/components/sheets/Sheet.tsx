@@ -7,7 +7,8 @@ import {
   useLayoutEffect,
   useRef,
 } from 'react';
-import { Modal, type TextInput } from 'react-native';
+import { Keyboard, Modal, type TextInput } from 'react-native';
+import { focusInput } from '../fields/focusInput';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import {
   SheetQueueContext,
@@ -64,7 +65,7 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onShow={() => initialFocusRef?.current?.focus()}
+      onShow={() => initialFocusRef && focusInput(initialFocusRef)}
       onRequestClose={() => panelProps.onClose()}
     >
       <PresenceTracker sheetId={sheetId} onHidden={onHidden} />
@@ -86,6 +87,10 @@ interface PresenceTrackerProps extends Pick<SheetProps, 'onHidden'> {
 function PresenceTracker({ sheetId, onHidden }: PresenceTrackerProps): null {
   const reportHidden = useEffectEvent(() => onHidden?.());
   useSheetQueueEntry(sheetId, true);
-  useEffect(() => () => reportHidden(), []);
+  useEffect(() => {
+    // A field behind the sheet would otherwise keep the focus.
+    Keyboard.dismiss();
+    return () => reportHidden();
+  }, []);
   return null;
 }

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { RADIUS, SHEET_MARGIN, SPACING } from '../../theme/metrics';
+import { MAX_HEADER_FONT_SCALE } from '../layout/headerStyles';
 import { useBottomPadding } from '../layout/insets';
 import { Row } from '../layout/Row';
 import { Text } from '../Text';
@@ -77,6 +78,7 @@ export function SheetPanel({
                   role="heading"
                   variant="title"
                   numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
                   style={styles.title}
                 >
                   {title}
@@ -122,7 +124,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.border,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: '40%' },
   listContent: { flex: 1, gap: SPACING.md, paddingHorizontal: SHEET_MARGIN },
   footer: {
     gap: SPACING.md,

@@ -5,13 +5,14 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { useFontScale } from '../../theme/ThemeProvider';
 import { useBottomPadding } from '../layout/insets';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
 import { useAnimatedNumber } from '../useAnimatedNumber';
 import { type Toast, useToast } from './ToastProvider';
 
-/** Clears the tab bar, and a footer with a total and one button. */
+/** Clears the tab bar, and a footer with a total and one button, at the default text size. */
 const BOTTOM_CLEARANCE = 116;
 
 export type ToastEdge = 'top' | 'bottom';
@@ -33,8 +34,7 @@ export function ToastBar({
   const top = useSafeAreaInsets().top + SPACING.sm;
   const bottom =
     Math.max(useBottomPadding(), keyboardHeight) +
-    BOTTOM_CLEARANCE +
-    bottomOffset;
+    (BOTTOM_CLEARANCE + bottomOffset) * Math.max(1, useFontScale());
   const opacity = useAnimatedNumber(1, 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (

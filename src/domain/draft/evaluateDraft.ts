@@ -25,7 +25,7 @@ export interface EvaluatedCharge extends EvaluatedField {
 }
 
 /** Why a draft cannot be split yet. */
-export type DraftError =
+type DraftError =
   'invalidField' | 'noAmount' | 'totalNotPositive' | 'totalTooLarge';
 
 export interface EvaluatedDraft {

@@ -8,7 +8,7 @@ import {
 } from '../../components/sheets/Sheet';
 import { StatusMessage } from '../../components/StatusMessage';
 import { TextButton } from '../../components/TextButton';
-import { WriteFailureBanner } from './WriteFailureBanner';
+import { WriteFailureBanner } from '../shared/WriteFailureBanner';
 
 interface KeepDraftSheetProps extends SheetVisibilityProps {
   onKeep(): void;

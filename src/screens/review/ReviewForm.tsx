@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { focusInput } from '../../components/fields/focusInput';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useSheet } from '../../components/sheets/useSheet';
@@ -11,6 +12,7 @@ import type { StackNavigation } from '../../navigation/routes';
 import { selectIsEditingSavedBill } from '../../store/editor/editorSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { WriteFailureBanner } from '../shared/WriteFailureBanner';
 import { createFieldRefs } from './fieldRefs';
 import { MismatchSheet } from './footer/MismatchSheet';
 import { ReviewFooter } from './footer/ReviewFooter';
@@ -19,7 +21,6 @@ import { useItemEditor } from './items/useItemEditor';
 import { LeaveGuard } from './LeaveGuard';
 import { ReviewList } from './ReviewList';
 import { useDraftForm } from './useDraftForm';
-import { WriteFailureBanner } from './WriteFailureBanner';
 
 export function ReviewForm({ draft }: { draft: BillDraft }): ReactNode {
   const { t } = useTranslation('review');
@@ -45,7 +46,7 @@ export function ReviewForm({ draft }: { draft: BillDraft }): ReactNode {
         <ReviewFooter
           form={form}
           onOpenItem={editor.openItem}
-          onFocusField={name => fieldRefs[name].current?.focus()}
+          onFocusField={name => focusInput(fieldRefs[name])}
           onOpenFixes={mismatchSheet.open}
           onContinue={openSplit}
         />
@@ -78,7 +79,7 @@ export function ReviewForm({ draft }: { draft: BillDraft }): ReactNode {
       <MismatchSheet
         {...mismatchSheet.props}
         form={form}
-        onEditPrintedTotal={() => fieldRefs.printedTotal.current?.focus()}
+        onEditPrintedTotal={() => focusInput(fieldRefs.printedTotal)}
       />
       <LeaveGuard draftId={draft.id} isSavedBill={isSavedBill} />
     </Screen>

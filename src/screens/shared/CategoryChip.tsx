@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CategoryIcon } from '../../components/CategoryIcon';
-import { Chip, type ChipVariant } from '../../components/Chip';
+import { Chip } from '../../components/Chip';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useSheet } from '../../components/sheets/useSheet';
 import { getCategoryName } from '../../domain/categories';
@@ -12,13 +12,11 @@ import { useCategoryOptions } from './useCategoryOptions';
 
 interface CategoryChipProps {
   categoryId: string;
-  variant?: ChipVariant;
   onChange(categoryId: string): void;
 }
 
 export function CategoryChip({
   categoryId,
-  variant,
   onChange,
 }: CategoryChipProps): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +31,6 @@ export function CategoryChip({
       <Chip
         label={getCategoryName(selectedCategory, language)}
         fieldLabel={t('fields.category')}
-        variant={variant}
         leading={<CategoryIcon category={selectedCategory} size="inline" />}
         hasChevron
         onPress={sheet.open}

@@ -9,8 +9,8 @@ import {
   getUnassignedItems,
 } from '../../domain/draft/draftStatus';
 import { applyImplicitAssignments } from '../../domain/draft/splitEdits';
-import { SPACING } from '../../theme/metrics';
-import { WriteFailureBanner } from '../review/WriteFailureBanner';
+import { SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import { WriteFailureBanner } from '../shared/WriteFailureBanner';
 import { BillOptions } from './BillOptions';
 import { EqualSplit } from './equal/EqualSplit';
 import { ItemList } from './items/ItemList';
@@ -53,15 +53,12 @@ export function SplitForm({
   }
 
   const listHeader = (
-    <>
-      <WriteFailureBanner style={styles.writeFailure} />
-      <BillOptions
-        personIds={personIds}
-        payerPersonId={draft.payerPersonId}
-        categoryId={draft.categoryId}
-        actions={actions}
-      />
-    </>
+    <BillOptions
+      personIds={personIds}
+      payerPersonId={draft.payerPersonId}
+      categoryId={draft.categoryId}
+      actions={actions}
+    />
   );
   const panel = hasFriends ? (
     <PeoplePanel
@@ -99,6 +96,7 @@ export function SplitForm({
         splitMode={splitMode}
         actions={actions}
       />
+      <WriteFailureBanner style={styles.writeFailure} />
       {splitMode === 'item' ? (
         <ItemList
           draft={draft}
@@ -133,5 +131,5 @@ export function SplitForm({
 }
 
 const styles = StyleSheet.create({
-  writeFailure: { paddingBottom: SPACING.sm },
+  writeFailure: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
 });

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '../../theme/ThemeProvider';
 
 const NARROW_WIDTH = 360;
 const SHORT_HEIGHT = 700;
@@ -14,8 +15,8 @@ interface SplitLayout {
 
 /** Large system text counts as a proportionally smaller window. */
 export function useSplitLayout(): SplitLayout {
-  const { width, height, fontScale } = useWindowDimensions();
-  const scale = Math.max(1, fontScale);
+  const { width, height } = useWindowDimensions();
+  const scale = Math.max(1, useFontScale());
   return {
     isNarrow: width / scale < NARROW_WIDTH,
     isShort: height / scale < SHORT_HEIGHT,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   AmountField,
   type AmountFieldProps,
@@ -13,11 +13,8 @@ import type { DecimalErrorReason } from '../../../domain/decimal';
 import { formatOptionalAmount } from '../../../domain/draft/createDraft';
 import type { EvaluatedField } from '../../../domain/draft/optionalField';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
-import {
-  MAX_FONT_SCALE,
-  MONO_CHARACTER_WIDTH,
-  TYPE_SCALE,
-} from '../../../theme/typography';
+import { useFontScale } from '../../../theme/ThemeProvider';
+import { MONO_CHARACTER_WIDTH, TYPE_SCALE } from '../../../theme/typography';
 
 /** The field grows from this many characters, to fit its text and a sign. */
 const MIN_CHARACTER_COUNT = 8;
@@ -52,9 +49,7 @@ export function AmountRow({
   const { label, currency, value, onChangeText } = fieldProps;
   const { t } = useTranslation('review');
   const formatAmountError = useAmountErrorFormatter();
-  const fontSize =
-    TYPE_SCALE.amount.fontSize *
-    Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontSize = TYPE_SCALE.amount.fontSize * useFontScale();
   const width =
     Math.max(value.length + 1, MIN_CHARACTER_COUNT) *
       MONO_CHARACTER_WIDTH *

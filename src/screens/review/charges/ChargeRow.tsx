@@ -12,7 +12,6 @@ import {
   PRESET_PERCENTS,
   setCharge,
 } from '../../../domain/draft/chargeEdits';
-import { memoizeSection } from '../memoizeSection';
 import type { DraftForm } from '../useDraftForm';
 import { AmountRow } from './AmountRow';
 
@@ -23,7 +22,8 @@ interface ChargeRowProps {
   nextRef?: RefObject<TextInput | null>;
 }
 
-function ChargeRowContent({
+/** A discount, service charge or tax, as an amount or a percentage. Its chip switches between the two. */
+export function ChargeRow({
   form: { draft, evaluated, editDraft },
   name,
   inputRef,
@@ -111,17 +111,5 @@ function ChargeRowContent({
     />
   );
 }
-
-/** A discount, service charge or tax, as an amount or a percentage. Its chip switches between the two. */
-export const ChargeRow = memoizeSection(
-  ChargeRowContent,
-  ({ form: { draft, evaluated }, name }) => [
-    draft[name],
-    draft.currency,
-    draft.isTaxIncluded,
-    evaluated[name].baseAmount,
-    evaluated.subtotal,
-  ],
-);
 
 const styles = StyleSheet.create({ computedAmount: { width: '100%' } });

@@ -97,7 +97,8 @@ export const ItemRow = memo(function ItemRowContent({
 });
 
 const useStyles = createStyleHook(({ colors }) => ({
-  row: { minHeight: 48, paddingVertical: SPACING.xs },
+  // Fits two Thai lines. FlashList leaves a gap between rows whose heights nearly match.
+  row: { minHeight: 52, paddingVertical: SPACING.xs },
   warning: { backgroundColor: colors.warningContainer },
   negative: { backgroundColor: colors.negativeContainer },
   quantity: {

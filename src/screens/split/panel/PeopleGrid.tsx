@@ -9,6 +9,7 @@ import {
 import { getWeight } from '../../../domain/draft/splitEdits';
 import type { Assignment, Share } from '../../../domain/records/bill';
 import { hasCustomWeights } from '../../../domain/weight';
+import { useFontScale } from '../../../theme/ThemeProvider';
 import { useSplitLayout } from '../useSplitLayout';
 import { AddPeopleTile } from './AddPeopleTile';
 import { PersonTile } from './PersonTile';
@@ -35,7 +36,8 @@ export function PeopleGrid({
   onToggle,
   onEditPeople,
 }: PeopleGridProps): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { isShort, columnCount } = useSplitLayout();
   const isSingleRow = shares.length <= columnCount + 1;
   const orientation = isSingleRow ? 'vertical' : 'horizontal';
