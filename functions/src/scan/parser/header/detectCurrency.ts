@@ -48,7 +48,7 @@ const CLUES_BY_CURRENCY: Record<string, CurrencyClues> = {
   CAD: {
     mark: /\bCA?\$/,
     locale: new RegExp(
-      String.raw`[A-Z]\d[A-Z] ?\d[A-Z]\d\b|\b(?:HST|PST|TPS|TVQ)\b|RT ?000\d|Canada|Toronto|Vancouver|Montr[eé]al|Calgary|Edmonton|Ottawa|${NORTH_AMERICAN_PHONE}`,
+      String.raw`[A-Z]\d[A-Z] ?\d[A-Z]\d\b|\b(?:HST|PST|TPS|TVQ)\b|RT ?[O0]{3}\d|Canada|Toronto|Vancouver|Montr[eé]al|Calgary|Edmonton|Ottawa|${NORTH_AMERICAN_PHONE}`,
     ),
   },
   HKD: { mark: /HK\$/, locale: /hong ?kong|kowloon|\.hk\b|\+852/i },
