@@ -61,11 +61,11 @@ test('does not claim that there are no bills until the restore has ended', async
   expect(await screen.findByText('No bills yet')).toBeOnTheScreen();
 });
 
-test('pull-to-refresh says when it is offline', async () => {
-  const { t } = await renderApp({
-    isSignedIn: true,
-    settings: { isOnline: false },
-  });
+test.each([
+  ['offline', { isSignedIn: true, settings: { isOnline: false } }],
+  ['signedOut', {}],
+])('pull-to-refresh explains the state %s', async (state, options) => {
+  const { t } = await renderApp(options);
   await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
-  expect(await screen.findByText(t('home:refresh.offline'))).toBeOnTheScreen();
+  expect(await screen.findByText(t(`home:refresh.${state}`))).toBeOnTheScreen();
 });

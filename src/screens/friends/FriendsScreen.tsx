@@ -14,6 +14,7 @@ import {
   selectArchivedFriendSummaries,
 } from '../../store/people/friendSelectors';
 import { EmptyTabBody } from '../shared/EmptyTabBody';
+import { RestoreProgressCard } from '../shared/RestoreProgressCard';
 import { FriendNameSheet } from './FriendNameSheet';
 import { ArchivedLink } from './list/ArchivedLink';
 import { BalanceTotalsCard } from './list/BalanceTotalsCard';
@@ -43,7 +44,12 @@ export function FriendsScreen({
         <FriendList
           summaries={activeSummaries}
           bottomEdge="tabBar"
-          header={<BalanceTotalsCard />}
+          header={
+            <>
+              <RestoreProgressCard />
+              <BalanceTotalsCard />
+            </>
+          }
           footer={
             <ArchivedLink
               summaries={archivedSummaries}

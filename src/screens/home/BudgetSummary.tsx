@@ -27,11 +27,13 @@ export function BudgetSummary({
 }: BudgetSummaryProps): ReactNode {
   const { t } = useTranslation('home');
   const status = getBudgetStatus(spent, limit);
+  const progress = spent / limit;
   return (
     <View style={styles.summary}>
       <ProgressBar
-        progress={spent / limit}
-        label={t('budget.label')}
+        progress={progress}
+        // Inside a button, VoiceOver reads the bar's label without its value.
+        label={t('budget.label', { percent: Math.round(100 * progress) })}
         height={8}
         color={COLOR_BY_STATUS[status]}
         trackColor="summaryCardTrack"

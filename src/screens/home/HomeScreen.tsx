@@ -1,6 +1,8 @@
+import { useScrollToTop } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Screen } from '../../components/layout/Screen';
@@ -34,6 +36,8 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation();
   const { startScan, startManualBill, continueDraft, sheets } = useStartBill();
   const refreshControl = useSyncRefreshControl();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollRef);
   const month = useAppSelector(selectCurrentMonth);
   const currency = useAppSelector(selectSelectedCurrency);
   const spent = useAppSelector(state =>
@@ -55,7 +59,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
         hasLogo
         trailing={<SelectedCurrencyChip />}
       />
-      <ScreenScroll hasTabBar refreshControl={refreshControl}>
+      <ScreenScroll ref={scrollRef} hasTabBar refreshControl={refreshControl}>
         {!hasData && !isRestoring ? (
           <>
             <DraftCard onPress={continueDraft} />

@@ -9,9 +9,12 @@ import { selectIsSignedIn } from '../../store/session/sessionSlice';
 import { syncNow } from '../../store/sync/syncThunks';
 import { useTheme } from '../../theme/ThemeProvider';
 
-/** Returns a list's `refreshControl`, which syncs. A signed-out user has none. */
-export function useSyncRefreshControl():
-  ReactElement<RefreshControlProps> | undefined {
+/**
+ * Returns a list's `refreshControl`, which syncs. It is also present when signed
+ * out: on Android, adding or removing it remounts the scroll view at offset 0,
+ * while FlashList keeps rendering the rows of the previous offset.
+ */
+export function useSyncRefreshControl(): ReactElement<RefreshControlProps> {
   const { t } = useTranslation('home');
   const { colors } = useTheme();
   const { showToast } = useToast();
@@ -19,13 +22,15 @@ export function useSyncRefreshControl():
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const isOnline = useAppSelector(selectIsOnline);
   const refresh = useAsyncAction(async () => {
-    if (!(await dispatch(syncNow()))) {
+    if (!isSignedIn) {
+      showToast({ message: t('refresh.signedOut') });
+    } else if (!(await dispatch(syncNow()))) {
       showToast({
         message: t(isOnline ? 'refresh.failed' : 'refresh.offline'),
       });
     }
   });
-  return isSignedIn ? (
+  return (
     <RefreshControl
       refreshing={refresh.isPending}
       tintColor={colors.primary}
@@ -33,5 +38,5 @@ export function useSyncRefreshControl():
       progressBackgroundColor={colors.surface}
       onRefresh={refresh.run}
     />
-  ) : undefined;
+  );
 }

@@ -1,10 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useListPadding } from '../../../components/layout/insets';
 import { ListCell } from '../../../components/lists/ListCell';
 import type { FriendSummary } from '../../../store/people/friendSelectors';
 import { SPACING } from '../../../theme/metrics';
+import { useSyncRefreshControl } from '../../shared/useSyncRefreshControl';
 import { FriendRow } from './FriendRow';
 
 interface FriendListProps {
@@ -21,8 +23,12 @@ export function FriendList({
   footer,
 }: FriendListProps): ReactNode {
   const padding = useListPadding(bottomEdge);
+  const refreshControl = useSyncRefreshControl();
+  const listRef = useRef<FlashListRef<FriendSummary>>(null);
+  useScrollToTop(listRef);
   return (
     <FlashList
+      ref={listRef}
       data={summaries}
       keyExtractor={summary => summary.personId}
       renderItem={({ item, index }) => (
@@ -30,10 +36,12 @@ export function FriendList({
           <FriendRow summary={item} />
         </ListCell>
       )}
+      refreshControl={refreshControl}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={summaries.length > 0 && styles.header}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
+      // Anchoring would follow a friend who moves down the list once settled.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}
       showsVerticalScrollIndicator={false}
@@ -42,6 +50,6 @@ export function FriendList({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: SPACING.md },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
   footer: { paddingTop: SPACING.md },
 });
