@@ -6,6 +6,7 @@ import { App } from '../../../src/App';
 import { applyDeviceSetup } from '../../deviceSetup';
 import { PENDING_SETUP_KEY } from '../storageKeys';
 import { createBrowserStandIns } from './browserStandIns';
+import { cancelClicksAfterDrag } from './cancelClicksAfterDrag';
 import { SystemOverlay } from './SystemOverlay';
 
 /** In a narrow window the app fills the page, and has no status bar to avoid. */
@@ -40,4 +41,5 @@ async function startPreview(): Promise<void> {
 
 updateFrameClass();
 window.addEventListener('resize', updateFrameClass);
+cancelClicksAfterDrag();
 startPreview();

@@ -47,6 +47,12 @@ textarea {
   outline: none;
 }
 
+/* A covered screen keeps its layout on a phone. Without one, FlashList measures every row as 0 and goes blank. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #splash,
 #system,
 #status-bar {

@@ -28,16 +28,13 @@ interface BillRowProps extends Pick<
 > {
   bill: Bill;
   /** What follows the date. */
-  detail?: 'personCount' | 'backup';
-  /** Replaces opening Bill detail. */
-  onPress?(): void;
+  detail: 'personCount' | 'backup';
 }
 
 /** A bill in a list. It opens Bill detail. */
 export const BillRow = memo(function BillRowContent({
   bill,
-  detail = 'personCount',
-  onPress,
+  detail,
   ...accessibilityProps
 }: BillRowProps): ReactNode {
   const { t } = useTranslation(['bills', 'common']);
@@ -57,10 +54,6 @@ export const BillRow = memo(function BillRowContent({
       ? `${dateLabel} · ${t('common:personCount', { count: personIds.length })}`
       : dateLabel;
 
-  function openDetail(): void {
-    navigation.navigate('BillDetail', { billId: bill.id });
-  }
-
   function formatMyShare(): string {
     if (!isShared) {
       return t('onlyMe');
@@ -79,7 +72,7 @@ export const BillRow = memo(function BillRowContent({
     <Touchable
       {...accessibilityProps}
       aria-label={detail === 'backup' ? `${label}, ${backup.label}` : label}
-      onPress={onPress ?? openDetail}
+      onPress={() => navigation.navigate('BillDetail', { billId: bill.id })}
       style={styles.row}
     >
       <CategoryIcon

@@ -20,7 +20,7 @@ export function BillFilterBar({
 }: BillFilterBarProps): ReactNode {
   const { t } = useTranslation('bills');
   return (
-    <View>
+    <>
       <View style={styles.search}>
         <SearchField
           label={t('search')}
@@ -34,6 +34,7 @@ export function BillFilterBar({
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
+          style={styles.chipScroll}
           contentContainerStyle={styles.chips}
         >
           {[null, ...currencies].map(currency => (
@@ -46,11 +47,12 @@ export function BillFilterBar({
           ))}
         </ScrollView>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
+  chipScroll: { flexGrow: 0 },
   chips: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -4,7 +4,6 @@ import {
   type RefObject,
   useLayoutEffect,
   useRef,
-  useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import Swipeable, {
@@ -29,7 +28,6 @@ export const SwipeableBillRow = memo(function SwipeableBillRowContent({
 }: SwipeableBillRowProps): ReactNode {
   const { t } = useTranslation();
   const rowRef = useRef<SwipeableMethods>(null);
-  const [isSwiping, setIsSwiping] = useState(false);
 
   // The list recycles this component, and the next bill must not appear swiped.
   useLayoutEffect(() => {
@@ -40,12 +38,7 @@ export const SwipeableBillRow = memo(function SwipeableBillRowContent({
     }
   }, [bill.id, openRowRef]);
 
-  function endSwipe(): void {
-    setIsSwiping(false);
-  }
-
-  function startSwipe(): void {
-    setIsSwiping(true);
+  function replaceOpenRow(): void {
     if (openRowRef.current !== rowRef.current) {
       openRowRef.current?.close();
       openRowRef.current = rowRef.current;
@@ -67,16 +60,13 @@ export const SwipeableBillRow = memo(function SwipeableBillRowContent({
           onPress={requestDeletion}
         />
       )}
-      onSwipeableOpenStartDrag={startSwipe}
-      onSwipeableClose={endSwipe}
+      onSwipeableOpenStartDrag={replaceOpenRow}
     >
       <BillRow
         bill={bill}
         detail="backup"
         accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
         onAccessibilityAction={requestDeletion}
-        // The release that ends a swipe must not open the bill.
-        onPress={isSwiping ? endSwipe : undefined}
       />
     </Swipeable>
   );
