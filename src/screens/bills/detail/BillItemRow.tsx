@@ -8,8 +8,8 @@ import { Text } from '../../../components/Text';
 import type { Bill } from '../../../domain/records/bill';
 import { hasCustomWeights } from '../../../domain/weight';
 import { SPACING } from '../../../theme/metrics';
+import { useItemNameFormatter } from '../../shared/useItemNameFormatter';
 import { usePersonResolver } from '../../shared/usePersonResolver';
-import { BILL_TEXT_NAMESPACES, formatItemName } from './billText';
 
 const MAX_AVATAR_COUNT = 4;
 
@@ -23,9 +23,11 @@ export const BillItemRow = memo(function BillItemRowContent({
   bill,
   itemIndex,
 }: BillItemRowProps): ReactNode {
-  const { t } = useTranslation(BILL_TEXT_NAMESPACES);
+  const { t } = useTranslation('bills');
+  const formatItemName = useItemNameFormatter();
   const resolvePerson = usePersonResolver();
-  const { assignments, lineTotal, quantity } = bill.items[itemIndex];
+  const item = bill.items[itemIndex];
+  const { assignments, lineTotal, quantity } = item;
   const people = assignments.map(({ personId }) => resolvePerson(personId));
   const hasAssignees =
     bill.splitMode === 'item' && bill.personIds.length > 1 && people.length > 0;
@@ -45,7 +47,7 @@ export const BillItemRow = memo(function BillItemRowContent({
     <View accessible style={styles.row}>
       <Row gap="md" align="flex-start">
         <Text style={styles.name}>
-          {`${quantity}× ${formatItemName(t, bill, itemIndex)}`}
+          {`${quantity}× ${formatItemName(item, itemIndex)}`}
         </Text>
         <Amount amount={lineTotal} currency={bill.currency} hasSymbol={false} />
       </Row>

@@ -7,12 +7,8 @@ import { Text } from '../../../components/Text';
 import type { Bill } from '../../../domain/records/bill';
 import { computeShareLines, type ShareLine } from '../../../domain/shareLines';
 import { SPACING } from '../../../theme/metrics';
-import {
-  BILL_TEXT_NAMESPACES,
-  formatChargeList,
-  formatItemName,
-  formatPortion,
-} from './billText';
+import { useItemNameFormatter } from '../../shared/useItemNameFormatter';
+import { formatChargeList, formatPortion } from './billText';
 
 interface ShareLineListProps {
   bill: Bill;
@@ -23,12 +19,16 @@ export function ShareLineList({
   bill,
   personId,
 }: ShareLineListProps): ReactNode {
-  const { t } = useTranslation(BILL_TEXT_NAMESPACES);
+  const { t } = useTranslation('bills');
+  const formatItemName = useItemNameFormatter();
 
   function formatLabel(line: ShareLine): string {
     switch (line.kind) {
       case 'item':
-        return [formatItemName(t, bill, line.itemIndex), formatPortion(line)]
+        return [
+          formatItemName(bill.items[line.itemIndex], line.itemIndex),
+          formatPortion(line),
+        ]
           .filter(Boolean)
           .join('\u00a0·\u00a0');
       case 'equal':

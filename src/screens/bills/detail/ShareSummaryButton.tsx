@@ -7,17 +7,20 @@ import { useAsyncAction } from '../../../components/useAsyncAction';
 import type { Bill } from '../../../domain/records/bill';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useServices } from '../../../services/ServicesContext';
+import { useItemNameFormatter } from '../../shared/useItemNameFormatter';
 import { usePersonResolver } from '../../shared/usePersonResolver';
-import { BILL_TEXT_NAMESPACES } from './billText';
 import { formatBillSummary } from './formatBillSummary';
 
 export function ShareSummaryButton({ bill }: { bill: Bill }): ReactNode {
-  const { t } = useTranslation(BILL_TEXT_NAMESPACES);
+  const { t } = useTranslation('bills');
   const language = useLanguage();
+  const formatItemName = useItemNameFormatter();
   const resolvePerson = usePersonResolver();
   const { sharing } = useServices();
   const share = useAsyncAction(() =>
-    sharing.shareText(formatBillSummary(bill, { t, language, resolvePerson })),
+    sharing.shareText(
+      formatBillSummary(bill, { t, language, formatItemName, resolvePerson }),
+    ),
   );
   return (
     <>

@@ -4,28 +4,13 @@ import { listBillCharges } from '../../../domain/billCharges';
 import type { Bill } from '../../../domain/records/bill';
 import type { ItemLine } from '../../../domain/shareLines';
 
-export const BILL_TEXT_NAMESPACES = ['bills', 'review'] as const;
-export type BillTranslator = TFunction<typeof BILL_TEXT_NAMESPACES>;
-
-/** An unnamed item is numbered, as it is on Review. */
-export function formatItemName(
-  t: BillTranslator,
-  bill: Bill,
-  itemIndex: number,
-): string {
-  return (
-    bill.items[itemIndex].name ||
-    t('review:items.untitled', { number: itemIndex + 1 })
-  );
-}
-
 /** `1/4`, or null for a whole item. */
 export function formatPortion({ weight, weightSum }: ItemLine): string | null {
   return weight === weightSum ? null : `${weight}/${weightSum}`;
 }
 
 /** Names only the charges that `bill` has: `discount, service and tax`. Empty without any. */
-export function formatChargeList(t: BillTranslator, bill: Bill): string {
+export function formatChargeList(t: TFunction<'bills'>, bill: Bill): string {
   const names = listBillCharges(bill).map(({ kind }) =>
     t(`chargeList.${kind}`),
   );

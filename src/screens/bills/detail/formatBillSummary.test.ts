@@ -3,13 +3,13 @@ import {
   buildItem,
 } from '../../../../tests/support/recordFactories';
 import { createI18n } from '../../../i18n/createI18n';
-import { BILL_TEXT_NAMESPACES } from './billText';
 import { formatBillSummary } from './formatBillSummary';
 
 function formatLines(fields, language = 'en') {
   return formatBillSummary(buildBill(fields), {
-    t: createI18n(language).getFixedT(language, BILL_TEXT_NAMESPACES),
+    t: createI18n(language).getFixedT(language, 'bills'),
     language,
+    formatItemName: item => item.name,
     resolvePerson: name => ({ name }),
   }).split('\n');
 }
@@ -20,7 +20,7 @@ test('a bill split by item lists what each person had', () => {
     personIds: ['me', 'Ploy'],
     items: [
       buildItem(6000, ['Ploy']),
-      buildItem(4000, ['me', 'Ploy'], { name: '' }),
+      buildItem(4000, ['me', 'Ploy'], { name: 'Som tam' }),
     ],
     serviceCharge: 1000,
     tax: 770,
@@ -30,10 +30,10 @@ test('a bill split by item lists what each person had', () => {
     'Total ฿117.70, paid by me',
     '',
     'Ploy: ฿94.16',
-    'Pad thai, Item 2 (1/2)',
+    'Pad thai, Som tam (1/2)',
     '',
     'Me: ฿23.54 (already paid)',
-    'Item 2 (1/2)',
+    'Som tam (1/2)',
     '',
     'Amounts include service and tax.',
   ]);

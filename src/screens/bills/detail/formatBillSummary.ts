@@ -1,19 +1,16 @@
+import type { TFunction } from 'i18next';
 import { formatDate } from '../../../domain/dateFormat';
 import type { Language } from '../../../domain/language';
 import { formatMoney } from '../../../domain/money';
 import type { Bill, Share } from '../../../domain/records/bill';
 import { ME_PERSON_ID } from '../../../domain/records/person';
 import { computeShareLines } from '../../../domain/shareLines';
-import {
-  type BillTranslator,
-  formatChargeList,
-  formatItemName,
-  formatPortion,
-} from './billText';
+import { formatChargeList, formatPortion } from './billText';
 
 interface SummaryContext {
-  t: BillTranslator;
+  t: TFunction<'bills'>;
   language: Language;
+  formatItemName(item: { name: string }, index: number): string;
   resolvePerson(personId: string): { name: string };
 }
 
@@ -64,7 +61,7 @@ function formatHeading(
 function formatShare(
   bill: Bill,
   { personId, amount }: Share,
-  { t, resolvePerson }: SummaryContext,
+  { t, formatItemName, resolvePerson }: SummaryContext,
 ): string {
   const heading = t(
     personId === bill.payerPersonId ? 'summary.payerShare' : 'summary.share',
@@ -79,7 +76,7 @@ function formatShare(
   const itemTexts = computeShareLines(bill, personId)
     .filter(line => line.kind === 'item')
     .map(line => {
-      const name = formatItemName(t, bill, line.itemIndex);
+      const name = formatItemName(bill.items[line.itemIndex], line.itemIndex);
       const portion = formatPortion(line);
       return portion === null ? name : `${name} (${portion})`;
     });
