@@ -80,7 +80,10 @@ export function ScanFailurePanel({
 
   return (
     <>
-      <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{ flexGrow: 0, maxHeight }}
+      >
         <StatusMessage
           {...APPEARANCES[failure]}
           title={title}

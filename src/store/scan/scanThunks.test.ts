@@ -100,6 +100,16 @@ describe('failures', () => {
     expect(app.outputs.get().calls).not.toContain('functions.scanReceipt');
   });
 
+  test('a connection that drops during the request gives the status offline', async () => {
+    const app = await createScanStore();
+    app.interruptNextScan(() => {
+      app.settings.set({ isOnline: false });
+      throw new ServiceError('unavailable', 'Network request failed');
+    });
+    await app.dispatch(scanPhoto(IMAGE));
+    expect(app.selectValue(selectActiveScan).status).toBe('offline');
+  });
+
   test('a retry, even pressed twice, repeats the same request once', async () => {
     const app = await createScanStore();
     app.rejectNextScan('timeout');

@@ -69,12 +69,15 @@ function runScan(scan: ScanInput): AppThunk<Promise<void>> {
 }
 
 function scanIntoDraft(scan: ScanInput): AppThunk<Promise<ScanStatus>> {
-  return async (dispatch, _, { clock }) => {
+  return async (dispatch, getState, { clock }) => {
     let response: ScanResponse;
     try {
       response = await dispatch(requestScan(scan));
     } catch (error) {
-      return FAILURE_BY_ERROR_CODE[getErrorCode(error)] ?? 'serverError';
+      const defaultFailure = selectIsOnline(getState())
+        ? 'serverError'
+        : 'offline';
+      return FAILURE_BY_ERROR_CODE[getErrorCode(error)] ?? defaultFailure;
     }
     const draft = createDraftFromScan(response, toLocalDate(clock.now()));
     try {
