@@ -10,14 +10,19 @@ import { ReceiptIllustration } from '../../components/ReceiptIllustration';
 import { Text } from '../../components/Text';
 import { FREE_SCAN_COUNT } from '../../domain/limits';
 import type { SignInReason } from '../../navigation/routes';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsSessionExpired } from '../../store/session/sessionSlice';
 import { SPACING } from '../../theme/metrics';
 
+interface SignInIntroProps {
+  reason: SignInReason;
+  isSessionExpired: boolean;
+}
+
 /** Why the user is asked to sign in, and what an account gives. */
-export function SignInIntro({ reason }: { reason: SignInReason }): ReactNode {
+export function SignInIntro({
+  reason,
+  isSessionExpired,
+}: SignInIntroProps): ReactNode {
   const { t } = useTranslation('signIn');
-  const isSessionExpired = useAppSelector(selectIsSessionExpired);
   return (
     <>
       <ReceiptIllustration />

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useStore } from 'react-redux';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
@@ -11,8 +12,9 @@ import type { BillDraft } from '../../domain/draft/billDraft';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { IdentityProvider } from '../../services/auth';
 import { selectUnfinishedDraft } from '../../store/editor/editorSelectors';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/rootReducer';
+import { selectIsSessionExpired } from '../../store/session/sessionSlice';
 import { signIn } from '../../store/session/sessionThunks';
 import { UnfinishedDraftSheet } from '../shared/UnfinishedDraftSheet';
 import { useScanFlow } from '../shared/useScanFlow';
@@ -20,16 +22,19 @@ import { ProviderButton } from './ProviderButton';
 import { SignInFailureBanner } from './SignInFailureBanner';
 import { SignInIntro } from './SignInIntro';
 
-const PROVIDERS: IdentityProvider[] = ['apple', 'google'];
+/** The platform's own provider comes first. */
+const PROVIDERS: IdentityProvider[] =
+  Platform.OS === 'android' ? ['google', 'apple'] : ['apple', 'google'];
 
 export function SignInScreen({
   navigation,
   route,
 }: StackScreenProps<'SignIn'>): ReactNode {
   const { reason } = route.params;
-  const { t } = useTranslation('signIn');
+  const { t } = useTranslation(['signIn', 'common']);
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const { continueScan, openReview } = useScanFlow();
   const draftSheet = useSheet<BillDraft>();
   const [lastProvider, setLastProvider] = useState<IdentityProvider | null>(
@@ -74,13 +79,16 @@ export function SignInScreen({
               onPress={attempt.run}
             />
           ))}
-          <TextButton label={t('skip')} onPress={navigation.goBack} />
+          <TextButton
+            label={t(isSessionExpired ? 'common:actions.notNow' : 'skip')}
+            onPress={navigation.goBack}
+          />
         </>
       }
     >
       <Header onClose={navigation.goBack} />
       <ScreenScroll>
-        <SignInIntro reason={reason} />
+        <SignInIntro reason={reason} isSessionExpired={isSessionExpired} />
       </ScreenScroll>
       <UnfinishedDraftSheet
         isVisible={draftSheet.props.isVisible}
