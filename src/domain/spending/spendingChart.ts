@@ -3,7 +3,7 @@ import { getCurrencyExponent } from '../currency';
 import { parseLocalDate, shiftMonth } from '../dates';
 import type { SpendingByMonth } from './monthSpending';
 
-const FREE_MONTH_COUNT = 6;
+export const FREE_MONTH_COUNT = 6;
 const PREMIUM_MONTH_COUNT = 12;
 const MAGNITUDE_SUFFIXES = ['', 'k', 'M', 'B', 'T'];
 

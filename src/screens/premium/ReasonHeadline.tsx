@@ -4,6 +4,7 @@ import { formatDate } from '../../domain/dateFormat';
 import { shiftMonth } from '../../domain/dates';
 import { FREE_BUDGET_COUNT, FREE_SCAN_COUNT } from '../../domain/limits';
 import { getQuotaMonth } from '../../domain/scanQuota';
+import { FREE_MONTH_COUNT } from '../../domain/spending/spendingChart';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { PremiumReason } from '../../navigation/routes';
 import { selectNow } from '../../store/device/deviceSlice';
@@ -24,6 +25,7 @@ export function ReasonHeadline({
   const values = {
     scanLimit: FREE_SCAN_COUNT,
     budgetLimit: FREE_BUDGET_COUNT,
+    monthLimit: FREE_MONTH_COUNT,
     renewalDate: formatDate(
       shiftMonth(quotaMonth, 1),
       language,
