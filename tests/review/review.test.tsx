@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { SAMPLE_PHOTO_KEY } from '../../dev/demoData/recentBills';
 import { MAX_ITEM_COUNT } from '../../src/domain/limits';
 import { createI18n } from '../../src/i18n/createI18n';
@@ -160,6 +161,15 @@ describe('a mismatch', () => {
     await press(/Add a missing item/);
     expect(screen.getByText('Matches receipt')).toBeOnTheScreen();
   });
+});
+
+test('Correct the receipt total focuses that field', async () => {
+  await openDraft({ printedTotalText: '180.00' });
+  await press(/less than the receipt/);
+  await press(t('review:mismatch.editPrintedTotal'));
+  expect(
+    TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'],
+  ).toBe('Receipt total');
 });
 
 describe('the photo', () => {

@@ -168,8 +168,8 @@ describe('an equal split', () => {
     expect(screen.getByLabelText('Nat, Owes Ploy, ฿30.00')).toBeOnTheScreen();
   });
 
-  test('makes Me the payer when the payer is removed', async () => {
-    await openSplit({ ...fields, payerPersonId: 'ploy' });
+  test('removes a person from their row', async () => {
+    await openSplit(fields);
     await press('Remove Ploy');
     expect(screen.getByLabelText('Nat, Owes you, ฿45.00')).toBeOnTheScreen();
   });

@@ -1,11 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../Banner';
 import type { IconSource } from '../Icon';
 import { useAsyncAction } from '../useAsyncAction';
 import { MessageSheet } from './MessageSheet';
 import type { SheetVisibilityProps } from './Sheet';
+import { useAfterHidden } from './useAfterHidden';
 
 interface ConfirmSheetProps extends SheetVisibilityProps {
   title: string;
@@ -34,10 +35,10 @@ export function ConfirmSheet({
   ...sheetProps
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
-  const hasSucceeded = useRef(false);
+  const afterHidden = useAfterHidden();
   const confirmation = useAsyncAction(async () => {
     await onConfirm();
-    hasSucceeded.current = true;
+    afterHidden.runAfterHidden(() => onComplete?.());
   });
   return (
     <MessageSheet
@@ -54,10 +55,7 @@ export function ConfirmSheet({
       onHidden={() => {
         confirmation.clearError();
         onHidden?.();
-        if (hasSucceeded.current) {
-          hasSucceeded.current = false;
-          onComplete?.();
-        }
+        afterHidden.onHidden();
       }}
     >
       {children}

@@ -36,7 +36,6 @@ export function DraftPhotoActions({
   });
 
   function removePhoto(): void {
-    confirmation.close();
     dispatch(updateDraft(draft => setPhoto(draft, null)));
     onChanged();
   }
@@ -68,7 +67,8 @@ export function DraftPhotoActions({
         title={t('photo.removeTitle')}
         message={t('photo.removeMessage')}
         confirmLabel={t('photo.remove')}
-        onConfirm={removePhoto}
+        onConfirm={confirmation.close}
+        onComplete={removePhoto}
       />
     </View>
   );

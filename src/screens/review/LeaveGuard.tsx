@@ -8,6 +8,7 @@ import { type ReactNode, useCallback, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'react-redux';
 import { DiscardSheet } from '../../components/sheets/DiscardSheet';
+import { useAfterHidden } from '../../components/sheets/useAfterHidden';
 import { useSheet } from '../../components/sheets/useSheet';
 import type { StackNavigation } from '../../navigation/routes';
 import {
@@ -37,6 +38,7 @@ export function LeaveGuard({
   const store = useStore<RootState>();
   const navigation = useNavigation<StackNavigation>();
   const sheet = useSheet<NavigationAction>();
+  const { runAfterHidden, onHidden } = useAfterHidden();
   const isActive = useAppSelector(state => selectIsDraftActive(state, draftId));
   const hasEdits = useAppSelector(state =>
     selectHasUnsavedEdits(state, draftId),
@@ -66,25 +68,30 @@ export function LeaveGuard({
     }, [isActive, navigation]),
   );
 
-  function leaveScreen(): void {
+  function leaveScreen(draftOutcome: 'keep' | 'discard'): void {
     sheet.close();
-    if (sheet.data !== undefined && navigation.isFocused()) {
-      navigation.dispatch(sheet.data);
-    }
-  }
-
-  function discardDraft(): void {
-    leaveScreen();
-    dispatch(draftClosed(draftId));
+    runAfterHidden(() => {
+      if (sheet.data !== undefined && navigation.isFocused()) {
+        navigation.dispatch(sheet.data);
+      }
+      if (draftOutcome === 'discard') {
+        dispatch(draftClosed(draftId));
+      }
+    });
   }
 
   return isSavedBill ? (
-    <DiscardSheet {...sheet.props} onConfirm={discardDraft} />
+    <DiscardSheet
+      {...sheet.props}
+      onHidden={onHidden}
+      onConfirm={() => leaveScreen('discard')}
+    />
   ) : (
     <KeepDraftSheet
       {...sheet.props}
-      onKeep={leaveScreen}
-      onDiscard={discardDraft}
+      onHidden={onHidden}
+      onKeep={() => leaveScreen('keep')}
+      onDiscard={() => leaveScreen('discard')}
     />
   );
 }

@@ -1,10 +1,11 @@
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import {
   Sheet,
   type SheetVisibilityProps,
 } from '../../../components/sheets/Sheet';
+import { useAfterHidden } from '../../../components/sheets/useAfterHidden';
 import { Text } from '../../../components/Text';
 import type { MismatchFix } from '../../../domain/draft/mismatchFixes';
 import { useServices } from '../../../services/ServicesContext';
@@ -26,7 +27,7 @@ export function MismatchSheet({
   const { t } = useTranslation('review');
   const { haptics } = useServices();
   const { title, printedTotal } = useMismatchText(form);
-  const isEditRequested = useRef(false);
+  const { runAfterHidden, onHidden } = useAfterHidden();
 
   function applyFix(fix: MismatchFix): void {
     sheetProps.onClose();
@@ -35,22 +36,15 @@ export function MismatchSheet({
   }
 
   function requestEdit(): void {
-    isEditRequested.current = true;
+    runAfterHidden(onEditPrintedTotal);
     sheetProps.onClose();
-  }
-
-  function startRequestedEdit(): void {
-    if (isEditRequested.current) {
-      isEditRequested.current = false;
-      onEditPrintedTotal();
-    }
   }
 
   return (
     <Sheet
       {...sheetProps}
       title={title}
-      onHidden={startRequestedEdit}
+      onHidden={onHidden}
       footer={
         <Button
           label={t('mismatch.keep')}
