@@ -54,8 +54,9 @@ export function PhotoViewerScreen({
       />
       <View style={[styles.content, { paddingBottom }]}>
         {photo.status === 'loading' && (
-          <View style={styles.spinner}>
+          <View style={styles.loading}>
             <Spinner size="large" />
+            <Text color="onSurfaceVariant">{t('viewer.loading')}</Text>
           </View>
         )}
         {photo.status === 'unavailable' && (
@@ -94,7 +95,12 @@ export function PhotoViewerScreen({
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.md },
-  spinner: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  loading: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+  },
   message: {
     flex: 1,
     justifyContent: 'center',
