@@ -7,7 +7,8 @@ import {
 } from 'react-native';
 import { getAmountParts } from '../domain/money';
 import type { ColorName } from '../theme/colors';
-import { useFontScale, useTheme } from '../theme/ThemeProvider';
+import { useFontScale } from '../theme/fontScale';
+import { useTheme } from '../theme/ThemeProvider';
 import { MONO_CHARACTER_WIDTH, TYPE_SCALE } from '../theme/typography';
 import { Text } from './Text';
 

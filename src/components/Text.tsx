@@ -4,7 +4,8 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { useFontScale, useTheme } from '../theme/ThemeProvider';
+import { useFontScale } from '../theme/fontScale';
+import { useTheme } from '../theme/ThemeProvider';
 import {
   getFontStyle,
   getThaiFontFamily,

@@ -1,10 +1,9 @@
 import { createContext, type ReactNode, useContext } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
+import { FontScaleContext } from './fontScale';
 import { DARK_THEME, LIGHT_THEME, type Theme } from './themes';
-import { MAX_FONT_SCALE } from './typography';
 
 const ThemeContext = createContext(LIGHT_THEME);
-const FontScaleContext = createContext(1);
 
 interface ThemeProviderProps {
   /** Overrides the system setting for this subtree. */
@@ -28,9 +27,4 @@ export function ThemeProvider({
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);
-}
-
-/** Returns the system's text size as a multiplier, up to `maxScale`. */
-export function useFontScale(maxScale?: number | null): number {
-  return Math.min(useContext(FontScaleContext), maxScale ?? MAX_FONT_SCALE);
 }

@@ -44,9 +44,6 @@ export const TYPE_SCALE = {
 
 export type TextVariant = keyof typeof TYPE_SCALE;
 
-/** The largest multiple of its size that the system setting gives text. */
-export const MAX_FONT_SCALE = 2;
-
 /** The Thai block without ฿, which also appears in English text. */
 const THAI_CHARACTER = /[\u0e01-\u0e3a\u0e40-\u0e5b]/;
 /** In ems. Leaves room for stacked marks such as those of ที่ and ญู. */

@@ -1,8 +1,9 @@
 import type { ReactNode, Ref, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useFontScale } from '../../theme/fontScale';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
-import { useFontScale, useTheme } from '../../theme/ThemeProvider';
+import { useTheme } from '../../theme/ThemeProvider';
 import { getFontStyle, type TextVariant } from '../../theme/typography';
 import { useFocusState } from './useFocusState';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getAmountParts } from '../../domain/money';
-import { useFontScale } from '../../theme/ThemeProvider';
+import { useFontScale } from '../../theme/fontScale';
 import { MONO_CHARACTER_WIDTH, TYPE_SCALE } from '../../theme/typography';
 import { Text } from '../Text';
 import { AmountField, type AmountFieldProps } from './AmountField';

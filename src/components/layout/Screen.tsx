@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { FontScaleContext, usePanelFontScale } from '../../theme/fontScale';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../theme/metrics';
 import { FOOTER_OVERLAP, useBottomPadding } from './insets';
 
@@ -22,6 +23,7 @@ export function Screen({ backdrop, footer, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const footerFontScale = usePanelFontScale();
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBehindKeyboard = paddingBottom - SPACING.md;
   return (
@@ -38,7 +40,7 @@ export function Screen({ backdrop, footer, children }: ScreenProps): ReactNode {
           }
           style={[styles.footer, { paddingBottom }]}
         >
-          {footer}
+          <FontScaleContext value={footerFontScale}>{footer}</FontScaleContext>
         </KeyboardStickyView>
       )}
     </View>

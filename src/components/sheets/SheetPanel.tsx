@@ -5,8 +5,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { FontScaleContext, usePanelFontScale } from '../../theme/fontScale';
 import { RADIUS, SHEET_MARGIN, SPACING } from '../../theme/metrics';
-import { MAX_HEADER_FONT_SCALE } from '../layout/headerStyles';
 import { useBottomPadding } from '../layout/insets';
 import { Row } from '../layout/Row';
 import { Text } from '../Text';
@@ -40,6 +40,7 @@ export function SheetPanel({
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
   const paddingBottom = useBottomPadding();
+  const panelFontScale = usePanelFontScale();
   const { offset, dragHandlers } = useSheetDrag(isClosing, onClose);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
@@ -73,18 +74,20 @@ export function SheetPanel({
           <View {...dragHandlers} style={styles.header}>
             <View style={styles.handle} />
             {title !== undefined && (
-              <Row>
-                <Text
-                  role="heading"
-                  variant="title"
-                  numberOfLines={2}
-                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-                  style={styles.title}
-                >
-                  {title}
-                </Text>
-                {trailing}
-              </Row>
+              <FontScaleContext value={panelFontScale}>
+                <Row>
+                  <Text
+                    role="heading"
+                    variant="title"
+                    numberOfLines={2}
+
+                    style={styles.title}
+                  >
+                    {title}
+                  </Text>
+                  {trailing}
+                </Row>
+              </FontScaleContext>
             )}
           </View>
           {isFullHeight ? (
@@ -92,7 +95,11 @@ export function SheetPanel({
           ) : (
             <SheetScroll>{children}</SheetScroll>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <FontScaleContext value={panelFontScale}>
+              <View style={styles.footer}>{footer}</View>
+            </FontScaleContext>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastOutlet edge={isClosing ? 'bottom' : 'top'} />

@@ -4,8 +4,8 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { usePanelFontScale } from '../../theme/fontScale';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../theme/metrics';
-import { useFontScale } from '../../theme/ThemeProvider';
 import { useBottomPadding } from '../layout/insets';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
@@ -34,7 +34,7 @@ export function ToastBar({
   const top = useSafeAreaInsets().top + SPACING.sm;
   const bottom =
     Math.max(useBottomPadding(), keyboardHeight) +
-    (BOTTOM_CLEARANCE + bottomOffset) * Math.max(1, useFontScale());
+    (BOTTOM_CLEARANCE + bottomOffset) * Math.max(1, usePanelFontScale());
   const opacity = useAnimatedNumber(1, 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (

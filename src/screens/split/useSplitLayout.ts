@@ -1,16 +1,12 @@
 import { useWindowDimensions } from 'react-native';
-import { useFontScale } from '../../theme/ThemeProvider';
+import { useFontScale } from '../../theme/fontScale';
 
 const NARROW_WIDTH = 360;
 const SHORT_HEIGHT = 700;
-/** Below this width, three tiles in a row leave no room for a name. */
-const THREE_COLUMN_WIDTH = 300;
 
 interface SplitLayout {
   isNarrow: boolean;
   isShort: boolean;
-  /** Of the people panel's grid. */
-  columnCount: number;
 }
 
 /** Large system text counts as a proportionally smaller window. */
@@ -20,6 +16,5 @@ export function useSplitLayout(): SplitLayout {
   return {
     isNarrow: width / scale < NARROW_WIDTH,
     isShort: height / scale < SHORT_HEIGHT,
-    columnCount: width / scale < THREE_COLUMN_WIDTH ? 2 : 3,
   };
 }

@@ -12,14 +12,16 @@ import { Text } from '../../../components/Text';
 import type { DecimalErrorReason } from '../../../domain/decimal';
 import { formatOptionalAmount } from '../../../domain/draft/createDraft';
 import type { EvaluatedField } from '../../../domain/draft/optionalField';
+import { useFontScale } from '../../../theme/fontScale';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
-import { useFontScale } from '../../../theme/ThemeProvider';
 import { MONO_CHARACTER_WIDTH, TYPE_SCALE } from '../../../theme/typography';
 
 /** The field grows from this many characters, to fit its text and a sign. */
 const MIN_CHARACTER_COUNT = 8;
 /** The field's padding, border and caret, in points. */
 const FIELD_INSET = 34;
+/** With less room than this for the label, the field moves to a line of its own. */
+const MIN_LABEL_WIDTH = 60;
 
 interface AmountRowProps extends Pick<
   AmountFieldProps,
@@ -49,7 +51,8 @@ export function AmountRow({
   const { label, currency, value, onChangeText } = fieldProps;
   const { t } = useTranslation('review');
   const formatAmountError = useAmountErrorFormatter();
-  const fontSize = TYPE_SCALE.amount.fontSize * useFontScale();
+  const fontScale = useFontScale();
+  const fontSize = TYPE_SCALE.amount.fontSize * fontScale;
   const width =
     Math.max(value.length + 1, MIN_CHARACTER_COUNT) *
       MONO_CHARACTER_WIDTH *
@@ -80,8 +83,11 @@ export function AmountRow({
   };
   return (
     <View style={styles.row}>
-      <Row>
-        <Row canWrap style={styles.label}>
+      <Row canWrap justify="flex-end">
+        <Row
+          canWrap
+          style={[styles.label, { minWidth: MIN_LABEL_WIDTH * fontScale }]}
+        >
           <Text style={styles.labelText}>{label}</Text>
           {detail}
         </Row>

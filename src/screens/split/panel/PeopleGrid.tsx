@@ -4,16 +4,16 @@ import {
   StyleSheet,
   useWindowDimensions,
   View,
-  type ViewStyle,
 } from 'react-native';
 import { getWeight } from '../../../domain/draft/splitEdits';
 import type { Assignment, Share } from '../../../domain/records/bill';
 import { hasCustomWeights } from '../../../domain/weight';
-import { useFontScale } from '../../../theme/ThemeProvider';
+import { useFontScale } from '../../../theme/fontScale';
 import { useSplitLayout } from '../useSplitLayout';
 import { AddPeopleTile } from './AddPeopleTile';
 import { PersonTile } from './PersonTile';
 
+const MAX_SINGLE_ROW_COUNT = 4;
 const CELL_PADDING = 3;
 /** Of a horizontal tile with its cell's padding, at the default text size. */
 const ROW_HEIGHT = 54;
@@ -38,13 +38,9 @@ export function PeopleGrid({
 }: PeopleGridProps): ReactNode {
   const { height } = useWindowDimensions();
   const fontScale = useFontScale();
-  const { isShort, columnCount } = useSplitLayout();
-  const isSingleRow = shares.length <= columnCount + 1;
+  const { isShort } = useSplitLayout();
+  const isSingleRow = shares.length <= MAX_SINGLE_ROW_COUNT;
   const orientation = isSingleRow ? 'vertical' : 'horizontal';
-  // Rounded down, because a row that sums to over 100% wraps early.
-  const gridCellStyle: ViewStyle = {
-    width: `${Math.floor(10_000 / columnCount) / 100}%`,
-  };
   // The half row shows that the grid scrolls.
   const visibleRowCount = isShort ? 2.5 : 3.5;
   const maxHeight = Math.min(
@@ -62,7 +58,7 @@ export function PeopleGrid({
       {shares.map(share => (
         <View
           key={share.personId}
-          style={[styles.cell, isSingleRow ? styles.rowCell : gridCellStyle]}
+          style={[styles.cell, isSingleRow ? styles.rowCell : styles.gridCell]}
         >
           <PersonTile
             {...share}
@@ -74,7 +70,7 @@ export function PeopleGrid({
           />
         </View>
       ))}
-      <View style={[styles.cell, !isSingleRow && gridCellStyle]}>
+      <View style={[styles.cell, !isSingleRow && styles.gridCell]}>
         <AddPeopleTile orientation={orientation} onPress={onEditPeople} />
       </View>
     </ScrollView>
@@ -88,4 +84,5 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   cell: { padding: CELL_PADDING },
   rowCell: { flex: 1 },
+  gridCell: { width: '33.33%' },
 });
