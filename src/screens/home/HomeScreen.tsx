@@ -8,7 +8,6 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { Skeleton } from '../../components/Skeleton';
 import type { TabScreenProps } from '../../navigation/routes';
 import { selectBills } from '../../store/bills/billSelectors';
 import { selectTotalBudgetLimit } from '../../store/budgets/budgetSelectors';
@@ -29,8 +28,7 @@ import { BalanceCards } from './BalanceCards';
 import { DraftCard } from './DraftCard';
 import { MonthCard } from './MonthCard';
 import { RecentBills } from './RecentBills';
-
-const BILL_LIST_HEIGHT = 320;
+import { RecentBillsSkeleton } from './RecentBillsSkeleton';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation();
@@ -95,7 +93,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
               />
             )}
             {isRestoring && !hasBills ? (
-              <Skeleton height={BILL_LIST_HEIGHT} />
+              <RecentBillsSkeleton />
             ) : (
               <RecentBills onSeeAll={() => navigation.navigate('Bills')} />
             )}

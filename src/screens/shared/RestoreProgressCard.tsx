@@ -62,7 +62,7 @@ export function RestoreProgressCard(): ReactNode {
         trailing={<Spinner />}
         style={styles.row}
       />
-      {fraction !== null && (
+      {billCount > 0 && fraction !== null && (
         <ProgressBar progress={fraction} label={t('restoring.title')} />
       )}
     </Card>
