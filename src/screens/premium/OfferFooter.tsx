@@ -1,22 +1,12 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import type { Plan } from '../../services/billing';
+import { OutcomeBanner } from './OutcomeBanner';
 import { PurchaseAction } from './PurchaseAction';
 import type { PlansStatus } from './usePlans';
 import type { PurchaseControls } from './usePurchase';
-
-const TONE_BY_OUTCOME = {
-  noSubscription: 'primary',
-  cancelled: 'primary',
-  pending: 'warning',
-  unverified: 'warning',
-  unreachable: 'negative',
-  failed: 'negative',
-  conflict: 'negative',
-} as const;
 
 interface OfferFooterProps {
   /** Undefined unless `plansStatus` is `ready`. */
@@ -71,10 +61,7 @@ export function OfferFooter({
   return (
     <>
       {outcome !== null && outcome !== 'active' && (
-        <Banner
-          tone={TONE_BY_OUTCOME[outcome]}
-          message={t(`outcomes.${outcome}`)}
-        />
+        <OutcomeBanner outcome={outcome} />
       )}
       {renderAction()}
     </>
