@@ -9,6 +9,8 @@ import { headerStyles, MAX_HEADER_FONT_SCALE } from './headerStyles';
 
 interface HeaderProps {
   title?: string;
+  /** 1 for a title that appears on scrolling, which must not change the header's height. */
+  titleLineCount?: 1 | 2;
   trailing?: ReactNode;
   onBack?(): void;
   onClose?(): void;
@@ -17,6 +19,7 @@ interface HeaderProps {
 /** The header of a stack screen, with a back or a close button. */
 export function Header({
   title,
+  titleLineCount = 2,
   trailing,
   onBack,
   onClose,
@@ -39,7 +42,7 @@ export function Header({
           <Text
             role="heading"
             variant="title"
-            numberOfLines={2}
+            numberOfLines={titleLineCount}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             style={headerStyles.title}
           >

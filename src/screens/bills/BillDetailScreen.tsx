@@ -17,6 +17,9 @@ import { DeleteBillSheet } from './DeleteBillSheet';
 import { BillContents } from './detail/BillContents';
 import { ShareSummaryButton } from './detail/ShareSummaryButton';
 
+/** The scroll offset at which the merchant has passed under the header. */
+const MERCHANT_BOTTOM_OFFSET = 44;
+
 export function BillDetailScreen({
   navigation,
   route,
@@ -24,6 +27,7 @@ export function BillDetailScreen({
   const { t } = useTranslation(['bills', 'common']);
   const dispatch = useAppDispatch();
   const deleteSheet = useSheet();
+  const [isMerchantHidden, setIsMerchantHidden] = useState(false);
   // Stays on display behind the confirmation after it has left the store.
   const [billToDelete, setBillToDelete] = useState<Bill | null>(null);
   const bill =
@@ -62,8 +66,18 @@ export function BillDetailScreen({
   );
   return (
     <Screen footer={<ShareSummaryButton bill={bill} />}>
-      <Header onBack={navigation.goBack} trailing={actions} />
-      <BillContents bill={bill} />
+      <Header
+        title={isMerchantHidden ? bill.merchant : undefined}
+        titleLineCount={1}
+        onBack={navigation.goBack}
+        trailing={actions}
+      />
+      <BillContents
+        bill={bill}
+        onScroll={offset =>
+          setIsMerchantHidden(offset > MERCHANT_BOTTOM_OFFSET)
+        }
+      />
       <DeleteBillSheet
         {...deleteSheet.props}
         bill={bill}

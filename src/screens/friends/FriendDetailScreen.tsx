@@ -58,6 +58,7 @@ export function FriendDetailScreen({
     >
       <Header
         title={isNameHidden ? friend?.name : undefined}
+        titleLineCount={1}
         trailing={
           friend && (
             <FriendMenu

@@ -29,12 +29,15 @@ interface BillRowProps extends Pick<
   bill: Bill;
   /** What follows the date. */
   detail: 'personCount' | 'backup';
+  /** For a row under a month heading, which has the year. */
+  isYearHidden?: boolean;
 }
 
 /** A bill in a list. It opens Bill detail. */
 export const BillRow = memo(function BillRowContent({
   bill,
   detail,
+  isYearHidden,
   ...accessibilityProps
 }: BillRowProps): ReactNode {
   const { t } = useTranslation(['bills', 'common']);
@@ -44,7 +47,7 @@ export const BillRow = memo(function BillRowContent({
     selectCategory(state, bill.categoryId),
   );
   const backup = useBillBackup(bill);
-  const dateLabel = useDateLabel(bill.date);
+  const dateLabel = useDateLabel(bill.date, { isYearHidden });
 
   const { currency, personIds, total } = bill;
   const title = bill.merchant || t('common:untitledBill');

@@ -5,8 +5,11 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { selectToday } from '../../store/device/deviceSlice';
 import { useAppSelector } from '../../store/hooks';
 
-/** Returns "Today", "Yesterday" or "5 Jan", with the year when it is not this year. */
-export function useDateLabel(date: string): string {
+/** Returns "Today", "Yesterday" or "5 Jan", with the year when it is not this year, unless `isYearHidden`. */
+export function useDateLabel(
+  date: string,
+  { isYearHidden = false } = {},
+): string {
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useAppSelector(selectToday);
@@ -17,5 +20,9 @@ export function useDateLabel(date: string): string {
     return t('dates.yesterday');
   }
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(date, language, isThisYear ? 'dayMonth' : 'date');
+  return formatDate(
+    date,
+    language,
+    isThisYear || isYearHidden ? 'dayMonth' : 'date',
+  );
 }

@@ -11,8 +11,13 @@ import { BillSummaryCard } from './BillSummaryCard';
 import { PersonShareRow } from './PersonShareRow';
 import { TotalsCard } from './TotalsCard';
 
+interface BillContentsProps {
+  bill: Bill;
+  onScroll(offset: number): void;
+}
+
 /** The scrolling body of Bill detail. */
-export function BillContents({ bill }: { bill: Bill }): ReactNode {
+export function BillContents({ bill, onScroll }: BillContentsProps): ReactNode {
   const { t } = useTranslation('bills');
   const padding = useListPadding('footer');
   const header = (
@@ -45,6 +50,7 @@ export function BillContents({ bill }: { bill: Bill }): ReactNode {
       )}
       ListHeaderComponent={header}
       ListFooterComponent={<TotalsCard bill={bill} />}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
       // Anchoring on an item would move a person's row away as it expands.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}

@@ -10,7 +10,8 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyleHook } from '../../../theme/createStyleHook';
 
-const BUTTON_WIDTH = 84;
+/** Moves the row's icon out of view, and leaves its text whole. */
+const BUTTON_WIDTH = 62;
 
 interface SwipeDeleteButtonProps {
   /** The row's horizontal offset: 0 at rest, negative when swiped. */

@@ -65,6 +65,7 @@ export const SwipeableBillRow = memo(function SwipeableBillRowContent({
       <BillRow
         bill={bill}
         detail="backup"
+        isYearHidden
         accessibilityActions={[{ name: 'delete', label: t('actions.delete') }]}
         onAccessibilityAction={requestDeletion}
       />
