@@ -4,7 +4,7 @@ import type { Repayment } from './records/repayment';
 import { getShareAmount } from './split';
 
 /** A change in one friend's balance. Positive: the friend owes the user more. */
-export interface BalanceChange {
+interface BalanceChange {
   personId: string;
   amount: number;
 }
@@ -21,7 +21,7 @@ export type BalancesByPerson = Map<string, Balance[]>;
 type AmountsByPerson = Map<string, Map<string, number>>;
 
 /** The sums over all friends in one currency. Both are non-negative. */
-export interface BalanceTotal {
+interface BalanceTotal {
   currency: string;
   owedToMe: number;
   owedByMe: number;

@@ -1,6 +1,6 @@
 import type { Bill } from './records/bill';
 
-export interface BillCharge {
+interface BillCharge {
   kind: 'discount' | 'serviceCharge' | 'tax' | 'rounding';
   /** The signed effect on the total. */
   amount: number;

@@ -51,7 +51,7 @@ export function selectBill(state: RootState, billId: string): Bill | null {
   return bill === undefined || bill.deleted ? null : bill;
 }
 
-export type BillBackupState = SyncState | 'deviceOnly';
+type BillBackupState = SyncState | 'deviceOnly';
 
 /** A bill counts as synced only once its photo is uploaded too. */
 export function selectBillBackupState(

@@ -7,7 +7,7 @@ import { selectPreferences } from '../preferences/preferenceSelectors';
 import type { RootState } from '../rootReducer';
 import { selectBalances } from './balanceSelectors';
 
-export type FriendStatus = 'active' | 'archived' | 'deleted';
+type FriendStatus = 'active' | 'archived' | 'deleted';
 
 export interface FriendSummary {
   personId: string;
