@@ -22,13 +22,24 @@ describe('the overview', () => {
     expect(await screen.findByText('Gift')).toBeOnTheScreen();
   });
 
-  test('going back more than six months opens the upgrade screen with its reason', async () => {
-    await openSpending([]);
-    await press(/^August 2026/);
-    await press('Previous month');
-    expect(
-      await screen.findByText('See your full spending history'),
-    ).toBeOnTheScreen();
+  describe('on the free plan, a month before the chart', () => {
+    beforeEach(async () => {
+      await openSpending([{ note: 'Museum', date: '2025-03-09' }]);
+      await press(/^August 2026/);
+      await press('Previous month');
+    });
+
+    test('has expenses that can be edited', async () => {
+      await press(/Museum/);
+      expect(await screen.findByText('Edit expense')).toBeOnTheScreen();
+    });
+
+    test('leads to the upgrade screen with its reason', async () => {
+      await press(/The free chart covers 6 months/);
+      expect(
+        await screen.findByText('Chart your full spending history'),
+      ).toBeOnTheScreen();
+    });
   });
 
   test('an expense in a future month is reachable', async () => {

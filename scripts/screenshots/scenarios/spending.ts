@@ -28,10 +28,32 @@ export const scenarios: Scenario[] = [
   {
     name: 'premium',
     setup: { records: 'demo', isPremium: true },
-    async run({ t, press, capture }) {
+    async run({ t, press, capture, page }) {
       await press(t('tabs.Spending'));
-      await press(t('dates.previousMonth'));
+      const bars = page
+        .getByRole('group', { name: t('spending:chart.label') })
+        .getByRole('button');
+      await bars.nth(11).dragTo(bars.nth(7), { steps: 5 });
+      await bars.nth(7).and(page.locator('[aria-selected="true"]')).waitFor();
       await capture('twelve-months');
+    },
+  },
+  {
+    name: 'old-month',
+    setup: ({ today }) => {
+      const date = getFirstDate(today, -9);
+      return {
+        records: [date, getFirstDate(today, -2), today].map(expenseDate =>
+          buildExpenseEntry({ date: expenseDate }),
+        ),
+        settings: {
+          pressedNotification: { month: getMonth(date), currency: 'THB' },
+        },
+      };
+    },
+    async run({ t, waitForText, capture }) {
+      await waitForText(t('spending:chart.limitMessage'));
+      await capture('old-month');
     },
   },
   {

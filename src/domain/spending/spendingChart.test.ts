@@ -26,14 +26,21 @@ test.each([
   },
 );
 
-test('the free plan has no month before the last six', () => {
-  const history = buildHistory(false, ['2026-07']);
-  expect(findAdjacentMonths(history, '2026-08').previousMonth).toBeNull();
-});
+test.each([false, true])(
+  'with isPremium %s, an expense from years ago is one step before the chart',
+  isPremium => {
+    const history = buildHistory(isPremium, ['2019-03']);
+    const [firstBar] = listChartBars(history, '2027-01');
+    expect(findAdjacentMonths(history, firstBar.month).previousMonth).toBe(
+      '2019-03',
+    );
+  },
+);
 
-test('Premium steps over empty years to the oldest expense', () => {
-  const history = buildHistory(true, ['2019-03']);
-  expect(findAdjacentMonths(history, '2026-02').previousMonth).toBe('2019-03');
+test('without older expenses the chart’s first month is the earliest', () => {
+  expect(
+    findAdjacentMonths(buildHistory(false), '2026-08').previousMonth,
+  ).toBeNull();
 });
 
 test('an expense in a distant future month is one step away', () => {

@@ -7,7 +7,7 @@ export const FREE_MONTH_COUNT = 6;
 const PREMIUM_MONTH_COUNT = 12;
 const MAGNITUDE_SUFFIXES = ['', 'k', 'M', 'B', 'T'];
 
-/** One currency's spending, and what decides how much of it can be viewed. */
+/** One currency's spending, and what decides how much of it is charted. */
 export interface SpendingHistory {
   spendingByMonth: SpendingByMonth;
   currentMonth: string;
@@ -19,17 +19,18 @@ export interface ChartBar {
   total: number;
 }
 
-export function isMonthLocked(
+/** The free plan limits only the chart: every month's expenses stay reachable. */
+export function canChartMonth(
   { currentMonth, isPremium }: SpendingHistory,
   month: string,
 ): boolean {
-  return !isPremium && month <= shiftMonth(currentMonth, -FREE_MONTH_COUNT);
+  return isPremium || month > shiftMonth(currentMonth, -FREE_MONTH_COUNT);
 }
 
 /**
  * Returns the chart page that contains `month`, oldest first. Pages are aligned
- * to the current month, so selecting a bar never moves the bars. A locked month
- * gives the current page.
+ * to the current month, so selecting a bar never moves the bars. A month that
+ * cannot be charted gives the current page.
  */
 export function listChartBars(
   history: SpendingHistory,
@@ -37,12 +38,10 @@ export function listChartBars(
 ): ChartBar[] {
   const { spendingByMonth, currentMonth, isPremium } = history;
   const barCount = isPremium ? PREMIUM_MONTH_COUNT : FREE_MONTH_COUNT;
-  const monthOffset = isMonthLocked(history, month)
-    ? 0
-    : differenceInCalendarMonths(
-        parseLocalDate(month),
-        parseLocalDate(currentMonth),
-      );
+  const monthOffset = differenceInCalendarMonths(
+    parseLocalDate(canChartMonth(history, month) ? month : currentMonth),
+    parseLocalDate(currentMonth),
+  );
   const firstOffset = (Math.ceil(monthOffset / barCount) - 1) * barCount + 1;
   return Array.from({ length: barCount }, (_, index) => {
     const barMonth = shiftMonth(currentMonth, firstOffset + index);
@@ -54,7 +53,7 @@ export function listChartBars(
 }
 
 /**
- * Returns the nearest unlocked months before and after `month`. Outside the
+ * Returns the nearest months before and after `month`. Outside the
  * current chart page, months without an expense are skipped, so that an expense
  * with a mistyped year is one step away.
  */
@@ -65,9 +64,7 @@ export function findAdjacentMonths(
   const months = [
     ...listChartBars(history, history.currentMonth).map(bar => bar.month),
     ...history.spendingByMonth.keys(),
-  ]
-    .filter(candidate => !isMonthLocked(history, candidate))
-    .sort();
+  ].sort();
   return {
     previousMonth: months.filter(candidate => candidate < month).pop() ?? null,
     nextMonth: months.find(candidate => candidate > month) ?? null,

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   type ReactElement,
@@ -59,6 +59,7 @@ export function ExpenseList({
     row => isExpense(row) && row.id === highlightedExpenseId,
   );
 
+  useScrollToTop(listRef);
   useEffect(() => {
     if (categoryId !== null) {
       scrollToRow(listRef.current, 0, FILTERED_LIST_INSET);

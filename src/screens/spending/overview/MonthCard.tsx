@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { MonthPicker } from '../../../components/MonthPicker';
 import {
+  canChartMonth,
   findAdjacentMonths,
   listChartBars,
 } from '../../../domain/spending/spendingChart';
-import type { StackNavigation } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppSelector } from '../../../store/hooks';
 import {
@@ -16,6 +15,7 @@ import {
   selectSpendingHistory,
 } from '../../../store/spending/spendingSelectors';
 import { SPACING } from '../../../theme/metrics';
+import { ChartLimitBanner } from './ChartLimitBanner';
 import { MonthChange } from './MonthChange';
 import { MonthFigures } from './MonthFigures';
 import { SpendingChart } from './SpendingChart';
@@ -33,7 +33,6 @@ export function MonthCard({
   onChangeMonth,
 }: MonthCardProps): ReactNode {
   const { haptics } = useServices();
-  const navigation = useNavigation<StackNavigation>();
   const history = useAppSelector(state =>
     selectSpendingHistory(state, currency),
   );
@@ -44,19 +43,12 @@ export function MonthCard({
     selectMonthSummary(state, month, currency),
   );
   const { previousMonth, nextMonth } = findAdjacentMonths(history, month);
+  const minMonth = previousMonth ?? month;
+  const maxMonth = nextMonth ?? month;
 
   function selectMonth(selectedMonth: string): void {
     haptics.trigger('selection');
     onChangeMonth(selectedMonth);
-  }
-
-  function stepTowardMonth(targetMonth: string): void {
-    const adjacentMonth = targetMonth < month ? previousMonth : nextMonth;
-    if (adjacentMonth === null) {
-      navigation.navigate('Premium', { reason: 'history' });
-    } else {
-      selectMonth(adjacentMonth);
-    }
   }
 
   return (
@@ -64,10 +56,9 @@ export function MonthCard({
       <View style={styles.picker}>
         <MonthPicker
           month={month}
-          // Without Premium the arrow stays enabled, and leads to the upgrade screen.
-          minMonth={history.isPremium ? (previousMonth ?? month) : undefined}
-          maxMonth={nextMonth ?? month}
-          onChange={stepTowardMonth}
+          minMonth={minMonth}
+          maxMonth={maxMonth}
+          onChange={target => selectMonth(target < month ? minMonth : maxMonth)}
         />
       </View>
       <MonthFigures
@@ -81,6 +72,7 @@ export function MonthCard({
         selectedMonth={month}
         onSelect={selectMonth}
       />
+      {!canChartMonth(history, month) && <ChartLimitBanner />}
       {change !== null && (
         <MonthChange change={change} month={month} currency={currency} />
       )}

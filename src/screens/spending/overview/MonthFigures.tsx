@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../../components/Amount';
 import { Text } from '../../../components/Text';
 import { formatMoney, formatShortMoney } from '../../../domain/money';
 import type { MonthSpending } from '../../../domain/spending/monthSpending';
+import { useFontScale } from '../../../theme/fontScale';
 import { SPACING } from '../../../theme/metrics';
 
 /** In characters, at a font scale of 1. Beside the details, a longer total would shrink too much. */
@@ -23,7 +24,7 @@ export function MonthFigures({
   dailyAverage,
 }: MonthFiguresProps): ReactNode {
   const { t } = useTranslation('spending');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isInline =
     formatMoney(total, currency).length * fontScale <= MAX_INLINE_TOTAL_LENGTH;
   const details = [

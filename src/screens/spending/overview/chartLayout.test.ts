@@ -1,11 +1,14 @@
-import { computeChartLayout } from './chartLayout';
+import { computeChartLayout, findColumnAt } from './chartLayout';
 
 /** Lays out `totals` on a 320-point screen, with the last bar selected. */
-function listColumns(totals) {
+function computeLayout(totals) {
   const bars = totals.map((total, index) => ({ month: String(index), total }));
   const selectedMonth = bars.at(-1).month;
-  return computeChartLayout(bars, { selectedMonth, width: 256, fontScale: 1 })
-    .columns;
+  return computeChartLayout(bars, { selectedMonth, width: 256, fontScale: 1 });
+}
+
+function listColumns(totals) {
+  return computeLayout(totals).columns;
 }
 
 test('without data every bar is an unlabelled stub', () => {
@@ -37,4 +40,15 @@ test('twelve bars label every second month, the selected one included', () => {
     '9',
     '11',
   ]);
+});
+
+test.each([
+  [-40, '0'],
+  [30, '1'],
+  [130, '6'],
+  [400, '11'],
+])('a drag to x = %d over twelve bars is on bar %s', (x, expected) => {
+  expect(findColumnAt(computeLayout(Array(12).fill(5)), x).month).toBe(
+    expected,
+  );
 });

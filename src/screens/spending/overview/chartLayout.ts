@@ -13,7 +13,7 @@ const GAP_RATIO = 0.22;
 const LABEL_WIDTH = 33;
 const LABEL_HEIGHT = 22;
 
-interface ChartColumn extends ChartBar {
+export interface ChartColumn extends ChartBar {
   x: number;
   height: number;
   radius: number;
@@ -76,4 +76,15 @@ export function computeChartLayout(
     gap,
     plotHeight: MAX_BAR_HEIGHT + LABEL_HEIGHT * labelScale,
   };
+}
+
+/** Returns the column at `x` or, outside the chart, the nearest one. */
+export function findColumnAt(
+  { columns, barWidth, gap }: ChartLayout,
+  x: number,
+): ChartColumn {
+  return (
+    columns.find(column => x < column.x + barWidth + gap / 2) ??
+    columns[columns.length - 1]
+  );
 }
