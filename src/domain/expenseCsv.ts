@@ -2,21 +2,16 @@ import { unparse } from 'papaparse';
 import { compareByRecency } from './recency';
 import type { Expense } from './records/expense';
 
-const CSV_COLUMNS = [
-  'date',
-  'merchant',
-  'category',
-  'amount',
-  'currency',
-  'note',
-] as const;
-
-export type CsvRow = Record<(typeof CSV_COLUMNS)[number], string>;
+export type CsvRow = Record<
+  'date' | 'merchant' | 'category' | 'amount' | 'currency' | 'note',
+  string
+>;
 
 /** Without it, Excel reads the file in a legacy encoding, which corrupts Thai. */
 const BYTE_ORDER_MARK = '\ufeff';
-/** Papa Parse's default pattern misses a formula that has a line break or leading whitespace. */
 const FORMULA_PATTERN = /^\s*[=+\-@]/;
+/** A spreadsheet turns the merchant `7-11` into a date, and drops a phone number's leading zero. */
+const NUMERIC_PATTERN = /^\s*\d[\d\s.,:/%-]*$/;
 const LINE_BREAK = '\r\n';
 
 /**
@@ -37,11 +32,24 @@ export function formatExpenseCsv(
   return BYTE_ORDER_MARK + [formatLine(header), ...dayBlocks].join(LINE_BREAK);
 }
 
-/** A cell that a spreadsheet would evaluate gets a leading apostrophe, and stays text. */
 function formatLine(row: CsvRow): string {
-  return unparse([CSV_COLUMNS.map(column => row[column])], {
-    escapeFormulae: FORMULA_PATTERN,
-  });
+  return unparse([
+    [
+      row.date,
+      escapeText(row.merchant),
+      escapeText(row.category),
+      row.amount,
+      row.currency,
+      escapeText(row.note),
+    ],
+  ]);
+}
+
+/** A leading apostrophe stops a spreadsheet from evaluating or converting `text`. */
+function escapeText(text: string): string {
+  return FORMULA_PATTERN.test(text) || NUMERIC_PATTERN.test(text)
+    ? `'${text}`
+    : text;
 }
 
 /** Returns one group a date, newest first. */

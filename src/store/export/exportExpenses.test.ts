@@ -50,6 +50,14 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', ' =1', '=1\n+1'])(
   },
 );
 
+test.each(['7-11', '0812345678', '1/2'])(
+  'the note %j is not read as a date or a number',
+  async note => {
+    const [row] = await exportRows([buildExpenseEntry({ note })]);
+    expect(row.at(-1)).toBe(`'${note}`);
+  },
+);
+
 test('Thai exports a plain decimal amount and a Gregorian date', async () => {
   const records = [buildExpenseEntry({ amount: 111859, currency: 'EUR' })];
   expect(await exportRows(records, { language: 'th' })).toEqual([
