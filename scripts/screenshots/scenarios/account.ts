@@ -42,6 +42,25 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'refusals',
+    setup: createAccountSetup(),
+    async run({ t, press, fill, page, waitForText, changeSettings, capture }) {
+      const word = t('account:delete.confirmationWord');
+      await press(t('tabs.Settings'));
+      await press(t('account:delete.title'));
+      await fill(t('account:delete.confirmationLabel', { word }), word);
+      for (const code of ['denied', 'rateLimit'] as const) {
+        await changeSettings({ faults: { 'auth.reauthenticate': { code } } });
+        await press(t('account:delete.confirm'));
+        await waitForText(t(`account:delete.failures.${code}`));
+        await capture(code);
+      }
+      await page.evaluate('standIns.services.auth.signOut()');
+      await waitForText(t('account:delete.sessionExpired'));
+      await capture('session-expired');
+    },
+  },
+  {
     name: 'prompts',
     setup: ({ language }) => ({
       isSignedIn: true,

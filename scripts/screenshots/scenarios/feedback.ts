@@ -39,6 +39,12 @@ export const scenarios: Scenario[] = [
       });
       await press(t('feedback:send'));
       await capture('failed');
+      await changeSettings({
+        faults: { 'functions.uploadPhoto': { code: 'photoQuota' } },
+      });
+      await press(t('feedback:send'));
+      await waitForText(t('feedback:failures.photoQuota'));
+      await capture('photo-quota');
       await changeSettings({ faults: {} });
       await press(t('feedback:send'));
       await waitForText(t('feedback:sentTitle'));

@@ -1,3 +1,5 @@
+import { SAMPLE_PHOTO_KEY } from '../../../dev/demoData/recentBills';
+import { buildBillEntries } from '../../../tests/support/recordFactories';
 import type { Scenario } from '../scenario';
 import { createAccountSetup, DISPLAY_NAMES } from '../settingsSetups';
 
@@ -57,6 +59,32 @@ export const scenarios: Scenario[] = [
       await press(t('actions.notNow'));
       await press(t('settings:signOut.label'));
       await capture('sign-out');
+    },
+  },
+  {
+    name: 'photo-quota',
+    setup: {
+      isSignedIn: true,
+      records: buildBillEntries({ photoKey: SAMPLE_PHOTO_KEY }),
+      values: { photoQueue: { [SAMPLE_PHOTO_KEY]: 'upload' } },
+      settings: { faults: { 'functions.uploadPhoto': { code: 'photoQuota' } } },
+    },
+    async run({ t, press, waitForText, capture }) {
+      await press(t('tabs.Settings'));
+      await waitForText(t('settings:backup.problems.photoQuota'));
+      await capture('photo-quota');
+    },
+  },
+  {
+    name: 'earlier-backup',
+    setup: () => ({
+      isSignedIn: true,
+      values: { lastSyncedAt: Date.now() - 45 * 60_000 },
+      settings: { isOnline: false },
+    }),
+    async run({ t, press, capture }) {
+      await press(t('tabs.Settings'));
+      await capture('earlier-backup');
     },
   },
   {

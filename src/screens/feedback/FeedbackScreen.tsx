@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { TextField } from '../../components/fields/TextField';
 import { Header } from '../../components/layout/Header';
+import { Row } from '../../components/layout/Row';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
 import { SuccessScreen } from '../../components/layout/SuccessScreen';
@@ -18,6 +19,7 @@ import {
   sendFeedback,
 } from '../../store/feedback/feedbackThunks';
 import { useAppDispatch } from '../../store/hooks';
+import { SPACING } from '../../theme/metrics';
 import { DiscardGuard } from './DiscardGuard';
 import { FeedbackFooter } from './FeedbackFooter';
 import { ScreenshotField } from './ScreenshotField';
@@ -48,6 +50,12 @@ export function FeedbackScreen({
     }
   });
 
+  function changeScreenshot(nextScreenshot: Screenshot | null): void {
+    setScreenshot(nextScreenshot);
+    // The last failure may have asked for this change.
+    submission.clearError();
+  }
+
   if (isSent) {
     return (
       <SuccessScreen
@@ -62,9 +70,23 @@ export function FeedbackScreen({
       <Header title={t('title')} onBack={navigation.goBack} />
       <ScreenScroll>
         <Text color="onSurfaceVariant">{t('intro')}</Text>
-        <View>
+        <View style={styles.field}>
+          <Row justify="space-between" canWrap>
+            <Text variant="captionStrong" color="onSurfaceVariant">
+              {t('message')}
+            </Text>
+            <Text
+              variant="caption"
+              color={
+                errorReason === 'tooLong' ? 'negative' : 'onSurfaceVariant'
+              }
+            >
+              {`${text.trim().length} / ${MAX_FEEDBACK_LENGTH}`}
+            </Text>
+          </Row>
           <TextField
             label={t('message')}
+            isLabelHidden
             placeholder={t('placeholder')}
             value={text}
             error={errorReason && errorByReason[errorReason]}
@@ -72,18 +94,11 @@ export function FeedbackScreen({
             readOnly={submission.isPending}
             onChangeText={setText}
           />
-          <Text
-            variant="caption"
-            color={errorReason === 'tooLong' ? 'negative' : 'onSurfaceVariant'}
-            style={styles.counter}
-          >
-            {`${text.trim().length} / ${MAX_FEEDBACK_LENGTH}`}
-          </Text>
         </View>
         <ScreenshotField
           screenshot={screenshot}
           isDisabled={submission.isPending}
-          onChange={setScreenshot}
+          onChange={changeScreenshot}
         />
         <Footnote>{t('privacy')}</Footnote>
       </ScreenScroll>
@@ -93,5 +108,5 @@ export function FeedbackScreen({
 }
 
 const styles = StyleSheet.create({
-  counter: { position: 'absolute', top: 0, right: 0 },
+  field: { gap: SPACING.xs },
 });

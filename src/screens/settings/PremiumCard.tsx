@@ -18,6 +18,7 @@ import {
 } from '../../store/premium/premiumSelectors';
 import { selectIsSignedIn } from '../../store/session/sessionSlice';
 import { createStyleHook } from '../../theme/createStyleHook';
+import { useFontScale } from '../../theme/fontScale';
 import { RADIUS, SPACING } from '../../theme/metrics';
 
 /** Below this window width, at a font scale of 1, the logo would wrap the title. */
@@ -26,7 +27,8 @@ const MIN_WIDTH_FOR_LOGO = 360;
 export function PremiumCard(): ReactNode {
   const { t } = useTranslation('settings');
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const language = useLanguage();
   const navigation = useNavigation<StackNavigation>();
   const isSignedIn = useAppSelector(selectIsSignedIn);

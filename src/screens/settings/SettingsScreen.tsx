@@ -1,9 +1,11 @@
+import { useScrollToTop } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
 import { TabHeader } from '../../components/layout/TabHeader';
@@ -33,6 +35,8 @@ export function SettingsScreen({
     'feedback',
   ]);
   const refreshControl = useSyncRefreshControl();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollRef);
   const signOutSheet = useSheet();
   // Unlike `selectIsSignedIn`, this stays true after the session has expired.
   const hasAccount = useAppSelector(
@@ -41,7 +45,7 @@ export function SettingsScreen({
   return (
     <Screen>
       <TabHeader title={t('title')} />
-      <ScreenScroll hasTabBar refreshControl={refreshControl}>
+      <ScreenScroll ref={scrollRef} hasTabBar refreshControl={refreshControl}>
         <AccountCard />
         <RestoreProgressCard />
         <PremiumCard />

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
-import { Row } from '../../components/layout/Row';
 import { ListRow } from '../../components/lists/ListRow';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -34,22 +34,20 @@ export function NotificationOffer(): ReactNode {
         {answer.error && (
           <Banner tone="negative" message={t('common:errors.actionFailed')} />
         )}
-        <Row>
+        <ButtonRow>
           <Button
             label={t('common:actions.notNow')}
             variant="plain"
             size="small"
             onPress={() => answer.run(false)}
-            style={styles.button}
           />
           <Button
             label={t('offer.accept')}
             variant="tonal"
             size="small"
             onPress={() => answer.run(true)}
-            style={styles.button}
           />
-        </Row>
+        </ButtonRow>
       </Card>
     )
   );
@@ -58,5 +56,4 @@ export function NotificationOffer(): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   row: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
-  button: { flex: 1 },
 });

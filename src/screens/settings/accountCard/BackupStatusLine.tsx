@@ -10,8 +10,11 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/layout/Row';
 import { Text } from '../../../components/Text';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { selectNow } from '../../../store/device/deviceSlice';
+import { useAppSelector } from '../../../store/hooks';
 import type { BackupStatus } from '../../../store/sync/syncSelectors';
-import { useBackupTimeLabel } from './useBackupTimeLabel';
+import { formatBackupTime } from './formatBackupTime';
 
 const APPEARANCE_BY_STATE = {
   signedOut: { icon: Smartphone, color: 'onSurfaceVariant' },
@@ -31,24 +34,42 @@ export function BackupStatusLine({
 }): ReactNode {
   const { state, pendingCount, lastSyncedAt } = status;
   const { t } = useTranslation('settings');
-  const timeLabel = useBackupTimeLabel(lastSyncedAt);
+  const language = useLanguage();
+  const now = useAppSelector(selectNow);
   const { icon, color } = APPEARANCE_BY_STATE[state];
-  const stateLabel = state === 'synced' ? timeLabel : t(`backup.${state}`);
-  const hasPendingLabel =
-    pendingCount > 0 && state !== 'signedOut' && state !== 'restoring';
+  const timeLabel =
+    lastSyncedAt === null
+      ? null
+      : formatBackupTime(lastSyncedAt, { now, language, t });
+  const stateLabel =
+    state === 'synced'
+      ? (timeLabel ?? t('backup.syncing'))
+      : t(`backup.${state}`);
+
+  function getDetail(): string | null {
+    if (state === 'signedOut' || state === 'restoring') {
+      return null;
+    }
+    if (pendingCount > 0) {
+      return t('backup.pending', { count: pendingCount });
+    }
+    return state === 'offline' ? timeLabel : null;
+  }
+
+  const detail = getDetail();
   return (
     <Row align="flex-start" style={styles.line}>
       <Icon icon={icon} size={17} color={color} />
       <Row canWrap style={styles.labels}>
         <Text
-          variant={hasPendingLabel ? 'captionStrong' : 'caption'}
+          variant={detail === null ? 'caption' : 'captionStrong'}
           color={color}
         >
           {stateLabel}
         </Text>
-        {hasPendingLabel && (
+        {detail !== null && (
           <Text variant="caption" color="onSurfaceVariant">
-            {t('backup.pending', { count: pendingCount })}
+            {detail}
           </Text>
         )}
       </Row>

@@ -1,18 +1,19 @@
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
 import { formatDate } from '../../../domain/dateFormat';
 import { toLocalDate } from '../../../domain/dates';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { selectNow } from '../../../store/device/deviceSlice';
-import { useAppSelector } from '../../../store/hooks';
+import type { Language } from '../../../domain/language';
+
+interface FormatOptions {
+  now: number;
+  language: Language;
+  t: TFunction<'settings'>;
+}
 
 /** Returns "Backed up just now", "… 5 min ago", "… 2 hr ago" or, after a day, the date. */
-export function useBackupTimeLabel(lastSyncedAt: number | null): string {
-  const { t } = useTranslation('settings');
-  const language = useLanguage();
-  const now = useAppSelector(selectNow);
-  if (lastSyncedAt === null) {
-    return t('backup.syncing');
-  }
+export function formatBackupTime(
+  lastSyncedAt: number,
+  { now, language, t }: FormatOptions,
+): string {
   const minuteCount = Math.floor((now - lastSyncedAt) / 60_000);
   const hourCount = Math.floor(minuteCount / 60);
   if (minuteCount < 1) {
