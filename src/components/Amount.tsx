@@ -24,6 +24,8 @@ const FRACTION_COLORS: Partial<Record<ColorName, ColorName>> = {
 };
 /** In ems. A symbol from another font is wider than a digit. */
 const SYMBOL_EXTRA_WIDTH = 0.12;
+/** The monospaced font has the Latin-1 symbols and €. */
+const WIDE_SYMBOL = /[^ -ÿ€]/;
 
 interface AmountProps {
   /** In minor units. */
@@ -60,7 +62,7 @@ export function Amount({
   const type = TYPE_SCALE[VARIANTS[size]];
   const widthInEms =
     (wholePart + fraction).length * MONO_CHARACTER_WIDTH +
-    (hasSymbol ? SYMBOL_EXTRA_WIDTH : 0);
+    (hasSymbol && WIDE_SYMBOL.test(symbol) ? SYMBOL_EXTRA_WIDTH : 0);
   const fullWidth = widthInEms * type.fontSize * fontScale;
   const fontSize = Math.min(fullWidth, availableWidth) / widthInEms;
 

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../domain/dateFormat';
 import { shiftMonth } from '../domain/dates';
@@ -10,6 +10,7 @@ import { RADIUS, SPACING } from '../theme/metrics';
 import { IconButton } from './IconButton';
 import { Row } from './layout/Row';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface MonthPickerProps {
   /** `YYYY-MM`, as are the bounds. */
@@ -28,6 +29,15 @@ export function MonthPicker({
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
+  const label = formatDate(month, language, 'monthYear');
+  const [wasPressed, setWasPressed] = useState(false);
+  useAnnouncement(wasPressed ? label : null);
+
+  function changeMonth(offset: number): void {
+    setWasPressed(true);
+    onChange(shiftMonth(month, offset));
+  }
+
   return (
     <Row style={styles.picker}>
       <IconButton
@@ -35,22 +45,17 @@ export function MonthPicker({
         label={t('dates.previousMonth')}
         variant="plain"
         isDisabled={minMonth !== undefined && month <= minMonth}
-        onPress={() => onChange(shiftMonth(month, -1))}
+        onPress={() => changeMonth(-1)}
       />
-      <Text
-        aria-live="polite"
-        variant="bodyStrong"
-        align="center"
-        style={styles.month}
-      >
-        {formatDate(month, language, 'monthYear')}
+      <Text variant="bodyStrong" align="center" style={styles.month}>
+        {label}
       </Text>
       <IconButton
         icon={ChevronRight}
         label={t('dates.nextMonth')}
         variant="plain"
         isDisabled={maxMonth !== undefined && month >= maxMonth}
-        onPress={() => onChange(shiftMonth(month, 1))}
+        onPress={() => changeMonth(1)}
       />
     </Row>
   );

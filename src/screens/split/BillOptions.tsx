@@ -8,6 +8,7 @@ import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useSheet } from '../../components/sheets/useSheet';
 import type { BillDraft } from '../../domain/draft/billDraft';
 import { ME_PERSON_ID } from '../../domain/records/person';
+import { useFontScale } from '../../theme/fontScale';
 import { CategoryChip } from '../shared/CategoryChip';
 import { usePersonResolver } from '../shared/usePersonResolver';
 import type { SplitActions } from './useSplitActions';
@@ -29,9 +30,10 @@ export const BillOptions = memo(function BillOptionsContent({
   const { t } = useTranslation('split');
   const resolvePerson = usePersonResolver();
   const payerSheet = useSheet();
+  const hasLargeText = useFontScale() > 1;
   const payer = resolvePerson(payerPersonId);
   return (
-    <Row>
+    <Row canWrap={hasLargeText}>
       <Chip
         label={
           payerPersonId === ME_PERSON_ID

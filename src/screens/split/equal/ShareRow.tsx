@@ -42,7 +42,7 @@ export const ShareRow = memo(function ShareRowContent({
         leading={<Avatar person={person} />}
         title={person.name}
         subtitle={
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
             {statusText}
           </Text>
         }
