@@ -11,6 +11,7 @@ import { formatMoney } from '../../../domain/money';
 import type { Share } from '../../../domain/records/bill';
 import { ME_PERSON_ID } from '../../../domain/records/person';
 import { getShareStatus } from '../../../domain/shareStatus';
+import { useFontScale } from '../../../theme/fontScale';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { usePersonResolver } from '../../shared/usePersonResolver';
 
@@ -29,6 +30,7 @@ export const ShareRow = memo(function ShareRowContent({
 }: ShareRowProps): ReactNode {
   const { t } = useTranslation(['split', 'bills']);
   const resolvePerson = usePersonResolver();
+  const hasLargeText = useFontScale() > 1;
   const person = resolvePerson(personId);
   const status = getShareStatus({ personId, amount }, payerPersonId);
   const statusText = t(`bills:shareStatus.${status}`, {
@@ -42,7 +44,11 @@ export const ShareRow = memo(function ShareRowContent({
         leading={<Avatar person={person} />}
         title={person.name}
         subtitle={
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            numberOfLines={hasLargeText ? 2 : 1}
+          >
             {statusText}
           </Text>
         }
