@@ -86,10 +86,21 @@ describe('camera', () => {
     await expectCameraOpen();
   });
 
-  test('a blocked permission links to the settings and is checked again on return', async () => {
+  test.each(['requestable', 'blocked'])(
+    'a refusal that leaves the permission %s links to the settings',
+    async permissionResponse => {
+      const { outputs } = await openCapture({
+        cameraPermission: 'requestable',
+        permissionResponse,
+      });
+      await press(t('scan:camera.requestable.action'));
+      await press(t('scan:camera.blocked.action'));
+      expect(outputs.get().openedLinks).toEqual(['systemSettings']);
+    },
+  );
+
+  test('a blocked permission is checked again on return', async () => {
     const app = await openCapture({ cameraPermission: 'blocked' });
-    await press(t('scan:camera.blocked.action'));
-    expect(app.outputs.get().openedLinks).toEqual(['systemSettings']);
     await returnToForeground(app, { cameraPermission: 'granted' });
     await expectCameraOpen();
   });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { StatusMessage } from '../../components/StatusMessage';
+import { TextButton } from '../../components/TextButton';
 import { SPACING } from '../../theme/metrics';
 import { useOpenLink } from '../shared/useOpenLink';
 import type { CameraStatus } from './useCameraAccess';
@@ -22,6 +23,11 @@ export function CameraNotice({
 }: CameraNoticeProps): ReactNode {
   const { t } = useTranslation('scan');
   const openLink = useOpenLink();
+
+  function openSettings(): void {
+    openLink('systemSettings');
+  }
+
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {status === 'offline' && (
@@ -42,11 +48,13 @@ export function CameraNotice({
           {status !== 'unavailable' && (
             <Button
               label={t(`camera.${status}.action`)}
-              onPress={
-                status === 'blocked'
-                  ? () => openLink('systemSettings')
-                  : onRequestAccess
-              }
+              onPress={status === 'blocked' ? openSettings : onRequestAccess}
+            />
+          )}
+          {status === 'denied' && (
+            <TextButton
+              label={t('camera.blocked.action')}
+              onPress={openSettings}
             />
           )}
         </StatusMessage>

@@ -2,12 +2,19 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FOOTER_OVERLAP } from '../../components/layout/insets';
-import { RADIUS, SCREEN_MARGIN, SPACING } from '../../theme/metrics';
+import {
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACING,
+} from '../../theme/metrics';
 import { ScanLine } from './ScanLine';
 
 /** That of a phone's camera. A blurred copy fills the card around a photo of another shape. */
 const ASPECT_RATIO = 3 / 4;
 const BLUR_RADIUS = 12;
+/** Keeps the card clear of the back button that a failed scan has. */
+const FAILURE_MARGIN = SCREEN_MARGIN + MIN_TOUCH_SIZE + SPACING.sm;
 
 interface ScanPhotoProps {
   imageBase64: string;
@@ -19,7 +26,8 @@ export function ScanPhoto({
   isScanning,
 }: ScanPhotoProps): ReactNode {
   const { t } = useTranslation('scan');
-  const maxWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const margin = isScanning ? SCREEN_MARGIN : FAILURE_MARGIN;
+  const maxWidth = useWindowDimensions().width - 2 * margin;
   const source = useMemo(
     () => ({ uri: `data:image/jpeg;base64,${imageBase64}` }),
     [imageBase64],
