@@ -35,6 +35,8 @@ export function SignInScreen({
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
+  const needsAccount =
+    isSessionExpired || reason === 'premium' || reason === 'feedback';
   const { continueScan, openReview } = useScanFlow();
   const draftSheet = useSheet<BillDraft>();
   const [lastProvider, setLastProvider] = useState<IdentityProvider | null>(
@@ -80,7 +82,7 @@ export function SignInScreen({
             />
           ))}
           <TextButton
-            label={t(isSessionExpired ? 'common:actions.notNow' : 'skip')}
+            label={t(needsAccount ? 'common:actions.notNow' : 'skip')}
             onPress={navigation.goBack}
           />
         </>
