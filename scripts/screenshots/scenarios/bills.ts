@@ -1,4 +1,6 @@
 import { FRIENDS, LOCAL_MERCHANTS } from '../../../dev/demoData/catalog';
+import type { AuthUser } from '../../../src/services/auth';
+import { buildBillEntries } from '../../../tests/support/recordFactories';
 import { buildEdgeCaseRecords, LONG_MERCHANT } from '../billRecords';
 import type { Scenario } from '../scenario';
 
@@ -66,6 +68,30 @@ export const scenarios: Scenario[] = [
       await press(t('actions.delete'));
       await waitForText(LONG_MERCHANT);
       await capture('deleted');
+    },
+  },
+  {
+    name: 'deleted-elsewhere',
+    setup: { records: buildBillEntries({ id: 'dinner' }), isSignedIn: true },
+    async run({ t, press, page, waitForText, changeSettings, capture }) {
+      await press(LOCAL_MERCHANTS.kitchen.name.en);
+      await waitForText(t('bills:backup.synced'));
+      const { uid: ownerId } = await page.evaluate<AuthUser>(
+        'new Promise(resolve => standIns.services.auth.subscribe(resolve))',
+      );
+      const tombstones = buildBillEntries({
+        id: 'dinner',
+        ownerId,
+        deleted: true,
+        updatedAt: 2,
+      });
+      await page.evaluate(
+        `standIns.services.database.pushRecords(${JSON.stringify(tombstones)})`,
+      );
+      await changeSettings({ isOnline: false });
+      await changeSettings({ isOnline: true });
+      await waitForText(t('bills:missing.title'));
+      await capture('deleted-elsewhere');
     },
   },
   {

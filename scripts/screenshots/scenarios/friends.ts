@@ -1,4 +1,5 @@
 import { FRIENDS } from '../../../dev/demoData/catalog';
+import { buildBillEntries } from '../../../tests/support/recordFactories';
 import { buildEdgeCaseRecords, LONG_NAME } from '../billRecords';
 import type { Scenario } from '../scenario';
 
@@ -48,6 +49,24 @@ export const scenarios: Scenario[] = [
       await fill(t('fields.amount'), '0');
       await press(t('actions.save'));
       await capture('invalid-repayment');
+    },
+  },
+  {
+    name: 'partial-restore',
+    setup: {
+      isSignedIn: true,
+      // The bill has arrived before the friend that it names.
+      records: buildBillEntries({ personIds: ['me', 'ploy'] }),
+      values: { hasRestored: false },
+      settings: { isOnline: false },
+    },
+    async run({ t, press, capture }) {
+      await press(t('tabs.Friends'));
+      await capture('restoring');
+      await press(t('friends:row.billCount', { count: 1 }));
+      await press(t('friends:repayment.record'));
+      await press(t('actions.save'));
+      await capture('not-found');
     },
   },
   {

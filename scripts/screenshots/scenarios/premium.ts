@@ -1,3 +1,4 @@
+import { FREE_MONTH_COUNT } from '../../../src/domain/spending/spendingChart';
 import type { AppDriver, Scenario, ScenarioSetup } from '../scenario';
 
 const QUOTA_FAULTS = {
@@ -82,6 +83,25 @@ export const scenarios: Scenario[] = [
       await capture('signed-out');
       await press(t('premium:signInToSubscribe'));
       await capture('sign-in');
+    },
+  },
+  {
+    name: 'free-limits',
+    setup: { records: 'demo', isSignedIn: true },
+    async run({ t, press, capture }) {
+      await press(t('tabs.Spending'));
+      for (let index = 0; index < FREE_MONTH_COUNT; index++) {
+        await press(t('dates.previousMonth'));
+      }
+      await press(t('spending:chart.limitMessage'));
+      await capture('history');
+      await press(t('actions.close'));
+      for (let index = 0; index < FREE_MONTH_COUNT; index++) {
+        await press(t('dates.nextMonth'));
+      }
+      await press(t('spending:budgets.manage'));
+      await press(t('budgets:form.add'));
+      await capture('budgets');
     },
   },
   {

@@ -15,11 +15,23 @@ export const scenarios: Scenario[] = [
         await press(t('signIn:providers.google'));
         await capture(signInOutcome);
       }
+      await changeSettings({ isOnline: false });
+      await capture('offline');
       await changeSettings({
+        isOnline: true,
         faults: { 'identity.requestCredential': { delayMs: 600_000 } },
       });
       await press(t('signIn:providers.apple'));
       await capture('pending');
+    },
+  },
+  {
+    name: 'session-expired',
+    setup: { isSignedIn: true },
+    async run({ t, press, page, capture }) {
+      await page.evaluate('standIns.services.auth.signOut()');
+      await press(t('actions.scanReceipt'));
+      await capture('session-expired');
     },
   },
 ];
