@@ -88,6 +88,6 @@ function showSavedBill(navigation: StackNavigation, billId: string): void {
 }
 
 const styles = StyleSheet.create({
-  share: { maxWidth: '50%' },
+  share: { maxWidth: '55%' },
   save: { flex: 1, paddingHorizontal: SPACING.sm },
 });
