@@ -64,6 +64,6 @@ export function BillSummaryCard({ bill }: { bill: Bill }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
   shrinkable: { flexShrink: 1 },
 });
