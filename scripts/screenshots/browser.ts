@@ -2,15 +2,13 @@ import { type Browser, chromium, type Page } from 'playwright-core';
 import which from 'which';
 import { PENDING_SETUP_KEY, SETTINGS_KEY } from '../../dev/preview/storageKeys';
 import { createUniqueLogin } from '../../dev/standIns/testLogins';
-import type { Language } from '../../src/domain/language';
 import { PREVIEW_URL } from '../dev/preview';
-import type { ScenarioSetup } from './scenario';
+import { DISPLAY_NAMES, type ScenarioSetup } from './scenario';
 import { type Variant, VIEWPORTS } from './variants';
 
 const CHROMIUM_PROGRAMS = ['chromium', 'chromium-browser', 'google-chrome'];
 const ACTION_TIMEOUT_MS = 30_000;
 const START_TIMEOUT_MS = 120_000;
-const LOGIN_NAMES: Record<Language, string> = { en: 'Mali', th: 'มะลิ' };
 
 /** Chromium logs every 4xx response, also an emulator's refusal that the app handles. */
 const REFUSED_REQUEST = /^Failed to load resource: .* status of 4\d\d/;
@@ -38,7 +36,7 @@ export function createPhonePage(
   { language, theme, size }: Variant,
   { settings, ...deviceSetup }: ScenarioSetup,
 ): Promise<Page> {
-  const login = createUniqueLogin(LOGIN_NAMES[language]);
+  const login = createUniqueLogin(DISPLAY_NAMES[language]);
   const localStorage = [
     {
       name: SETTINGS_KEY,

@@ -5,6 +5,9 @@ import type { StandInSettings } from '../../dev/standIns/settings';
 import type { Language } from '../../src/domain/language';
 import type { en } from '../../src/i18n/locales/en';
 
+/** The test login's name in each language. */
+export const DISPLAY_NAMES = { en: 'Mali', th: 'มะลิ' };
+
 export interface ScenarioSetup extends DeviceSetup {
   settings?: Partial<StandInSettings>;
 }

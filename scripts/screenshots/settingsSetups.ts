@@ -1,19 +1,8 @@
-import type { Language } from '../../src/domain/language';
-import type { RecordEntry } from '../../src/domain/records/collections';
 import {
   buildBillEntries,
   buildProfileEntry,
 } from '../../tests/support/recordFactories';
-import type { Scenario, ScenarioSetup } from './scenario';
-
-export const DISPLAY_NAMES = { en: 'Mali', th: 'มะลิ' };
-
-function listAccountRecords(language: Language): RecordEntry[] {
-  return [
-    buildProfileEntry({ displayName: DISPLAY_NAMES[language], language }),
-    ...buildBillEntries(),
-  ];
-}
+import { DISPLAY_NAMES, type Scenario, type ScenarioSetup } from './scenario';
 
 /** A signed-in account with a display name and one bill, both unsynced. */
 export function createAccountSetup(
@@ -21,7 +10,10 @@ export function createAccountSetup(
 ): Scenario['setup'] {
   return ({ language }) => ({
     isSignedIn: true,
-    records: listAccountRecords(language),
+    records: [
+      buildProfileEntry({ displayName: DISPLAY_NAMES[language], language }),
+      ...buildBillEntries(),
+    ],
     ...setup,
   });
 }

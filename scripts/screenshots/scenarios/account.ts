@@ -1,3 +1,4 @@
+import { FRIENDS } from '../../../dev/demoData/catalog';
 import { ME_PERSON_ID } from '../../../src/domain/records/person';
 import {
   buildBillEntries,
@@ -5,8 +6,6 @@ import {
 } from '../../../tests/support/recordFactories';
 import type { Scenario } from '../scenario';
 import { createAccountSetup } from '../settingsSetups';
-
-const FRIEND_NAMES = { en: 'Ploy', th: 'พลอย' };
 
 export const scenarios: Scenario[] = [
   {
@@ -68,11 +67,11 @@ export const scenarios: Scenario[] = [
       records: [
         {
           collection: 'people',
-          record: buildPerson({ id: 'ploy', name: FRIEND_NAMES[language] }),
+          record: buildPerson({ id: 'ploy', name: FRIENDS.ploy[language] }),
         },
         {
           collection: 'people',
-          record: buildPerson({ colorIndex: 1, name: FRIEND_NAMES[language] }),
+          record: buildPerson({ colorIndex: 1, name: FRIENDS.ploy[language] }),
         },
         ...buildBillEntries({ personIds: [ME_PERSON_ID, 'ploy'] }),
       ],

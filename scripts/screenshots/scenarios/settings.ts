@@ -1,7 +1,7 @@
 import { SAMPLE_PHOTO_KEY } from '../../../dev/demoData/recentBills';
 import { buildBillEntries } from '../../../tests/support/recordFactories';
-import type { Scenario } from '../scenario';
-import { createAccountSetup, DISPLAY_NAMES } from '../settingsSetups';
+import { DISPLAY_NAMES, type Scenario } from '../scenario';
+import { createAccountSetup } from '../settingsSetups';
 
 export const scenarios: Scenario[] = [
   {
