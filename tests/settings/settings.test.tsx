@@ -219,6 +219,32 @@ describe('feedback', () => {
     expect(screen.getByDisplayValue('Hello')).toBeOnTheScreen();
   });
 
+  test('removing a refused screenshot clears its message', async () => {
+    await writeFeedback('Hello', {
+      isSignedIn: true,
+      settings: {
+        pickedPhotoUri: SAMPLE_RECEIPT_PATHS.en,
+        faults: { 'functions.uploadPhoto': { code: 'photoQuota' } },
+      },
+    });
+    await press(/Add a screenshot/);
+    await screen.findByText('Screenshot attached');
+    await press('Send');
+    await screen.findByText(/photo storage is full/);
+    await press('Remove screenshot');
+    expect(screen.queryByText(/photo storage is full/)).toBeNull();
+  });
+
+  test('a notification press during sign-in keeps the text', async () => {
+    const { t, changeSettings } = await writeFeedback('Hello');
+    await press('Sign in to send');
+    await changeSettings({
+      pressedNotification: { month: '2026-12', currency: 'THB' },
+    });
+    await press(t('discard.cancel'));
+    expect(await screen.findByDisplayValue('Hello')).toBeOnTheScreen();
+  });
+
   test('leaving asks before the text is discarded', async () => {
     await writeFeedback('Hello');
     await press('Back');

@@ -35,7 +35,7 @@ describe('the overview', () => {
     });
 
     test('leads to the upgrade screen with its reason', async () => {
-      await press(/The free chart covers 6 months/);
+      await press(/Free chart: 6 months/);
       expect(
         await screen.findByText('Chart your full spending history'),
       ).toBeOnTheScreen();

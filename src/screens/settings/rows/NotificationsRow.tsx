@@ -9,7 +9,7 @@ import { selectNotificationPermission } from '../../../store/notifications/notif
 import { SettingsRow } from './SettingsRow';
 
 export function NotificationsRow(): ReactNode {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'notifications']);
   const navigation = useNavigation<StackNavigation>();
   const isEnabled = useAppSelector(selectIsAnyNotificationEnabled);
   const permission = useAppSelector(selectNotificationPermission);
@@ -17,7 +17,7 @@ export function NotificationsRow(): ReactNode {
   return (
     <SettingsRow
       icon={Bell}
-      title={t('notifications.title')}
+      title={t('notifications:title')}
       trailing={t(isOn ? 'notifications.on' : 'notifications.off')}
       onPress={() => navigation.navigate('Notifications')}
     />

@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { getCategoryName } from '../../../domain/categories';
 import { formatMoney } from '../../../domain/money';
+import { formatPercent } from '../../../domain/spending/formatPercent';
 import type { CategoryTotal } from '../../../domain/spending/monthSpending';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { createStyleHook } from '../../../theme/createStyleHook';
@@ -31,8 +32,7 @@ export function CategoryTotalRow({
   const { t } = useTranslation('spending');
   const styles = useStyles();
   const name = getCategoryName(category, useLanguage());
-  const roundedPercent = Math.round((total * 100) / monthTotal);
-  const percent = roundedPercent === 0 ? '<1%' : `${roundedPercent}%`;
+  const percent = formatPercent(total, monthTotal);
   return (
     <Touchable
       aria-label={t('breakdown.rowLabel', {
