@@ -23,11 +23,12 @@ export function updateBillCounts(
   getKeys: (bill: Bill) => string[],
 ): Map<string, number> {
   const nextCounts = new Map(counts);
-  for (const key of added.flatMap(getKeys)) {
-    nextCounts.set(key, (nextCounts.get(key) ?? 0) + 1);
+  function addToCounts(bill: Bill, delta: number): void {
+    for (const key of getKeys(bill)) {
+      nextCounts.set(key, (nextCounts.get(key) ?? 0) + delta);
+    }
   }
-  for (const key of removed.flatMap(getKeys)) {
-    nextCounts.set(key, (nextCounts.get(key) ?? 0) - 1);
-  }
+  added.forEach(bill => addToCounts(bill, 1));
+  removed.forEach(bill => addToCounts(bill, -1));
   return new Map(Array.from(nextCounts).filter(([, count]) => count > 0));
 }
