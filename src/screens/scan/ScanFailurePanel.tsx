@@ -10,7 +10,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
 import {
   type StatusContent,
@@ -82,7 +82,7 @@ export function ScanFailurePanel({
     <>
       <ScrollView
         alwaysBounceVertical={false}
-        style={{ flexGrow: 0, maxHeight }}
+        style={[styles.message, { maxHeight }]}
       >
         <StatusMessage
           {...APPEARANCES[failure]}
@@ -95,3 +95,5 @@ export function ScanFailurePanel({
     </>
   );
 }
+
+const styles = StyleSheet.create({ message: { flexGrow: 0 } });
