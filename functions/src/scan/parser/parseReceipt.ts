@@ -9,6 +9,7 @@ import type { Entry } from './reading/ledger';
 import { summarizeReading } from './reading/summarizeReading';
 import { readLines } from './rows/lines';
 import { getPriceCertainty, hasKind } from './rows/receiptRow';
+import { splitLabelledAmounts } from './rows/splitLabelledAmounts';
 
 interface ParseOptions {
   /** Applies when the receipt gives no evidence of another currency. */
@@ -22,7 +23,7 @@ export function parseReceipt(
   page: OcrPage,
   options: ParseOptions,
 ): ScannedReceipt {
-  const lines = readLines(page);
+  const lines = readLines(page).flatMap(splitLabelledAmounts);
   const currency = detectCurrency(lines, options.defaultCurrency);
   const date = findDate(lines, currency, options.localDate);
   const layout = chooseLayout(lines, currency);
@@ -34,7 +35,7 @@ export function parseReceipt(
     date,
     currency,
     items: isReceipt(entries, date) ? buildItems(layout, page) : [],
-    ...summarizeReading(entries, rows, currency),
+    ...summarizeReading(layout),
     photoRotation: page.rotation,
   };
 }

@@ -10,7 +10,7 @@ export interface AmountFormat {
   /** The number of decimal digits that the receipt prints. */
   decimalCount: number;
   /** How many amounts start with a currency symbol, which OCR can read as a digit. */
-  symbolUse: 'none' | 'some' | 'most';
+  symbolUse: 'none' | 'some' | 'most' | 'all';
 }
 
 /** The numeral that ends one line. */
@@ -28,6 +28,8 @@ const LAST_NUMERAL = /(?<![\d.,])(\d[\d.,]*\d)[^\d%]{0,4}$/;
 /** An integer counts as a price only in a column of its own, and even then it may be an id. */
 const BARE_PRICE = /[^:#]\t[1-9]\d{1,5}\D{0,4}$/;
 const BARE_PRICE_VOTE = 0.6;
+/** Fewer different amounts could all start with 8 by chance, as a price and its tax base do. */
+const MIN_SUSPECT_COUNT = 3;
 
 /** Takes the format of most numerals that end a line. */
 export function detectAmountFormat(
@@ -84,11 +86,24 @@ function detectSymbolUse(
   currency: string,
 ): AmountFormat['symbolUse'] {
   // OCR can read every ฿ on a receipt as 8.
-  const possibleCount = samples.filter(
-    ({ hasSymbol, numeral }) =>
-      hasSymbol || (currency === 'THB' && numeral.startsWith('8')),
-  ).length;
-  if (possibleCount > samples.length / 2) {
+  const mayHaveSymbol = ({ hasSymbol, numeral }: Sample): boolean =>
+    hasSymbol || (currency === 'THB' && numeral.startsWith('8'));
+  const amounts = samples.filter(({ vote }) => vote === 1);
+
+  const suspectNumerals = new Set(
+    amounts
+      .filter(
+        ({ hasSymbol, numeral }) => !hasSymbol && /^8[1-9][\d,]/.test(numeral),
+      )
+      .map(({ numeral }) => numeral),
+  );
+  if (
+    amounts.every(mayHaveSymbol) &&
+    suspectNumerals.size >= MIN_SUSPECT_COUNT
+  ) {
+    return 'all';
+  }
+  if (samples.filter(mayHaveSymbol).length > samples.length / 2) {
     return 'most';
   }
   return samples.some(({ hasSymbol }) => hasSymbol) ? 'some' : 'none';

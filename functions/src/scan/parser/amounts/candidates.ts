@@ -129,7 +129,7 @@ function listResegmentedSpellings(
     /^\d\d/.test(numeral) &&
     !TRAILING_SYMBOL.test(before)
   ) {
-    const isLikely = format.symbolUse === 'most' && /^[58]/.test(numeral);
+    const isLikely = format.symbolUse !== 'some' && /^[58]/.test(numeral);
     const spelling = restoreSeparator(numeral.slice(1), format.decimalCount);
     const repairPenalty = numeral.endsWith(spelling)
       ? 0

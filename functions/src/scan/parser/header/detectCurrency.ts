@@ -10,7 +10,7 @@ interface CurrencyClues {
 const US_STATES =
   'A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]';
 
-const NORTH_AMERICAN_PHONE = String.raw`(?:\([2-9]\d\d\) ?|\b[2-9]\d\d[-. ])\d{3}[-.]\d{4}\b`;
+const NORTH_AMERICAN_PHONE = String.raw`(?:\([2-9]\d\d\) ?|\b[2-9]\d\d[-. ])\d{3}[-. ]+\d{4}\b`;
 
 const CLUES_BY_CURRENCY: Record<string, CurrencyClues> = {
   THB: {
@@ -66,7 +66,7 @@ const CLUES_BY_CURRENCY: Record<string, CurrencyClues> = {
   LAK: { locale: /vientiane|luang prabang/i },
   PHP: { locale: /philippines|manila|makati|vat reg\.? tin/i },
   INR: { mark: /\bRs\.? ?\d/, locale: /GSTIN|\b[CS]GST\b/ },
-  CHF: { locale: /\bCHE-?\d{3}|z[uü]rich|gen[eè]ve|\.ch\b/i },
+  CHF: { mark: /CHF/, locale: /\bCHE-?\d{3}|z[uü]rich|gen[eè]ve|\.ch\b/i },
   PLN: { locale: /paragon fiskalny|\bPTU\b/i },
   CZK: { mark: /\d ?Kc\b/, locale: /celkem|\bDPH\b|praha/i },
   SEK: { locale: /stockholm|att betala/i },
@@ -87,7 +87,19 @@ const DOLLAR_CURRENCIES = [
   'MXN',
 ];
 const DOLLAR_AMOUNT = /\$ ?\d*[.,]?\d/;
-const SCORES = { mark: 3, locale: 2, dollarSign: 1.5, defaultCurrency: 1 };
+/** Countries with VAT or GST use the word only in `Tax invoice` and `Tax ID`. */
+const SALES_TAX_ROW = /\b(?:tax|tx|txtl)\b(?! ?(?:in[vu]|id|no|#))/i;
+/** In these currencies hardly any price is below 30 and has a fraction. */
+const LOW_VALUE_CURRENCIES = new Set([
+  'THB',
+  'JPY',
+  'IDR',
+  'KRW',
+  'VND',
+  'LAK',
+]);
+const SMALL_FRACTIONAL_AMOUNT = /(?<![\d,])[12]?\d?\.(?!00)\d\d$/;
+const SCORES = { mark: 3, locale: 2, dollars: 1.5, defaultCurrency: 1 };
 /** A clue counts on at most this many lines, so that one repeated misreading cannot decide. */
 const MAX_CLUE_COUNT = 2;
 
@@ -98,15 +110,19 @@ export function detectCurrency(lines: Line[], defaultCurrency: string): string {
       lines.filter(line => pattern?.test(line.text)).length,
       MAX_CLUE_COUNT,
     );
-  const hasDollarSign = countLines(DOLLAR_AMOUNT) > 0;
+  const isInDollars =
+    countLines(DOLLAR_AMOUNT) > 0 ||
+    (countLines(SALES_TAX_ROW) > 0 &&
+      LOW_VALUE_CURRENCIES.has(defaultCurrency) &&
+      hasSmallAmounts(lines));
   const scoreCurrency = (currency: string): number => {
     const { mark, locale } = CLUES_BY_CURRENCY[currency] ?? {};
     const code = new RegExp(`(?<![A-Za-z])${currency}(?![A-Za-z])`);
     return (
       SCORES.mark * countLines(mark) +
       SCORES.locale * (countLines(locale) + countLines(code)) +
-      SCORES.dollarSign *
-        Number(hasDollarSign && DOLLAR_CURRENCIES.includes(currency)) +
+      SCORES.dollars *
+        Number(isInDollars && DOLLAR_CURRENCIES.includes(currency)) +
       SCORES.defaultCurrency * Number(currency === defaultCurrency)
     );
   };
@@ -115,4 +131,13 @@ export function detectCurrency(lines: Line[], defaultCurrency: string): string {
     .reduce((best, candidate) =>
       candidate.score > best.score ? candidate : best,
     ).currency;
+}
+
+/** True when at least a third of the amounts are small and have a fraction. */
+function hasSmallAmounts(lines: Line[]): boolean {
+  const pricedLines = lines.filter(({ text }) => /\.\d\d$/.test(text));
+  const smallLines = pricedLines.filter(({ text }) =>
+    SMALL_FRACTIONAL_AMOUNT.test(text),
+  );
+  return smallLines.length > 1 && smallLines.length >= pricedLines.length / 3;
 }

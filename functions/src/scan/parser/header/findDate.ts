@@ -29,6 +29,8 @@ const UNAMBIGUOUS_DATES = [
   String.raw`(?<year>2[05]\d\d) ?[-/.] ?(?<month>\d{1,2}) ?[-/.] ?(?<day>\d{1,2})`,
   String.raw`(?<day>\d{1,2})(?:st|nd|rd|th)?[-/.\s]*${MONTH_NAME}[-/.,'’"*\s]*(?:[พค]\.?ศ\.? ?)?${YEAR}`,
   String.raw`(?<!\p{L})${MONTH_NAME}[-/.\s]*(?<day>\d{1,2})(?:st|nd|rd|th)?[-/.,'’"*\s]+${YEAR}`,
+  // `2026年4月2日`, whose ideographs are unread or misread.
+  String.raw`^(?<year>20\d\d)[^\d\t]{1,2}(?<month>\d{1,2})[^\d\t:]{1,2}(?<day>\d{1,2})(?![\d/.:-]).*\d:\d\d`,
   // `Jul10'18` without its apostrophe.
   String.raw`(?<![\p{L}\d])${MONTH_NAME}(?!20\d\d)(?<day>\d\d)${YEAR}`,
 ].map(source => new RegExp(source, 'giu'));
@@ -37,7 +39,10 @@ const DATE_LABEL = /date|datum|tanggal|tarikh|fecha|วันที่/i;
 const TIME = /\d:\d\d/;
 /** Marks the date of an offer, a permit or a deadline. */
 const OTHER_DATE_LABEL =
-  /exp|valid|until|\b(?:from|by|before|since)\s+\d|หมดอายุ|ตั้งแต่|ภายใน|ถึง/i;
+  /\bexp(?!ress)|valid|until|\bdue\b|promo|\b(?:from|by|before|since|thru|ends?)\s+\d|หมดอายุ|ตั้งแต่|ภายใน|ถึง|ก[ำา]หนด|โปรโมช/i;
+/** The period of an offer: `01/05/26 - 24/06/26`, `1 May - 24 Jun 26`. */
+const DATE_RANGE =
+  /(?:\d[/.]\d+|\d ?[\p{L}\p{M}.]{3,}(?: ?\d{2,4})?) ?(?:-|to) ?\d{1,2}(?:\/\d|\.\d+\.20| ?[\p{L}\p{M}.]{3,} ?\d\d)/u;
 
 /** Finds the date of purchase: never after `localDate`, give or take a time zone. */
 export function findDate(
@@ -56,9 +61,8 @@ export function findDate(
           isValidDate(candidate),
       );
     const score = Number(DATE_LABEL.test(text)) + Number(TIME.test(text));
-    return date === undefined || OTHER_DATE_LABEL.test(text)
-      ? []
-      : { date, score };
+    const isOtherDate = OTHER_DATE_LABEL.test(text) || DATE_RANGE.test(text);
+    return date === undefined || isOtherDate ? [] : { date, score };
   });
   return (
     candidates.sort((first, second) => second.score - first.score)[0]?.date ??

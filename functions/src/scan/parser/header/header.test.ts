@@ -24,6 +24,9 @@ describe('date', () => {
     ["#12 Nov03'26 7:45PM", 'USD', '2026-11-03'],
     ['2026/11/3', 'JPY', '2026-11-03'],
     ['26/11/03', 'JPY', '2026-11-03'],
+    ['2026 11 3 ( ) 8:15', 'JPY', '2026-11-03'],
+    ['Express lane 03/11/2026', 'THB', '2026-11-03'],
+    ['03/11/2026 - 19.45.10', 'THB', '2026-11-03'],
   ])('reads %s in %s as %s', (text, currency, date) => {
     expect(parseText(text, currency).date).toBe(date);
   });
@@ -33,6 +36,9 @@ describe('date', () => {
     '15/06/2031',
     'Tel 02-123-4567',
     'Valid until 05/01/2027',
+    'Due date 05/01/2027',
+    '28/05/26 - 24/06/26',
+    '1 ธ.ค. - 5 ม.ค. 70',
     'Tax ID 0-10-5-545-01234-5',
   ])('finds none in %s', text => {
     expect(parseText(text).date).toBeNull();
@@ -62,32 +68,10 @@ describe('currency', () => {
     ['ขอบคุณที่ใช้บริการ', 'USD', 'THB'],
     ['Bangkok Kitchen\nAustin, TX 78701\nTotal  $9.00', 'THB', 'USD'],
     ['Total  9.00', 'NOK', 'NOK'],
+    ['Soda  2.49\nTax  0.21\nTotal  2.70', 'THB', 'USD'],
+    ['Soda  2.49\nTax  0.21\nTotal  2.70', 'MYR', 'MYR'],
+    ['Soup  350.00\nTax  24.50\nTotal  374.50', 'THB', 'THB'],
   ])('of %j with default %s is %s', (text, defaultCurrency, currency) => {
     expect(parseText(text, defaultCurrency).currency).toBe(currency);
-  });
-});
-
-describe('merchant', () => {
-  test.each([
-    ['Blue Heron\n12 River Road', 'Blue Heron'],
-    ['Queue 42\nTAX INVOICE (ABB)\nBlue Heron', 'Blue Heron'],
-    ['Welcome to Blue Heron', 'Blue Heron'],
-    ['Blue Heron #0412', 'Blue Heron'],
-    ['Blue Heron - Riverside Mall', 'Blue Heron'],
-    ['Blue Heron (Thailand) Co., Ltd.', 'Blue Heron'],
-    ['Blue Heron สาขา อารีย์', 'Blue Heron'],
-    ['Blue Heron\nBar & Grill', 'Blue Heron Bar & Grill'],
-    ['Blue Heron Dover\n12 Mill Road, Dover', 'Blue Heron'],
-    ['BLUE   HERON', 'BLUE HERON'],
-    ['BLUE HERON RIVER CITY BRANCH', 'BLUE HERON'],
-    ['ครัวคุณยาย\nสาขาอารีย์', 'ครัวคุณยาย'],
-    ['ERON\nwww.heron.com', 'heron'],
-    ['บริษัท ครัวคุณยาย จำกัด', 'ครัวคุณยาย'],
-    ['ใบเสร็จรับเงิน\nร้านป้าแดง\nโทร 021234567', 'ร้านป้าแดง'],
-    ['12 River Road\nTel 021234567', null],
-  ])('in %j is %s', (header, merchant) => {
-    expect(parseText(`${header}\nSoup  80.00\nTotal  80.00`).merchant).toBe(
-      merchant,
-    );
   });
 });

@@ -29,6 +29,7 @@ export function buildItems(
     new Set(
       items.filter(item => item.unitPrice !== null).map(item => item.entry),
     ),
+    format,
   );
   const names = cleanItemNames(items.map(item => item.remainder));
   return items.slice(0, MAX_ITEM_COUNT).map((item, index) => ({

@@ -34,6 +34,13 @@ export function classifyLabel(label: string): LabelKind[] {
   }
   const cover = coverWithTerms(text.slice(0, MAX_LABEL_LENGTH), boundaries);
   const kinds: LabelKind[] = [...cover.kinds];
+  // `Total VAT` is the tax, but `Total (VAT incl.)` and the near miss `Total Bat` may be the total.
+  if (
+    text.startsWith('total') &&
+    (cover.errorCount > 0 || /\binc/i.test(label))
+  ) {
+    kinds.push('total');
+  }
   const mayBeName =
     cover.coveredLength - cover.errorCount < MIN_COVERAGE * text.length ||
     (cover.errorCount > 0 &&

@@ -1,5 +1,5 @@
 /** The sizes that an amount can have in each role, given the rows above it. */
-import type { AmountFormat } from '../amounts/amountFormat';
+import { type AmountFormat, getPrintedUnit } from '../amounts/amountFormat';
 import { hasKind } from '../rows/receiptRow';
 import type { Entry, Ledger } from './ledger';
 
@@ -11,6 +11,10 @@ const MAX_UNMARKED_DISCOUNT_SHARE = 0.6;
 const MAX_ROUNDING_SHARE = 0.05;
 /** An amount with an unread label is rounding below this share, and a charge above it. */
 const MIN_CHARGE_SHARE = 0.01;
+/** The last digit of a rounded total is a multiple of this. */
+const ROUNDING_STEP = 5;
+/** `2 x 65.00` restates the item above it, and so confirms nothing. */
+const QUANTITY_ONLY = /^[\d.]+\s?[x×@]$/i;
 
 export function isPossible(
   entry: Entry,
@@ -35,8 +39,8 @@ export function isPossible(
         );
       }
       return (
-        !hasKind(row, 'negative') ||
-        hasKind(row, 'subtotal', 'total', 'payment')
+        hasKind(row, 'subtotal', 'total', 'payment') ||
+        (!hasKind(row, 'negative') && !QUANTITY_ONLY.test(row.description))
       );
     case 'rounding':
       return hasKind(row, 'rounding')
@@ -51,10 +55,13 @@ export function isPossible(
         ? size <= balance
         : mayBeUnmarkedDiscount(entry, ledger);
     case 'serviceCharge':
-      return balance > 0;
+      return (
+        balance > 0 && !(hasKind(row, 'discount') && hasKind(row, 'negative'))
+      );
     case 'tax':
-    case 'unnamedCharge':
       return size <= MAX_TAX_SHARE * balance;
+    case 'unnamedCharge':
+      return size <= MAX_TAX_SHARE * balance && !hasKind(row, 'discount');
   }
 }
 
@@ -67,6 +74,7 @@ export function isUnreadRounding(
   return (
     section !== 'items' &&
     !hasKind(row, 'discount') &&
+    (balance + amount) % (ROUNDING_STEP * getPrintedUnit(format)) === 0 &&
     Math.abs(amount) < Math.min(limit, MIN_CHARGE_SHARE * balance)
   );
 }

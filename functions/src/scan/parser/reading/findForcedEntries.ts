@@ -16,8 +16,34 @@ const SUMMARY_KINDS: LabelKind[] = [
   'groupSum',
 ];
 
-/** Finds the rows above the summary that only the arithmetic gave their role or their amount. */
+/** Finds the rows that only the arithmetic gave their role or their amount. */
 export function findForcedEntries(entries: Entry[]): Entry[] {
+  // The first sum is the one that confirms the items.
+  const firstSums = entries.filter(isSum).slice(0, 1);
+  return [
+    ...findForcedItemRows(entries),
+    ...firstSums.filter(({ penalty }) => penalty >= MIN_FORCED_PENALTY),
+    ...entries.filter(contradictsLabel),
+  ];
+}
+
+function isSum({ role }: Entry): boolean {
+  return role === 'subtotal' || role === 'total';
+}
+
+/** A sum beside the label of a charge or a discount shows that the prices may be one row off. */
+function contradictsLabel(entry: Entry): boolean {
+  const { row, role } = entry;
+  const hasAdjustmentLabel =
+    hasKind(row, 'tax', 'serviceCharge', 'discount') &&
+    !hasKind(row, 'subtotal', 'total', 'taxBase', 'payment');
+  return (
+    hasKind(row, 'groupSum') &&
+    (role === 'discount' || (isSum(entry) && hasAdjustmentLabel))
+  );
+}
+
+function findForcedItemRows(entries: Entry[]): Entry[] {
   const firstItemIndex = entries.findIndex(({ role }) => role === 'item');
   const lastItemIndex = entries.findLastIndex(({ role }) => role === 'item');
   const summaryIndex = entries.findIndex(
@@ -40,9 +66,20 @@ export function findForcedEntries(entries: Entry[]): Entry[] {
           (index === lastItemIndex && followsSum(entries, index))
         );
       }
-      const isHeaderNumber = index < firstItemIndex && entry.row.price.isBare;
+      const isHeaderNumber =
+        index < firstItemIndex &&
+        entry.row.price.isBare &&
+        !continuesColumn(entry, entries[firstItemIndex]);
       return !isHeaderNumber && isForcedNonItem(entry, index > lastItemIndex);
     });
+}
+
+/** True when two bare prices are on consecutive lines, each in a column of its own. */
+function continuesColumn({ row }: Entry, { row: rowBelow }: Entry): boolean {
+  return (
+    rowBelow.index === row.index + 1 &&
+    [row, rowBelow].every(({ text }) => /[^:]\t\d+$/.test(text))
+  );
 }
 
 /** A single item below a subtotal may be a charge whose label is misread. */

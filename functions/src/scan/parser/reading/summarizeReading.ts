@@ -1,7 +1,9 @@
 import { MAX_AMOUNT } from '../../../../../src/domain/limits';
 import { sumAmounts } from '../../../../../src/domain/money';
 import type { ScannedReceipt } from '../../../../../src/domain/scan';
-import type { ReceiptRow } from '../rows/receiptRow';
+import type { AmountFormat } from '../amounts/amountFormat';
+import { hasNationalTaxRates, isCustomaryTax } from '../amounts/taxRates';
+import type { Layout } from './chooseLayout';
 import { findIncludedTax } from './findIncludedTax';
 import type { Entry, Role } from './ledger';
 
@@ -15,26 +17,18 @@ type Summary = Pick<
   | 'total'
 >;
 
-/** Where tax is not 10%, so that an unlabelled 10% is the customary service charge. */
-const TEN_PERCENT_SERVICE_CURRENCIES = new Set([
-  'THB',
-  'MYR',
-  'SGD',
-  'HKD',
-  'PHP',
-  'GBP',
-]);
-
 const MIN_GRATUITY_SHARE = 0.16;
+/** State and local sales taxes together stay below this share. */
+const MAX_COMBINED_TAX_SHARE = 0.12;
 
-export function summarizeReading(
-  entries: Entry[],
-  rows: ReceiptRow[],
-  currency: string,
-): Summary {
+export function summarizeReading({
+  reading: { entries },
+  rows,
+  format,
+}: Layout): Summary {
   const namedEntries = entries.map(entry =>
     entry.role === 'unnamedCharge'
-      ? { ...entry, role: inferChargeRole(entry, entries, currency) }
+      ? { ...entry, role: inferChargeRole(entry, entries, format) }
       : entry,
   );
   const sumRole = (role: Role): number => sumEntries(namedEntries, role);
@@ -58,13 +52,29 @@ function sumEntries(entries: Entry[], role: Role): number {
   return Math.abs(sum) > MAX_AMOUNT ? 0 : sum;
 }
 
-/** Tells tax from a service charge by their customary sizes and order: tax comes last. */
+/** Tells tax from a service charge by the national tax rate or, without one, by size and order. */
 function inferChargeRole(
   charge: Entry,
   entries: Entry[],
-  currency: string,
+  format: AmountFormat,
 ): Role {
   const base = sumEntries(entries, 'item') + sumEntries(entries, 'discount');
+  const entriesAbove = entries.slice(0, entries.indexOf(charge));
+  if (hasNationalTaxRates(format.currency)) {
+    const chargedBase =
+      base +
+      sumEntries(entriesAbove, 'serviceCharge') +
+      sumEntries(entriesAbove, 'unnamedCharge');
+    const isTax = [base, chargedBase, sumEntries(entries, 'item')].some(
+      taxBase => isCustomaryTax(charge.amount, taxBase, format),
+    );
+    return isTax ? 'tax' : 'serviceCharge';
+  }
+  const combinedTax =
+    sumEntries(entries, 'tax') + sumEntries(entries, 'unnamedCharge');
+  if (combinedTax <= MAX_COMBINED_TAX_SHARE * base) {
+    return 'tax';
+  }
   const isGratuitySized = ({ amount }: Entry): boolean =>
     amount >= MIN_GRATUITY_SHARE * base;
   const hasOtherTax = entries.some(
@@ -74,12 +84,8 @@ function inferChargeRole(
         other.row.index > charge.row.index &&
         !isGratuitySized(other)),
   );
-  const isCustomaryService =
-    TEN_PERCENT_SERVICE_CURRENCIES.has(currency) &&
-    Math.round((100 * charge.amount) / base) === 10;
   const hasService = entries.some(({ role }) => role === 'serviceCharge');
-  return !hasService &&
-    (hasOtherTax || isCustomaryService || isGratuitySized(charge))
+  return !hasService && (hasOtherTax || isGratuitySized(charge))
     ? 'serviceCharge'
     : 'tax';
 }

@@ -1,5 +1,7 @@
 /** What the position of a price among the other prices says about its row. */
 import { sumAmounts } from '../../../../../src/domain/money';
+import { type AmountFormat, getPrintedUnit } from '../amounts/amountFormat';
+import { hasNationalTaxRates, isCustomaryTax } from '../amounts/taxRates';
 import type { LabelKind } from '../labels/labelKind';
 import { countLetters } from '../text';
 import { getHeight, isIndented } from './lines';
@@ -22,14 +24,14 @@ const MAX_GROUP_SIZE = 30;
 
 /** In `Extra cheese ($0.75)` the parentheses enclose a remark, not a negative amount. */
 const PRICE_REMARK = /(?:^| )\([^()]*[.,]\d+\)$/;
-const SALES_TAX_CURRENCIES = new Set(['USD', 'CAD']);
-const SALES_TAX_RATE = { minimum: 0.04, maximum: 0.15 };
 const MAX_TAX_LABEL_LENGTH = 4;
+/** In units of the last printed digit. */
+const ROUND_PRICE_STEP = 10;
 
 export function listLayoutKinds(
   row: PricedRow,
   pricedRows: PricedRow[],
-  currency: string,
+  format: AmountFormat,
 ): LabelKind[] {
   const rowsAbove = pricedRows
     .filter(({ index }) => index < row.index)
@@ -59,7 +61,7 @@ export function listLayoutKinds(
   ) {
     return ['groupSum'];
   }
-  if (isUnreadTax(row, rowsAbove, rowsBelow, currency)) {
+  if (isUnreadTax(row, rowsAbove, rowsBelow, format)) {
     return ['unreadTax'];
   }
   return hasKind(row, 'name') &&
@@ -101,19 +103,21 @@ function isSubordinate(row: PricedRow, parent: PricedRow): boolean {
   );
 }
 
-/** True for a short label just above the total, on a receipt that should add sales tax and names none. */
+/** True for a short label just above the total, on a receipt that may add tax and names none. */
 function isUnreadTax(
   row: PricedRow,
   rowsAbove: PricedRow[],
   rowsBelow: PricedRow[],
-  currency: string,
+  format: AmountFormat,
 ): boolean {
   const itemSum = sumAmounts(rowsAbove.map(getAmount));
-  const rate = getAmount(row) / itemSum;
+  // A cheap item can cost exactly a national rate of the others, as 3,000 does of 30,000.
+  const mayBePrice =
+    hasNationalTaxRates(format.currency) &&
+    getAmount(row) % (ROUND_PRICE_STEP * getPrintedUnit(format)) === 0;
   return (
-    SALES_TAX_CURRENCIES.has(currency) &&
-    rate >= SALES_TAX_RATE.minimum &&
-    rate <= SALES_TAX_RATE.maximum &&
+    !mayBePrice &&
+    isCustomaryTax(getAmount(row), itemSum, format) &&
     countLetters(row.description) <= MAX_TAX_LABEL_LENGTH &&
     !hasLeadingQuantity(row) &&
     rowsBelow

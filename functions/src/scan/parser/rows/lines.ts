@@ -23,6 +23,8 @@ export const PRICE_BOX = /^\D{0,4}\d[\d.,: ]+\D{0,3}\d?$/;
 const TRAILING_AMOUNT = /\d[.,]\d{2,3}[^\d%]{0,4}$/;
 /** Fewer amounts than this do not show where the price column is. */
 const MIN_COLUMN_SIZE = 3;
+/** The top of a screenshot: a clock, then icons and a battery level that would pass for a price. */
+const STATUS_BAR = /^\d{1,2}:\d\d(?!.*(?:\d[-/.]\d|\d{4})).{0,24}$/;
 
 export function readLines(page: OcrPage): Line[] {
   const boxRows = page.rows.slice(0, MAX_LINE_COUNT).map(row =>
@@ -41,7 +43,8 @@ export function readLines(page: OcrPage): Line[] {
       ),
     )
     .filter(boxes => boxes.length > 0)
-    .map(createLine);
+    .map(createLine)
+    .filter(({ text }, index) => index > 0 || !STATUS_BAR.test(text));
 }
 
 export function createLine(boxes: TextBox[]): Line {

@@ -1,4 +1,5 @@
 import type { AmountFormat } from '../amounts/amountFormat';
+import type { LabelKind } from '../labels/labelKind';
 import { listLayoutKinds } from './layoutKinds';
 import type { Line } from './lines';
 import { readRow } from './readRow';
@@ -28,17 +29,9 @@ export function readRows(lines: Line[], format: AmountFormat): ReceiptRow[] {
     if (!hasAmount(row)) {
       return row;
     }
-    const kinds = [
-      ...row.kinds,
-      ...listLayoutKinds(row, pricedRows, format.currency),
-    ];
-    // A price without a label takes that of the line above.
-    if (
-      hasKind(row, 'blank') &&
-      row.index > 0 &&
-      !pricedIndexes.has(row.index - 1)
-    ) {
-      kinds.push(...rows[row.index - 1].kinds);
+    const kinds = [...row.kinds, ...listLayoutKinds(row, pricedRows, format)];
+    if (hasKind(row, 'blank')) {
+      kinds.push(...findDetachedLabel(row, rows, pricedIndexes));
     }
     // Among other items, `Gift card` is for sale rather than a payment.
     const mayBeName =
@@ -52,6 +45,22 @@ export function readRows(lines: Line[], format: AmountFormat): ReceiptRow[] {
     }
     return { ...row, kinds };
   });
+}
+
+/** A price without a label takes that of the unpriced line above, or else of an unpriced total below. */
+function findDetachedLabel(
+  { index }: ReceiptRow,
+  rows: ReceiptRow[],
+  pricedIndexes: Set<number>,
+): LabelKind[] {
+  const [rowAbove, rowBelow] = [index - 1, index + 1].map(neighbourIndex =>
+    pricedIndexes.has(neighbourIndex) ? undefined : rows[neighbourIndex],
+  );
+  const isTotalBelow =
+    rowBelow?.price === null &&
+    rowBelow.kinds.every(kind => kind === 'total' || kind === 'subtotal') &&
+    !rows.at(index + 2)?.kinds.includes('blank');
+  return rowAbove?.kinds ?? (isTotalBelow ? rowBelow.kinds : []);
 }
 
 /** A bill that is taxed seat by seat has items between one seat's tax and the next seat's summary. */
