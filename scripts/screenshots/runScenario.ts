@@ -41,8 +41,10 @@ export async function runScenario(
   const screenshots: Screenshot[] = [];
 
   async function applyVariant({ theme, size }: Variant): Promise<void> {
-    await page.setViewportSize(VIEWPORTS[size]);
     await page.emulateMedia({ colorScheme: theme });
+    // The app misses a change of colour scheme in the same frame as a resize.
+    await page.evaluate('new Promise(requestAnimationFrame)');
+    await page.setViewportSize(VIEWPORTS[size]);
     await waitForIdle(page);
   }
 
