@@ -14,6 +14,7 @@ import { Touchable } from '../components/Touchable';
 import { createStyleHook } from '../theme/createStyleHook';
 import { RADIUS, SCREEN_MARGIN, TAB_BAR_HEIGHT } from '../theme/metrics';
 import type { TabParamList } from './routes';
+import { TabBarFade } from './TabBarFade';
 
 const TAB_ICONS = {
   Home: House,
@@ -42,32 +43,35 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParamList;
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'onSurfaceVariant';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => selectTab(index)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <Icon icon={TAB_ICONS[name]} size={22} color={color} />
-            <Text
-              variant="tab"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+    <>
+      <TabBarFade height={bottom + TAB_BAR_HEIGHT} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParamList;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'primary' : 'onSurfaceVariant';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => selectTab(index)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              {t(`tabs.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon icon={TAB_ICONS[name]} size={22} color={color} />
+              <Text
+                variant="tab"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+              >
+                {t(`tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
