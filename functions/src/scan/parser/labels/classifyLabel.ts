@@ -36,7 +36,8 @@ export function classifyLabel(label: string): LabelKind[] {
   const kinds: LabelKind[] = [...cover.kinds];
   // `Total VAT` is the tax, but `Total (VAT incl.)` and the near miss `Total Bat` may be the total.
   if (
-    text.startsWith('total') &&
+    text.includes('total') &&
+    !kinds.includes('subtotal') &&
     (cover.errorCount > 0 || /\binc/i.test(label))
   ) {
     kinds.push('total');

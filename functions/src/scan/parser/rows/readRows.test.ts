@@ -51,7 +51,7 @@ test.each(['Total (VAT incl.)', 'Total (2Qt)', 'Total Bat'])(
   },
 );
 
-test('takes a negative discount on a fee for a discount', () => {
+test('takes a discount on a fee for a discount, even when no sum balances', () => {
   expect(
     parseAmounts(`
     Phone case              100.00
@@ -60,4 +60,13 @@ test('takes a negative discount on a fee for a discount', () => {
     Shipping fee discount   -38.00
     Total                   125.00`),
   ).toMatchObject({ serviceCharge: 3800, discount: 3800 });
+});
+
+test("ignores the battery level in a screenshot's status bar", () => {
+  expect(
+    parseAmounts(`
+    12:41          4G  25
+    Chicken rice      130
+    Total             155`),
+  ).toEqual({ items: [13000], total: 15500 });
 });

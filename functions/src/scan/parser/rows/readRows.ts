@@ -56,6 +56,7 @@ function findDetachedLabel(
   const [rowAbove, rowBelow] = [index - 1, index + 1].map(neighbourIndex =>
     pricedIndexes.has(neighbourIndex) ? undefined : rows[neighbourIndex],
   );
+  // A total above another lone price labels that price instead.
   const isTotalBelow =
     rowBelow?.price === null &&
     rowBelow.kinds.every(kind => kind === 'total' || kind === 'subtotal') &&
