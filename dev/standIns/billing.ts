@@ -17,7 +17,7 @@ const PLANS: Plan[] = [
 ];
 
 /** The period starts at the real time, because the server checks the expiry with its own clock. */
-export function createSubscription(plan: PlanId): PurchaseProof {
+function createSubscription(plan: PlanId): PurchaseProof {
   return createTestPurchaseProof({
     purchaseId: createUuid(),
     plan,

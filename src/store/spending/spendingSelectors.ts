@@ -26,7 +26,7 @@ export function selectCurrentMonth(state: RootState): string {
   return getMonth(selectToday(state));
 }
 
-export function selectSpendingByMonth(
+function selectSpendingByMonth(
   state: RootState,
   currency: string,
 ): SpendingByMonth {
