@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -19,6 +19,8 @@ interface SaveBarProps {
   unassignedCount: number;
   onShareUnassigned(): void;
 }
+
+const DOUBLE_PRESS_INTERVAL_MS = 400;
 
 /** Save and, while items are unassigned, the shortcut that enables it. */
 export function SaveBar({
@@ -44,6 +46,7 @@ export function SaveBar({
     }
   });
   const isBlocked = unassignedCount > 0;
+  const isShortcutVisible = useShortcutVisibility(isBlocked);
   const blockedLabel = isNarrow
     ? t('footer.unassignedShort', { itemCount: unassignedCount })
     : t('footer.unassigned', { count: unassignedCount });
@@ -53,10 +56,11 @@ export function SaveBar({
         <Banner tone="negative" message={t('common:errors.saveFailed')} />
       )}
       <Row align="stretch">
-        {isBlocked && (
+        {isShortcutVisible && (
           <Button
             label={t('footer.shareRest')}
             variant="tonal"
+            isDisabled={!isBlocked}
             onPress={onShareUnassigned}
             style={styles.share}
           />
@@ -71,6 +75,19 @@ export function SaveBar({
       </Row>
     </>
   );
+}
+
+/** Save widens over the shortcut only after a delay, so that a double press does not save. */
+function useShortcutVisibility(isBlocked: boolean): boolean {
+  const [wasBlocked, setWasBlocked] = useState(isBlocked);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setWasBlocked(isBlocked),
+      DOUBLE_PRESS_INTERVAL_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isBlocked]);
+  return isBlocked || wasBlocked;
 }
 
 /** Replaces Review and Split with the bill's detail screen. An edit returns to the one that it came from. */
