@@ -5,10 +5,17 @@ import { createStore } from './store/createStore';
 import { savePreferences } from './store/preferences/preferenceThunks';
 
 test('a failed read of local data can be retried', async () => {
+  const consoleWarn = jest
+    .spyOn(console, 'warn')
+    .mockImplementationOnce(() => {});
   const { t, changeSettings } = await renderApp({
     settings: { faults: { 'storage.getAllKeys': { code: 'unknown' } } },
   });
   expect(screen.getByText(t('loadFailure.title'))).toBeOnTheScreen();
+  expect(consoleWarn).toHaveBeenCalledWith(
+    'The active account failed to load',
+    expect.objectContaining({ code: 'unknown' }),
+  );
 
   await changeSettings({ faults: {} });
   await press(t('actions.tryAgain'));
