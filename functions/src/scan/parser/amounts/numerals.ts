@@ -32,6 +32,8 @@ const MISREAD_DIGITS = [
 ];
 /** A space that OCR inserted after a separator: `170. 00` and `1, 680.00`. */
 const SPLIT_SEPARATOR = /(?<=\d) ?[.,]?([.,]) ?(?=\d\d(?![\d.,])|\d{3}(?!\d))/g;
+/** The same in a fraction without its leading zero, at the start of a column: `. 25`. */
+const SPLIT_FRACTION = /(?<=[\t$]\.) (?=\d\d(?![\d.,]))/g;
 /** Swiss `1'659.80` and French `1 659,80`. */
 const GROUP_SPACE =
   /(?<=\d)['’](?=\d{3}\b)|(?<=(?:^|\t)\d{1,3}) (?=\d{3},\d\d\b|0\d\d$)/g;
@@ -53,6 +55,7 @@ export function repairNumerals(text: string): string {
       .replace(SPACED_DIGITS, digits => digits.replace(/ /g, ''))
       .replace(GROUP_SPACE, '')
       .replace(SPLIT_SEPARATOR, '$1')
+      .replace(SPLIT_FRACTION, '')
       .replace(JOINED_AMOUNTS, '$& '),
   );
 }
