@@ -18,6 +18,14 @@ describe('in a Latin line', () => {
     expect(joinGlyphs(merged)).toBe(expected);
   });
 
+  test('rejects the second reading of one wide digit', () => {
+    const latin = createGlyphs('50');
+    const duplicate = { ...latin[1], position: latin[1].position + 0.1 };
+    expect(joinGlyphs(mergeGlyphs(latin, [...latin, duplicate], false))).toBe(
+      '50',
+    );
+  });
+
   test('the confident recogniser outvotes the doubtful one', () => {
     const latin = createGlyphs('Tofal', { 2: { f: 0.5, t: 0.4 } });
     expect(joinGlyphs(mergeGlyphs(latin, createGlyphs('Total'), false))).toBe(

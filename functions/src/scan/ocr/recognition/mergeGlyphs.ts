@@ -11,6 +11,8 @@ import {
 
 /** In box heights. */
 const MAX_MATCH_DISTANCE = 0.4;
+/** In box heights. Equal glyphs that are closer than this are one wide character, read twice. */
+const MIN_GLYPH_PITCH = 0.22;
 /** PP-OCR's share of a vote. */
 const LATIN_LINE_WEIGHT = 0.6;
 const THAI_LINE_WEIGHT = 0.45;
@@ -82,6 +84,15 @@ function addOmission(glyph: Glyph, minConfidence: number): Glyph {
   );
 }
 
+function isDuplicate(glyphs: Glyph[], index: number): boolean {
+  const { text, position } = glyphs[index];
+  return [glyphs[index - 1], glyphs[index + 1]].some(
+    neighbor =>
+      neighbor?.text === text &&
+      Math.abs(neighbor.position - position) < MIN_GLYPH_PITCH,
+  );
+}
+
 /** Returns the confidence that `thai[index]` needs in a Latin line where PP-OCR saw nothing. */
 function getMinThaiConfidence(thai: Glyph[], index: number): number {
   const context = [index - 1, index, index + 1]
@@ -89,6 +100,9 @@ function getMinThaiConfidence(thai: Glyph[], index: number): number {
     .join('');
   if (thai[index].text === ' ') {
     return 0;
+  }
+  if (isDuplicate(thai, index)) {
+    return 1;
   }
   if (SEPARATOR_OR_SIGN.test(context)) {
     return MIN_THAI_SYMBOL_CONFIDENCE;
