@@ -53,6 +53,9 @@ const THAI_LETTER = /\p{Script=Thai}/u;
 
 export function computeMetrics(samples: ScanSample[]): Metric[] {
   const nameScores = samples.flatMap(scoreItemNames);
+  const thaiNameScores = nameScores.filter(({ name }) =>
+    THAI_LETTER.test(name),
+  );
   const headerSamples = samples.filter(
     ({ label }) => !label.tags?.includes(REDACTED_HEADER_TAG),
   );
@@ -72,8 +75,13 @@ export function computeMetrics(samples: ScanSample[]): Metric[] {
     ),
     averageScores(
       'Names, Thai',
-      nameScores.filter(({ name }) => THAI_LETTER.test(name)),
+      thaiNameScores,
       ({ similarity }) => similarity ?? 0,
+    ),
+    averageScores(
+      'Exact Thai names',
+      thaiNameScores,
+      ({ similarity }) => similarity === 1,
     ),
     averageScores(
       'Date',

@@ -8,7 +8,7 @@ import {
   type Metric,
 } from './metrics';
 
-const NAME_WIDTH = 16;
+const NAME_WIDTH = 18;
 const CELL_WIDTH = 14;
 
 function hasItems({ label }: TimedSample): boolean {
