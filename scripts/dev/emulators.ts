@@ -21,6 +21,9 @@ const BUILD_ARGUMENTS = [
   'build:dev',
 ];
 
+/** Under a light load, the JVM's optimising compiler and concurrent collector cost more than they save. */
+const JVM_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 interface EmulatorOptions {
   /** The directory that data is imported from and, on exit, exported to. */
   dataDirectory?: string;
@@ -62,6 +65,7 @@ export function startEmulators({
       METADATA_SERVER_DETECTION: 'none',
       // In seconds. The default of 10 is too short while Metro is bundling.
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+      JAVA_TOOL_OPTIONS: `${JVM_OPTIONS} ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
     },
   });
 }
