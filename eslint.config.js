@@ -83,6 +83,6 @@ module.exports = [
   },
   {
     files: ['tests/support/jest/*.js'],
-    languageOptions: { globals: { jest: 'readonly' } },
+    languageOptions: { globals: { __filename: 'readonly', jest: 'readonly' } },
   },
 ];

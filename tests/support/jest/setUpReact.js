@@ -3,4 +3,4 @@
 Error.stackTraceLimit = 10;
 
 // React times every component, and the preset's `jest.fn(Date.now)` retains each call.
-performance.now = Date.now;
+globalThis.performance.now = Date.now;
