@@ -1,7 +1,8 @@
-"""Exports a checkpoint as thai-recognizer.onnx and thai-alphabet.json."""
+"""Exports a checkpoint as thai-recognizer.onnx, with its alphabet and lexicon."""
 
 import argparse
 import json
+import re
 from pathlib import Path
 
 import torch
@@ -10,6 +11,9 @@ from torch import Tensor
 from alphabet import BASES, GROUP_SIZES, TONES, VOWELS
 from recognizer.network import Recognizer
 from synthesis.geometry import CROP_HEIGHT
+from synthesis.vocabulary import WORDS_DIRECTORY, read_words
+
+THAI_WORD = re.compile("[\u0e01-\u0e3a\u0e40-\u0e4c]+")
 
 
 class InferenceRecognizer(Recognizer):
@@ -40,6 +44,12 @@ def export_alphabet(path: Path) -> None:
     path.write_text(json.dumps(alphabet, ensure_ascii=False) + "\n", "utf-8")
 
 
+def export_lexicon(path: Path) -> None:
+    """Write the project's own Thai words, which the reader prefers among lookalike readings."""
+    words = sorted(set(filter(THAI_WORD.fullmatch, read_words(WORDS_DIRECTORY.glob("*.txt")))))
+    path.write_text(json.dumps(words, ensure_ascii=False) + "\n", "utf-8")
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--checkpoint", type=Path, required=True)
@@ -50,6 +60,7 @@ def main() -> None:
     weights = torch.load(arguments.checkpoint)["network"]
     export_model(weights, arguments.output_directory / "thai-recognizer.onnx")
     export_alphabet(arguments.output_directory / "thai-alphabet.json")
+    export_lexicon(arguments.output_directory / "thai-lexicon.json")
 
 
 if __name__ == "__main__":

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { readPage } from './readPage';
+import { createLexicon } from './recognition/correctSpelling';
 
 /** Marks a line of 100 by 10 pixels every 30 rows. */
 async function detectLines({ data, width }) {
@@ -19,6 +20,7 @@ test('stops recognising when the signal aborts', async () => {
       return Float32Array.of(1);
     }),
     latinAlphabet: [''],
+    thaiLexicon: createLexicon([]),
   };
   const image = await sharp({
     create: { width: 600, height: 800, channels: 3, background: 'white' },

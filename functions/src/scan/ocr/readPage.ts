@@ -13,6 +13,7 @@ import { listAlternatives } from './recognition/listAlternatives';
 import { locateText } from './detection/locateText';
 import type { OcrModels } from './models/ocrModels';
 import { getLeft, getRight, type OrientedBox } from './orientedBox';
+import { correctSpelling } from './recognition/correctSpelling';
 import { readBox } from './recognition/readBox';
 
 interface ReadBox extends OrientedBox {
@@ -69,7 +70,11 @@ export async function readPage(
   const readBoxes: ReadBox[] = [];
   for (const box of dropBackgroundText(image, boxes)) {
     signal?.throwIfAborted();
-    readBoxes.push({ ...box, glyphs: await readBox(models, image, box) });
+    const glyphs = await readBox(models, image, box);
+    readBoxes.push({
+      ...box,
+      glyphs: correctSpelling(glyphs, models.thaiLexicon),
+    });
   }
   const rows = groupRows(readBoxes.filter(isText));
   return {

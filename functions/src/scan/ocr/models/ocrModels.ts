@@ -1,4 +1,5 @@
 import type { GreyImage } from '../image/greyImage';
+import type { Lexicon } from '../recognition/correctSpelling';
 
 /** Runs a network on one image and returns its output, flattened. */
 export type Network = (image: GreyImage) => Promise<Float32Array>;
@@ -19,4 +20,5 @@ export interface OcrModels {
   /** Outputs the probabilities of the bases, vowels and tones for each frame. */
   thaiRecognizer: Network;
   thaiAlphabet: ThaiAlphabet;
+  thaiLexicon: Lexicon;
 }

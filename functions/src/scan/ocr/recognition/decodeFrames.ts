@@ -18,7 +18,7 @@ export function splitFrames(
   );
 }
 
-export function findMaxIndex(values: Float32Array): number {
+function findMaxIndex(values: Float32Array): number {
   let maxIndex = 0;
   for (let index = 1; index < values.length; index++) {
     if (values[index] > values[maxIndex]) {
@@ -50,21 +50,25 @@ function findPeakIndexes(frames: Float32Array[], alphabet: string[]): number[] {
 /**
  * Greedy CTC decoding. Each frame starts with the probabilities of `alphabet`,
  * and together the frames span `length` box heights. `addMarks` completes a
- * character from the rest of its frame.
+ * character from the rest of its frame, with each result's odds against the best.
  */
 export function decodeFrames(
   frames: Float32Array[],
   alphabet: string[],
   length: number,
-  addMarks?: (character: string, frame: Float32Array) => string,
+  addMarks: (
+    character: string,
+    frame: Float32Array,
+  ) => Candidates = character => new Map([[character, 1]]),
 ): Glyph[] {
   return findPeakIndexes(frames, alphabet).map(frameIndex => {
     const frame = frames[frameIndex];
     const candidates: Candidates = new Map();
     alphabet.forEach((character, index) => {
       if (index !== BLANK_INDEX && frame[index] >= MIN_CANDIDATE_PROBABILITY) {
-        const text = addMarks?.(character, frame) ?? character;
-        addCandidate(candidates, text, frame[index]);
+        for (const [text, odds] of addMarks(character, frame)) {
+          addCandidate(candidates, text, frame[index] * odds);
+        }
       }
     });
     const fraction = (frameIndex + 0.5) / frames.length;
