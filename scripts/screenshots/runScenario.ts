@@ -55,7 +55,7 @@ export async function runScenario(
         `${name}.${formatVariant(variant)}.png`,
       );
       await applyVariant(variant);
-      await page.screenshot({ path: imagePath });
+      await page.screenshot({ path: imagePath, animations: 'disabled' });
       screenshots.push({ ...variant, name, path: imagePath });
     }
     await applyVariant(variants[0]);
