@@ -5,7 +5,7 @@ from torch import Tensor, nn
 
 from alphabet import GROUP_SIZES
 
-HIDDEN_SIZE = 192
+HIDDEN_SIZE = 256
 LSTM_LAYER_COUNT = 2
 
 
@@ -60,9 +60,9 @@ class Recognizer(nn.Module):
         super().__init__()
         self.convolutions = nn.Sequential(
             Convolution(1, 32, (5, 5), stride=(2, 2)),
-            Convolution(32, 48, (3, 3), stride=(2, 2)),
-            ResidualConvolution(48, (3, 3)),
-            Convolution(48, 96, (3, 3), stride=(2, 1)),
+            Convolution(32, 64, (3, 3), stride=(2, 2)),
+            ResidualConvolution(64, (3, 3)),
+            Convolution(64, 96, (3, 3), stride=(2, 1)),
             ResidualConvolution(96, (3, 3)),
             Convolution(96, HIDDEN_SIZE, (5, 1), padding=(0, 0)),
             ResidualConvolution(HIDDEN_SIZE, (1, 3)),

@@ -14,7 +14,7 @@ from recognizer.dataset import Batch
 from recognizer.network import Recognizer
 from recognizer.schedule import Budget, Progress, get_learning_rate_factor
 
-PEAK_LEARNING_RATE = 5e-3
+PEAK_LEARNING_RATE = 3.5e-3
 MAX_GRADIENT_NORM = 3
 
 

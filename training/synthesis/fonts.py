@@ -31,7 +31,7 @@ DEBIAN_LATIN_FAMILIES = {
     "dejavu/DejaVuSansMono": 1.5,
     "noto/NotoSans-Regular": 1.0,
 }
-FONTSOURCE_FAMILIES = {
+FONTSOURCE_THAI_FAMILIES = {
     "sarabun": 4,
     "ibm-plex-sans-thai-looped": 2,
     "chakra-petch": 2,
@@ -44,7 +44,23 @@ FONTSOURCE_FAMILIES = {
     "kanit": 0.8,
     "anuphan": 0.7,
     "ibm-plex-sans-thai": 0.7,
+    "athiti": 0.7,
+    "koho": 0.7,
+    "maitree": 0.7,
+    "pridi": 0.7,
+    "fahkwang": 0.5,
+    "kodchasan": 0.5,
+    "mali": 0.5,
+    "mitr": 0.5,
     "taviraj": 0.5,
+    "trirong": 0.5,
+}
+FONTSOURCE_LATIN_FAMILIES = {
+    "arimo": 1.2,
+    "cousine": 1,
+    "inconsolata": 0.7,
+    "roboto-mono": 0.7,
+    "tinos": 0.5,
 }
 THAI_BITMAP_FONTS = {
     "etl24-thai": 5,
@@ -57,7 +73,7 @@ THAI_BITMAP_FONTS = {
     "thai7x18": 0.6,
 }
 LATIN_BITMAP_FONTS = {
-    "12x24": 2.5,
+    "12x24": 3.5,
     "10x20": 1,
     "8x16": 0.5,
     "6x10": 0.8,
@@ -85,16 +101,28 @@ def list_debian_fonts(families: dict[str, float]) -> FontWeights:
     }
 
 
-def list_fontsource_fonts(node_modules: Path) -> FontWeights:
+def get_fontsource_path(node_modules: Path, family: str, subset: str, style: int) -> str:
+    return f"{node_modules}/@fontsource/{family}/files/{family}-{subset}-{style}-normal.woff"
+
+
+def list_fontsource_thai_fonts(node_modules: Path) -> FontWeights:
     fonts: FontWeights = {}
-    for family, weight in FONTSOURCE_FAMILIES.items():
-        prefix = node_modules / "@fontsource" / family / "files" / family
+    for family, weight in FONTSOURCE_THAI_FAMILIES.items():
         # Google Sans has no light style.
         styles = {400: 0.55, 600: 0.2, (500 if family == "google-sans" else 300): 0.25}
         for style, share in styles.items():
-            paths = (f"{prefix}-thai-{style}-normal.woff", f"{prefix}-latin-{style}-normal.woff")
-            fonts[paths] = weight * share
+            thai_path = get_fontsource_path(node_modules, family, "thai", style)
+            latin_path = get_fontsource_path(node_modules, family, "latin", style)
+            fonts[thai_path, latin_path] = weight * share
     return fonts
+
+
+def list_fontsource_latin_fonts(node_modules: Path) -> FontWeights:
+    return {
+        (get_fontsource_path(node_modules, family, "latin", style),): weight * share
+        for family, weight in FONTSOURCE_LATIN_FAMILIES.items()
+        for style, share in ((400, 0.72), (700, 0.28))
+    }
 
 
 def list_bitmap_fonts(fonts: dict[str, float]) -> FontWeights:
@@ -103,7 +131,13 @@ def list_bitmap_fonts(fonts: dict[str, float]) -> FontWeights:
 
 def create_font_catalog(node_modules: Path) -> FontCatalog:
     return FontCatalog(
-        thai_outline=list_debian_fonts(DEBIAN_THAI_FAMILIES) | list_fontsource_fonts(node_modules),
+        thai_outline=(
+            list_debian_fonts(DEBIAN_THAI_FAMILIES) | list_fontsource_thai_fonts(node_modules)
+        ),
         thai_bitmap=list_bitmap_fonts(THAI_BITMAP_FONTS),
-        latin=list_debian_fonts(DEBIAN_LATIN_FAMILIES) | list_bitmap_fonts(LATIN_BITMAP_FONTS),
+        latin=(
+            list_debian_fonts(DEBIAN_LATIN_FAMILIES)
+            | list_fontsource_latin_fonts(node_modules)
+            | list_bitmap_fonts(LATIN_BITMAP_FONTS)
+        ),
     )

@@ -32,6 +32,7 @@ class Spacing:
     mark_offset: float
     has_raised_tones: bool  # Tones stay on the top level when no vowel is below them.
     has_centered_tones: bool
+    has_single_cell_am: bool  # The ring of ำ is in the cell of its า.
     avoids_collisions: bool  # Marks clear ascenders, and ญ and ฐ lose their tails.
 
 
@@ -49,6 +50,7 @@ def sample_spacing(rng: Random, typeface: Typeface) -> Spacing:
         mark_offset=typeface.body_width * rng.gauss(0.02, 0.1),
         has_raised_tones=rng.random() < 0.3,
         has_centered_tones=rng.random() < 0.25,
+        has_single_cell_am=typeface.cell_width is not None and rng.random() < 0.3,
         avoids_collisions=rng.random() < 0.75,
     )
 
@@ -78,6 +80,8 @@ class LineCanvas:
         shift = 0.15 if mark in OVERHANGING_MARKS and not spacing.has_centered_tones else 0
         if base in ASCENDING_LETTERS and spacing.avoids_collisions:
             shift -= 0.33
+        elif base == "า":
+            shift -= 0.6
         elif spacing.has_centered_tones and mark_width < 0.6 * body_width:
             shift -= 0.2
         return shift * body_width
@@ -104,9 +108,10 @@ class LineCanvas:
             space_count = self.rng.choices((1, 2, 3), (8, 1, 1))[0]
             self.pen_x += space_count * (self.spacing.space_width + max(0, self.spacing.tracking))
             return
-        # ำ is printed as a ring over the previous consonant, followed by า.
+        # ำ is printed as า and a ring, which is usually over the previous consonant.
         base = "า" if cluster == SARA_AM else cluster[0]
-        marks = NIKHAHIT + cluster[1:] if next_cluster == SARA_AM else cluster[1:]
+        has_ring = (cluster if self.spacing.has_single_cell_am else next_cluster) == SARA_AM
+        marks = NIKHAHIT + cluster[1:] if has_ring else cluster[1:]
         glyph = shape_base(self.rng, self.typeface, base)
         if base in "ญฐ" and marks.startswith(LOWER_VOWELS) and self.spacing.avoids_collisions:
             glyph = glyph._replace(bitmap=glyph.bitmap[: glyph.top])

@@ -14,7 +14,7 @@ UNITS = "กรัม กรัม ก. ก กก. มล. มล ลิตร 
 PRICE_TEMPLATES = ("฿{}", "฿{}", "${}", "${}", "${}", "£{}", "€{}", "{} €", "@{}", "-{}")
 DECIMAL_COMMA_TABLE = str.maketrans(".,", ",.")
 THAI_DIGIT_TABLE = str.maketrans(digits, THAI_DIGITS)
-THAI_DIGIT_PROBABILITY = 0.03
+THAI_DIGIT_PROBABILITY = 0.025
 
 
 def sample_count(rng: Random) -> str:

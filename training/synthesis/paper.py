@@ -41,6 +41,14 @@ def add_show_through(rng: Random, ink: np.ndarray) -> np.ndarray:
     return np.maximum(ink, rng.uniform(0.1, 0.3) * reverse_side)
 
 
+def add_paper_edge(rng: Random, ink: np.ndarray) -> np.ndarray:
+    """Darken one end of the crop, where it reaches past the paper or over a table's border."""
+    height, width = ink.shape
+    x = rng.choice((0, width - 1))
+    top, bottom = (x + rng.randint(-2, 2), 0), (x + rng.randint(-2, 2), height)
+    return cv2.line(ink.copy(), top, bottom, (rng.uniform(0.4, 1),), rng.randint(2, 7))
+
+
 def list_paper_augmentations(glyph_size: float) -> Augmentations:
     return {
         partial(spread_ink, glyph_size=glyph_size): 0.55,
@@ -48,4 +56,5 @@ def list_paper_augmentations(glyph_size: float) -> Augmentations:
         fade_horizontal_strokes: 0.08,
         add_crease: 0.05,
         add_show_through: 0.06,
+        add_paper_edge: 0.06,
     }

@@ -11,16 +11,16 @@ from synthesis.vocabulary import Vocabulary
 
 # Token kinds and their weights for item, label, general Thai and Latin lines.
 LINE_PROFILES = (
-    {"staple": 23, "item": 33, "word": 19, "syllable": 8, "latin": 4, "numeral": 10, "symbol": 3},
+    {"staple": 21, "item": 42, "word": 15, "syllable": 5, "latin": 4, "numeral": 10, "symbol": 3},
     {"label": 58, "item": 2, "word": 13, "latin": 5, "numeral": 15, "symbol": 7},
     {"word": 62, "syllable": 18, "item": 8, "latin": 3, "numeral": 6, "symbol": 3},
     {"latin": 52, "price": 24, "code": 17, "symbol": 7},
 )
-LINE_PROFILE_WEIGHTS = (53, 14, 18, 15)
+LINE_PROFILE_WEIGHTS = (54, 14, 15, 17)
 THAI_TOKEN_KINDS = {"staple", "item", "label", "word", "syllable"}
 # Indexed by how many of the two adjacent tokens are Thai, which is written without spaces.
 SPACE_PROBABILITIES = (0.92, 0.5, 0.13)
-LOOKALIKE_PROBABILITY = 0.025
+LOOKALIKE_PROBABILITY = 0.012
 
 
 def sample_latin_word(rng: Random, vocabulary: Vocabulary) -> str:
