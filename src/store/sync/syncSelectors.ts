@@ -53,6 +53,13 @@ export function selectSyncErrorCode({
   );
 }
 
+/** A bill whose push failed or was refused does not count. */
+export function selectHasUnpushedBills({ records }: RootState): boolean {
+  return listPendingRecords(records.bills).some(
+    bill => bill.syncState === 'local',
+  );
+}
+
 export const selectBackupStatus = createSelector(
   selectBackupState,
   selectPendingCount,
