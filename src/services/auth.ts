@@ -20,6 +20,8 @@ export interface Identity {
 export interface AuthUser {
   uid: string;
   provider: IdentityProvider;
+  /** The user's id at each linked provider. Unlike `uid`, it outlives the account's deletion. */
+  providerUserIds: string[];
   displayName: string | null;
   email: string | null;
 }

@@ -9,6 +9,8 @@ export interface PhotoStore {
   get(key: string): Promise<string | null>;
   /** Returns the bytes in base64, or null if `key` is not stored. */
   read(key: string): Promise<string | null>;
+  /** Returns the stored keys, without that of any `put` that is called later. */
+  listKeys(): Promise<string[]>;
   /** Does nothing if `key` is not stored. */
   remove(key: string): Promise<void>;
 }

@@ -7,7 +7,8 @@ const mockFiles = new Map();
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/app data',
   mkdir: async () => {},
-  exists: async path => mockFiles.has(path),
+  exists: async path => [...mockFiles.keys()].some(key => key.startsWith(path)),
+  readdir: async () => [...mockFiles.keys()].map(key => key.split('/').pop()),
   readFile: async path => mockFiles.get(path),
   writeFile: jest.fn(async (path, content) => mockFiles.set(path, content)),
   async unlink(path) {
@@ -66,6 +67,13 @@ test.each(['get', 'read'])(
     expect(await photoStore[method]('a')).toBeNull();
   },
 );
+
+test('lists the keys of complete photos', async () => {
+  await photoStore.put('a', 'AAAA');
+  mockFiles.set('/app data/photos/staging.tmp', 'BB');
+
+  expect(await photoStore.listKeys()).toEqual(['a']);
+});
 
 test('ignores the removal of an absent photo', async () => {
   await expect(photoStore.remove('a')).resolves.toBeUndefined();

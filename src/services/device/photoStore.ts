@@ -3,6 +3,7 @@ import {
   exists,
   mkdir,
   moveFile,
+  readdir,
   readFile,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -46,6 +47,14 @@ export const photoStore: PhotoStore = {
     const path = getPhotoPath(key);
     return (await exists(path)) ? readFile(path, 'base64') : null;
   },
+
+  listKeys: () =>
+    writeMutex.runExclusive(async () => {
+      const fileNames = (await exists(PHOTO_DIRECTORY))
+        ? await readdir(PHOTO_DIRECTORY)
+        : [];
+      return fileNames.flatMap(name => /^(.+)\.jpg$/.exec(name)?.[1] ?? []);
+    }),
 
   remove: key => writeMutex.runExclusive(() => removeFile(getPhotoPath(key))),
 };

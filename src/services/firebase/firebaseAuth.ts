@@ -37,6 +37,7 @@ function toAuthUser({ uid, providerData, displayName, email }: User): AuthUser {
   return {
     uid,
     provider: hasAppleProvider ? 'apple' : 'google',
+    providerUserIds: providerData.map(info => `${info.providerId}/${info.uid}`),
     displayName,
     email,
   };
