@@ -1,3 +1,4 @@
+import { getAccountToken } from '../src/domain/accountToken';
 import type { BillDraft } from '../src/domain/draft/billDraft';
 import {
   type RecordEntry,
@@ -32,11 +33,11 @@ async function signInTestLogin({
   return uid;
 }
 
-async function purchasePremium({
-  billing,
-  functions,
-}: Services): Promise<Partial<AccountValues>> {
-  await billing.purchase('annual');
+async function purchasePremium(
+  { billing, functions }: Services,
+  ownerId: string,
+): Promise<Partial<AccountValues>> {
+  await billing.purchase('annual', getAccountToken(ownerId));
   return {
     entitlement: await functions.verifyPurchase(await billing.current()),
   };
@@ -75,7 +76,9 @@ async function writeSetup(
       ? await signInTestLogin(services)
       : SIGNED_OUT_OWNER_ID;
   const entries = listEntries(services, ownerId, setup.records);
-  const premiumValues = setup.isPremium ? await purchasePremium(services) : {};
+  const premiumValues = setup.isPremium
+    ? await purchasePremium(services, ownerId)
+    : {};
   await writeAccount(services.storage, ownerId, {
     entries,
     values: {

@@ -14,6 +14,7 @@ const testTokenSchema = v.pipe(
     purchaseId: idSchema,
     plan: v.unwrap(entitlementSchema.entries.plan),
     expiresAt: timestampSchema,
+    accountToken: v.optional(v.string()),
   }),
 );
 

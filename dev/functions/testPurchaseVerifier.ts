@@ -1,7 +1,7 @@
 import type { PurchaseVerifier } from '../../functions/src/billing/PurchaseVerifier';
 import { parseTestPurchase } from '../testPurchase';
 
-/** Stands in for both stores: a test token states its own plan and expiry. */
+/** Stands in for both stores: a test token states its own plan, expiry and buyer. */
 export const testPurchaseVerifier: PurchaseVerifier = {
   getSubscriptionId: async token => token,
 
@@ -10,7 +10,7 @@ export const testPurchaseVerifier: PurchaseVerifier = {
     if (purchase === null) {
       return null;
     }
-    const { plan, expiresAt } = purchase;
-    return { entitlement: { active: true, plan, expiresAt } };
+    const { plan, expiresAt, accountToken } = purchase;
+    return { entitlement: { active: true, plan, expiresAt }, accountToken };
   },
 };

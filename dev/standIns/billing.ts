@@ -17,11 +17,12 @@ const PLANS: Plan[] = [
 ];
 
 /** The period starts at the real time, because the server checks the expiry with its own clock. */
-function createSubscription(plan: PlanId): PurchaseProof {
+function createSubscription(plan: PlanId, accountToken: string): PurchaseProof {
   return createTestPurchaseProof({
     purchaseId: createUuid(),
     plan,
     expiresAt: addMonths(Date.now(), plan === 'annual' ? 12 : 1).getTime(),
+    accountToken,
   });
 }
 
@@ -43,7 +44,7 @@ export function createBillingStandIn(settings: Settings): Billing {
       assertStoreReachable();
       return PLANS;
     },
-    async purchase(plan) {
+    async purchase(plan, accountToken) {
       assertStoreReachable();
       switch (settings.get().billingOutcome) {
         case 'cancel':
@@ -53,7 +54,7 @@ export function createBillingStandIn(settings: Settings): Billing {
         case 'fail':
           throw new ServiceError('unknown', 'The billing outcome is "fail"');
         default: {
-          const proof = createSubscription(plan);
+          const proof = createSubscription(plan, accountToken);
           settings.set({ subscription: proof });
           return { status: 'purchased', proof };
         }

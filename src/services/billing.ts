@@ -20,7 +20,8 @@ export type PurchaseResult =
 /** The app store's subscriptions. Each call rejects with `unavailable` if the store is unreachable. */
 export interface Billing {
   getPlans(): Promise<Plan[]>;
-  purchase(plan: PlanId): Promise<PurchaseResult>;
+  /** The store records `accountToken` with the purchase, and reports it to the server. */
+  purchase(plan: PlanId, accountToken: string): Promise<PurchaseResult>;
   /** Like `current`, after a refresh from the store that may ask for a password. */
   restore(): Promise<PurchaseProof | null>;
   /** Returns the store account's active subscription without any dialog. */

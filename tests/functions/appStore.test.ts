@@ -6,6 +6,7 @@ import {
 } from '@apple/app-store-server-library';
 import { APPLE_ROOT_CERTIFICATE } from '../../functions/src/billing/appleRootCertificate';
 import { createAppStoreVerifier } from '../../functions/src/billing/appStoreVerifier';
+import { getAccountToken } from '../../src/domain/accountToken';
 import { createBackend, DAY_MS, NOW, readDocument } from './support/backend';
 import {
   createCertificateChain,
@@ -192,6 +193,31 @@ test("refuses another user's purchase", async () => {
 
   await expect(verifyToken(token)).rejects.toMatchObject({
     details: { reason: 'purchaseConflict' },
+  });
+});
+
+describe('a lapsed subscription that another account buys again', () => {
+  async function resubscribeAsOtherAccount() {
+    const { store, token, verifyToken } = await buySubscription({
+      expiresDate: NOW - 1,
+    });
+    await verifyToken(token);
+    const buyer = { uid: randomUUID() };
+    store.transaction.expiresDate = NOW + DAY_MS;
+    store.transaction.appAccountToken = getAccountToken(buyer.uid);
+    return { buyer, token, verifyToken };
+  }
+
+  test('goes to the new buyer', async () => {
+    const { buyer, token, verifyToken } = await resubscribeAsOtherAccount();
+
+    expect(await verifyToken(token, buyer)).toEqual(ACTIVE_ENTITLEMENT);
+  });
+
+  test('grants the earlier account nothing', async () => {
+    const { verifyToken } = await resubscribeAsOtherAccount();
+
+    expect(await verifyToken(null)).toMatchObject({ active: false });
   });
 });
 

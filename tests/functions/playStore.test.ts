@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { androidpublisher } from '@googleapis/androidpublisher';
 import * as logger from 'firebase-functions/logger';
 import { createPlayStoreVerifier } from '../../functions/src/billing/playStoreVerifier';
+import { getAccountToken } from '../../src/domain/accountToken';
 import {
   buildProof,
   createBackend,
@@ -195,6 +196,15 @@ test.each([
 test("refuses another user's purchase", async () => {
   const { token, verifyToken } = await buySubscription();
   await verifyToken(token, { uid: randomUUID() });
+
+  await expect(verifyToken(token)).rejects.toMatchObject(CONFLICT_ERROR);
+});
+
+test('refuses an unbound purchase that was made for another account', async () => {
+  const obfuscatedExternalAccountId = getAccountToken(randomUUID());
+  const { token, verifyToken } = await buySubscription({
+    externalAccountIdentifiers: { obfuscatedExternalAccountId },
+  });
 
   await expect(verifyToken(token)).rejects.toMatchObject(CONFLICT_ERROR);
 });

@@ -9,13 +9,17 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
+import { getAccountToken } from '../../../src/domain/accountToken';
 import type { Caller } from '../request';
+import { getAccountReferences } from './accountDocuments';
+
+const MARKER_COLLECTION = 'deletionMarkers';
 
 function getMarkerReference(
   firestore: Firestore,
   { uid }: Caller,
 ): DocumentReference {
-  return firestore.collection('deletionMarkers').doc(uid);
+  return firestore.collection(MARKER_COLLECTION).doc(uid);
 }
 
 function createDeletedAccountError(): HttpsError {
@@ -68,6 +72,25 @@ export function writeDeletionMarker(
     transaction.set(marker.ref, {
       deletedAt: now,
       signedInAt: caller.signedInAt,
+      accountToken: getAccountToken(caller.uid),
     });
   });
+}
+
+/** An account whose deletion was interrupted can be in use again. It then has both a marker and a profile. */
+export async function isAccountDeleted(
+  firestore: Firestore,
+  transaction: Transaction,
+  accountToken: string,
+): Promise<boolean> {
+  const markers = await transaction.get(
+    firestore
+      .collection(MARKER_COLLECTION)
+      .where('accountToken', '==', accountToken),
+  );
+  if (markers.empty) {
+    return false;
+  }
+  const { user } = getAccountReferences(firestore, markers.docs[0].id);
+  return !(await transaction.get(user)).exists;
 }

@@ -10,6 +10,8 @@ export type ProductIds = Record<PlanId, string>;
 /** A subscription's current state, as its store reports it. */
 export interface Subscription {
   entitlement: Entitlement;
+  /** The `getAccountToken` of the account that bought it. Absent for a purchase outside the app. */
+  accountToken?: string;
   /** The id of the subscription that this one replaces. */
   previousId?: string;
   /** Present while the store awaits confirmation that the purchase was granted. */

@@ -120,21 +120,25 @@ async function getSubscription(
 
   const { status, signedTransactionInfo = '', signedRenewalInfo = '' } = item;
   const verifier = createSignatureVerifier(settings, environment);
-  const { productId, expiresDate, revocationDate } =
+  const { productId, expiresDate, revocationDate, appAccountToken } =
     await verifier.verifyAndDecodeTransaction(signedTransactionInfo);
   const plan = findPlan(settings.productIds, productId);
   if (plan === null) {
     return null;
   }
 
+  const accountToken = appAccountToken?.toLowerCase();
   if (status === Status.BILLING_GRACE_PERIOD) {
     const renewal =
       await verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo);
     const expiresAt = renewal.gracePeriodExpiresDate ?? null;
-    return { entitlement: { active: true, plan, expiresAt } };
+    return { entitlement: { active: true, plan, expiresAt }, accountToken };
   }
   const active = status === Status.ACTIVE && revocationDate === undefined;
-  return { entitlement: { active, plan, expiresAt: expiresDate ?? null } };
+  return {
+    entitlement: { active, plan, expiresAt: expiresDate ?? null },
+    accountToken,
+  };
 }
 
 export function createAppStoreVerifier(

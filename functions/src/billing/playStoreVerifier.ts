@@ -67,6 +67,9 @@ async function getSubscription(
   const active = ENTITLED_STATES.includes(purchase.subscriptionState ?? '');
   const subscription: Subscription = {
     entitlement: { active, plan, expiresAt: getExpiry(item) },
+    accountToken:
+      purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId ??
+      undefined,
     previousId: purchase.linkedPurchaseToken ?? undefined,
   };
   if (

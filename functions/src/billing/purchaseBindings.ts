@@ -6,6 +6,7 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
+import { getAccountToken } from '../../../src/domain/accountToken';
 import {
   type Entitlement,
   isEntitlementActive,
@@ -14,7 +15,10 @@ import {
   getAccountQueries,
   getAccountReferences,
 } from '../account/accountDocuments';
-import { runAccountTransaction } from '../account/deletionMarker';
+import {
+  isAccountDeleted,
+  runAccountTransaction,
+} from '../account/deletionMarker';
 import type { Caller } from '../request';
 import type { Store, Subscription } from './PurchaseVerifier';
 
@@ -51,26 +55,36 @@ function getBindingReference(
   return firestore.collection('purchases').doc(hash.digest('hex'));
 }
 
-/** A subscription that replaces another belongs to the account of the replaced one. */
-async function assertNoOtherOwner(
+/**
+ * A subscription belongs to the account that bought it. If that is unknown or deleted,
+ * it belongs to the account that has bound it, or has bound the one that it replaces.
+ */
+async function hasOtherOwner(
   firestore: Firestore,
   transaction: Transaction,
   { uid }: Caller,
   { store, subscriptionId, subscription }: VerifiedPurchase,
-): Promise<void> {
+  now: number,
+): Promise<boolean> {
+  const accountToken = subscription?.accountToken;
+  const isBuyer = accountToken === getAccountToken(uid);
+  if (
+    accountToken &&
+    !isBuyer &&
+    !(await isAccountDeleted(firestore, transaction, accountToken))
+  ) {
+    return true;
+  }
   const references = [subscriptionId, subscription?.previousId]
     .filter(id => id !== undefined)
     .map(id => getBindingReference(firestore, store, id));
-  const bindings = await transaction.getAll(...references);
-  if (
-    bindings.some(binding => binding.exists && binding.get('ownerId') !== uid)
-  ) {
-    throw new HttpsError(
-      'already-exists',
-      'The purchase is bound to another account',
-      { reason: 'purchaseConflict' },
-    );
-  }
+  const otherBindings = (await transaction.getAll(...references)).filter(
+    binding => binding.exists && binding.get('ownerId') !== uid,
+  );
+  // Apple reuses the id of a lapsed subscription, so its next buyer takes over the binding.
+  return otherBindings.some(
+    binding => !isBuyer || isEntitlementActive(binding.get('entitlement'), now),
+  );
 }
 
 /** Returns the active entitlement that lasts longest, or else the last one to end. */
@@ -92,7 +106,10 @@ export async function listBoundPurchases(
   return docs.map(snapshot => snapshot.data() as Binding);
 }
 
-/** Binds `purchases` to the caller, and writes the entitlement that all its bindings give. */
+/**
+ * Binds `purchases` to the caller, releases any that another account has bought
+ * since, and writes the entitlement that the caller's bindings give.
+ */
 export function savePurchases(
   firestore: Firestore,
   caller: Caller,
@@ -101,9 +118,6 @@ export function savePurchases(
 ): Promise<Entitlement> {
   const ownerId = caller.uid;
   return runAccountTransaction(firestore, caller, async transaction => {
-    for (const purchase of purchases) {
-      await assertNoOtherOwner(firestore, transaction, caller, purchase);
-    }
     const { docs } = await transaction.get(
       getAccountQueries(firestore, ownerId).purchases,
     );
@@ -111,12 +125,39 @@ export function savePurchases(
       docs.map(snapshot => [snapshot.id, snapshot.data() as Binding]),
     );
 
+    const releasedIds = new Set<string>();
+    for (const purchase of purchases) {
+      if (
+        await hasOtherOwner(
+          firestore,
+          transaction,
+          caller,
+          purchase,
+          verifiedAt,
+        )
+      ) {
+        const { id } = getBindingReference(
+          firestore,
+          purchase.store,
+          purchase.subscriptionId,
+        );
+        if (!bindingById.has(id)) {
+          throw new HttpsError(
+            'already-exists',
+            'The purchase belongs to another account',
+            { reason: 'purchaseConflict' },
+          );
+        }
+        releasedIds.add(id);
+      }
+    }
+
     for (const { store, subscriptionId, subscription } of purchases) {
       const reference = getBindingReference(firestore, store, subscriptionId);
       if (verifiedAt < (bindingById.get(reference.id)?.verifiedAt ?? 0)) {
         continue;
       }
-      if (subscription === null) {
+      if (subscription === null || releasedIds.has(reference.id)) {
         bindingById.delete(reference.id);
         transaction.delete(reference);
       } else {

@@ -68,6 +68,14 @@ test.each([
   });
 });
 
+test('passes the account token to the store', async () => {
+  const { store, billing } = setUpBilling();
+
+  await billing.purchase('annual', 'account');
+
+  expect(store.purchaseProduct).toHaveBeenCalledWith('product.12', 'account');
+});
+
 test('reports a purchase without a token as pending', async () => {
   const { store, billing } = setUpBilling();
   store.purchaseProduct.mockResolvedValue(null);

@@ -47,9 +47,12 @@ export function createBilling(
     return token ? createProof(token) : null;
   }
 
-  async function purchasePlan(plan: PlanId): Promise<PurchaseProof | null> {
+  async function purchasePlan(
+    plan: PlanId,
+    accountToken: string,
+  ): Promise<PurchaseProof | null> {
     const token = await store
-      .purchaseProduct(productIdByPlan[plan])
+      .purchaseProduct(productIdByPlan[plan], accountToken)
       .catch(throwStoreError);
     return token ? createProof(token) : null;
   }
@@ -72,10 +75,11 @@ export function createBilling(
       );
     },
 
-    async purchase(plan) {
+    async purchase(plan, accountToken) {
       try {
         // Google Play would sell a second plan to a subscriber and charge for both.
-        const proof = (await getActiveProof()) ?? (await purchasePlan(plan));
+        const proof =
+          (await getActiveProof()) ?? (await purchasePlan(plan, accountToken));
         return proof ? { status: 'purchased', proof } : { status: 'pending' };
       } catch (error) {
         if (getErrorCode(error) === 'cancelled') {

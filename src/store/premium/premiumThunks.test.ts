@@ -70,6 +70,17 @@ describe('purchasePlan', () => {
     settings.set({ faults: {} });
     await expectPremium((await restart()).store, true);
   });
+
+  test('an interrupted verification is not finished for the next account', async () => {
+    const { store, settings } = await createAccountStore({
+      faults: { 'functions.verifyPurchase': { code: 'timeout' } },
+    });
+    await store.dispatch(purchasePlan('annual'));
+    await store.dispatch(signOut());
+    settings.set({ faults: {}, login: createUniqueLogin() });
+    await store.dispatch(signIn('google'));
+    expect(await store.dispatch(refreshEntitlement())).toBe('conflict');
+  });
 });
 
 describe('restorePurchase', () => {

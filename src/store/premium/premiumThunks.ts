@@ -1,3 +1,4 @@
+import { getAccountToken } from '../../domain/accountToken';
 import {
   isEntitlementActive,
   type PlanId,
@@ -30,7 +31,10 @@ export function purchasePlan(plan: PlanId): AppThunk<Promise<PurchaseOutcome>> {
   return async (dispatch, getState, { billing }) => {
     const scope = getSyncScope(getState());
     try {
-      const result = await billing.purchase(plan);
+      const result = await billing.purchase(
+        plan,
+        getAccountToken(scope.ownerId),
+      );
       return result.status === 'purchased'
         ? await dispatch(verifyProof(scope, result.proof))
         : result.status;

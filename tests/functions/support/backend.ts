@@ -59,11 +59,12 @@ export function buildScanRequest(fields = {}) {
   };
 }
 
-export function buildProof(expiresAt = NOW + DAY_MS) {
+export function buildProof(expiresAt = NOW + DAY_MS, accountToken) {
   return createTestPurchaseProof({
     purchaseId: randomUUID(),
     plan: 'monthly',
     expiresAt,
+    accountToken,
   });
 }
 

@@ -15,8 +15,11 @@ export type StoreProduct = {
 export interface Spec extends TurboModule {
   /** Omits a product that the store does not sell to this user. */
   getProducts(productIds: string[]): Promise<StoreProduct[]>;
-  /** Returns the purchase token, or null while the purchase is pending. */
-  purchaseProduct(productId: string): Promise<string | null>;
+  /** Returns the purchase token, or null while the purchase is pending. `accountToken` is a UUID. */
+  purchaseProduct(
+    productId: string,
+    accountToken: string,
+  ): Promise<string | null>;
   /** Returns the token of an active subscription to one of `productIds`. */
   getActiveToken(productIds: string[]): Promise<string | null>;
   /** Refreshes the phone's record of purchases. It may ask for a password. */
