@@ -1,32 +1,18 @@
-import { selectIsForeground } from '../device/deviceSlice';
 import type { RootState } from '../rootReducer';
 import { accountLoaded } from '../session/accountLoaded';
 import type { StartListening } from '../thunk';
-import { draftChanged } from './editorSlice';
 import { writeDraft } from './writeDraft';
 
-const WRITE_DEBOUNCE_MS = 300;
-
-/**
- * Stores the new bill's draft. Edits are debounced, so that a tap does not wait
- * for the serialisation, except in the background, where the app can be killed.
- */
+/** Stores the new bill's draft at each change. The changes during one write share the next. */
 export function listenForDraftChanges(startListening: StartListening): void {
   startListening({
     predicate: (action, state, previousState) =>
       !accountLoaded.match(action) &&
       state.editor.newBillDraft !== previousState.editor.newBillDraft,
-    effect: async (
-      action,
-      { cancelActiveListeners, condition, dispatch, getState },
-    ) => {
-      cancelActiveListeners();
-      if (draftChanged.match(action) && selectIsForeground(getState())) {
-        await condition(
-          (_, state) => !selectIsForeground(state),
-          WRITE_DEBOUNCE_MS,
-        );
-      }
+    effect: async (_, { dispatch, extra, subscribe, unsubscribe }) => {
+      // A queued write reads the draft when its turn comes, so no change until then needs another.
+      unsubscribe();
+      void extra.storageMutex.runExclusive(subscribe);
       await dispatch(writeDraft());
     },
   });
