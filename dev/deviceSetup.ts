@@ -28,8 +28,10 @@ async function signInTestLogin({
   identity,
   storage,
 }: Services): Promise<string> {
-  const { uid } = await auth.signIn(await identity.requestCredential('google'));
-  await writeActiveOwnerId(storage, uid);
+  const { uid, providerUserIds } = await auth.signIn(
+    await identity.requestCredential('google'),
+  );
+  await writeActiveOwnerId(storage, uid, { values: { providerUserIds } });
   return uid;
 }
 

@@ -18,6 +18,7 @@ export function createPhotoStoreStandIn(
         : `data:image/jpeg;base64,${imageBase64}`;
     },
     read: readPhoto,
+    listKeys: () => storage.getAllKeys(),
     remove: key => storage.removeMany([key]),
   };
 }

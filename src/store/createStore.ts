@@ -16,6 +16,7 @@ import { listenForSummaryChanges } from './notifications/monthlySummary';
 import { listenForBillPhotoChanges } from './photos/photoListeners';
 import { listenForEntitlementTriggers } from './premium/premiumListeners';
 import { rootReducer, type RootState } from './rootReducer';
+import { listenForScans } from './scan/scanBackup';
 import { listenForSyncTriggers } from './sync/syncScheduler';
 import type { AppDispatch, StoreDependencies } from './thunk';
 
@@ -35,6 +36,7 @@ export function createStore(services: Services): AppStore {
   listenForDraftChanges(startListening);
   listenForReleasedPhotos(startListening);
   listenForBillPhotoChanges(startListening);
+  listenForScans(startListening);
   listenForSyncTriggers(startListening);
   listenForEntitlementTriggers(startListening);
   listenForBudgetAlerts(startListening);

@@ -15,7 +15,9 @@ async function rejectAsUnavailable(): Promise<never> {
   throw new ServiceError('unavailable', 'This test runs without the emulators');
 }
 
+/** Like Firebase, gives a deleted user a new uid at the next sign-in. */
 function createMemoryAuth(session: Session): Auth {
+  const deletedUids = new Set<string | undefined>();
   return {
     subscribe(listener) {
       Promise.resolve().then(() => listener(session.get().user));
@@ -23,13 +25,21 @@ function createMemoryAuth(session: Session): Auth {
     },
     async signIn({ provider, idToken }) {
       const { sub, name, email } = JSON.parse(idToken);
-      const user = { uid: sub, provider, displayName: name, email };
+      let uid = sub;
+      while (deletedUids.has(uid)) {
+        uid += '-new';
+      }
+      const providerUserIds = [`${provider}/${sub}`];
+      const user = { uid, provider, providerUserIds, displayName: name, email };
       session.set({ user });
       return user;
     },
     reauthenticate: async () => {},
     signOut: async () => session.set({ user: null }),
-    deleteUser: async () => session.set({ user: null }),
+    async deleteUser() {
+      deletedUids.add(session.get().user?.uid);
+      session.set({ user: null });
+    },
   };
 }
 

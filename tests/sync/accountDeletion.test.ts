@@ -220,6 +220,20 @@ describe('a second phone', () => {
     expect(listBills(second)).toHaveLength(2);
   });
 
+  test('that missed the marker offers its records at the next sign-in', async () => {
+    const first = await startPhoneWithBill();
+    const second = await startSecondPhone(first);
+    // The SDK does this when the refresh of a deleted user's token fails.
+    await second.services.auth.signOut();
+    await runDeletion(first, false);
+
+    await signInAndSync(second);
+
+    expect(selectKeptRecordsQuestion(second.store.getState())).toEqual({
+      billCount: 1,
+    });
+  });
+
   test('cannot write the data back by signing in to the same uid again', async () => {
     const first = await startPhoneWithBill();
     const second = await startSecondPhone(first);

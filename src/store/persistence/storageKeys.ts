@@ -10,6 +10,10 @@ export function getAccountPrefix(ownerId: string): string {
   return `accounts/${ownerId}/`;
 }
 
+export function parseOwnerId(accountKey: string): string {
+  return accountKey.split('/')[1];
+}
+
 export function getCollectionPrefix(
   ownerId: string,
   collection: Collection,

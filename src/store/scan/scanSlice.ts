@@ -15,7 +15,6 @@ export type ScanStatus = 'running' | 'succeeded' | ScanFailure;
 export interface Scan {
   /** Shared by every attempt, so that the server counts the photo once. */
   requestId: string;
-  /** Held in memory until a draft takes it, so an abandoned scan leaves no file. */
   imageBase64: string;
   status: ScanStatus;
 }

@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
 import { createPhotoStoreStandIn } from '../../../dev/standIns/photoStore';
 import { createTestStore } from '../../../tests/support/createTestStore';
@@ -131,6 +132,7 @@ describe('failures', () => {
 
   test('a photo that cannot be stored leaves the unfinished draft', async () => {
     const draft = buildDraft({ merchant: 'Soi 11 Coffee' });
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     const faults = { 'photoStore.put': { code: 'unknown' } };
     const app = await createScanStore({ draft, settings: { faults } });
     await app.dispatch(scanPhoto(IMAGE));
@@ -161,12 +163,17 @@ describe('a cancelled scan', () => {
   test('leaves no file when its photo was being written', async () => {
     const app = await createScanStore();
     const { setMany } = app.photoFiles;
-    app.photoFiles.setMany = jest.fn(async entries => {
-      await setMany(entries);
-      app.dispatch(scanClosed());
-    });
+    // The first write is the scan's backup.
+    jest
+      .spyOn(app.photoFiles, 'setMany')
+      .mockImplementationOnce(setMany)
+      .mockImplementationOnce(async entries => {
+        await setMany(entries);
+        app.dispatch(scanClosed());
+      });
     await app.dispatch(scanPhoto(IMAGE));
-    expect(app.photoFiles.setMany).toHaveBeenCalled();
+    await flushPromises();
+    expect(app.photoFiles.setMany).toHaveBeenCalledTimes(2);
     expect(await app.photoFiles.getAllKeys()).toEqual([]);
   });
 

@@ -2,12 +2,14 @@
 import { SIGNED_OUT_OWNER_ID } from '../../domain/records/collections';
 import type { AuthUser } from '../../services/auth';
 import type { AccountValues } from '../accountValues/accountValues';
+import { listDeletedOwnerIds } from '../persistence/listDeletedOwnerIds';
 import {
   type PendingRemoval,
   planRemovalAfterCopy,
 } from '../persistence/pendingRemoval';
 import type { StoredAccount } from '../persistence/readAccount';
 import type { AccountChanges } from '../persistence/writeAccount';
+import { listPhotoKeys } from '../photos/photoKeys';
 import { listActiveRecords } from '../records/recordTables';
 import type { AppThunk } from '../thunk';
 import { planMove } from './planMove';
@@ -23,7 +25,10 @@ export function activateUserAccount(user: AuthUser): AppThunk<Promise<void>> {
         const keptRecordsQuestion = createKeptRecordsQuestion(source);
         const changes = {
           entries: planFirstProfile(getState(), source, target, user),
-          values: { keptRecordsQuestion },
+          values: {
+            keptRecordsQuestion,
+            providerUserIds: user.providerUserIds,
+          },
         };
         return keptRecordsQuestion === null
           ? {
@@ -75,9 +80,7 @@ export function closeDeletedAccount({
   return async (dispatch, getState, { auth, photoStore }) => {
     const { ownerId } = getState().session;
     if (keepLocalData) {
-      await dispatch(
-        moveAccount(ownerId, SIGNED_OUT_OWNER_ID, { hasKeptRecords: true }),
-      );
+      await dispatch(keepRecords(ownerId));
     } else {
       // Files go first: only the records hold their keys.
       for (const key of listPhotoKeys(await dispatch(getAccount(ownerId)))) {
@@ -87,6 +90,24 @@ export function closeDeletedAccount({
     }
     await auth.signOut();
   };
+}
+
+/**
+ * Keeps the records of `user`'s deleted accounts. Auth reports a deletion on
+ * another phone like any expired token, so only the next sign-in reveals it.
+ */
+export function recoverDeletedAccounts(
+  user: AuthUser,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _, { storage }) => {
+    for (const ownerId of await listDeletedOwnerIds(storage, user)) {
+      await dispatch(keepRecords(ownerId));
+    }
+  };
+}
+
+function keepRecords(ownerId: string): AppThunk<Promise<void>> {
+  return moveAccount(ownerId, SIGNED_OUT_OWNER_ID, { hasKeptRecords: true });
 }
 
 function createKeptRecordsQuestion({
@@ -103,12 +124,6 @@ function createKeptRecordsQuestion({
   return needsConsent
     ? { billCount: listActiveRecords(records.bills).length }
     : null;
-}
-
-function listPhotoKeys({ records, values, draft }: StoredAccount): string[] {
-  return [...records.bills.values(), draft, ...values.deferredDrafts]
-    .flatMap(bill => bill?.photoKey ?? [])
-    .concat(Object.keys(values.photoQueue));
 }
 
 function combineChanges(

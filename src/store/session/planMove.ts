@@ -25,6 +25,7 @@ const UNMOVED_VALUE_NAMES = new Set([
   'hasKeptRecords',
   'keptRecordsQuestion',
   'pendingDeletion',
+  'providerUserIds',
   'scanUsage',
 ]);
 

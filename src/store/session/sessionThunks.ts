@@ -4,11 +4,14 @@ import { readActiveOwnerId } from '../persistence/activeOwner';
 import { attemptPendingRemoval } from '../persistence/pendingRemoval';
 import { readAccount, type StoredAccount } from '../persistence/readAccount';
 import { writeAccount } from '../persistence/writeAccount';
+import { removeOrphanedPhotos } from '../photos/removeOrphanedPhotos';
+import { recoverScanPhoto } from '../scan/scanBackup';
 import type { AppThunk } from '../thunk';
 import { accountLoaded } from './accountLoaded';
 import {
   activateSignedOutAccount,
   activateUserAccount,
+  recoverDeletedAccounts,
 } from './accountTransitions';
 import { accountLoadFailed, userChanged } from './sessionSlice';
 import { applyChanges, SESSION_MUTEX } from './switchAccount';
@@ -21,8 +24,13 @@ export function loadActiveAccount(): AppThunk<Promise<void>> {
         try {
           await attemptPendingRemoval(storage);
           const ownerId = await readActiveOwnerId(storage);
-          const account = await readAccount(storage, ownerId);
-          dispatch(accountLoaded(await resumeDeferredDraft(storage, account)));
+          const account = await dispatch(
+            recoverDrafts(await readAccount(storage, ownerId)),
+          );
+          dispatch(removeOrphanedPhotos(account)).catch(error =>
+            console.warn('Orphaned photos remain until the next start', error),
+          );
+          dispatch(accountLoaded(account));
         } catch (error) {
           console.warn('The active account failed to load', error);
           dispatch(accountLoadFailed());
@@ -40,6 +48,7 @@ export function signIn(provider: IdentityProvider): AppThunk<Promise<void>> {
       dispatch(userChanged(user));
       // After an expired session, the account is already active.
       if (getState().session.ownerId !== user.uid) {
+        await dispatch(recoverDeletedAccounts(user));
         await dispatch(activateUserAccount(user));
       }
     });
@@ -53,6 +62,23 @@ export function signOut(): AppThunk<Promise<void>> {
       await dispatch(activateSignedOutAccount(null));
       await auth.signOut();
     });
+}
+
+/** A full disk must not keep the records from loading, so a failure only postpones this. */
+function recoverDrafts(
+  account: StoredAccount,
+): AppThunk<Promise<StoredAccount>> {
+  return async (dispatch, _, { storage }) => {
+    try {
+      return await resumeDeferredDraft(
+        storage,
+        await dispatch(recoverScanPhoto(account)),
+      );
+    } catch (error) {
+      console.warn('Draft recovery failed until the next start', error);
+      return readAccount(storage, account.ownerId);
+    }
+  };
 }
 
 async function resumeDeferredDraft(

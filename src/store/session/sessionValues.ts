@@ -4,7 +4,7 @@ import { countSchema } from '../../domain/records/fields';
 
 /** The account values that sign-in and account deletion write. */
 export const sessionValuesSchema = v.object({
-  /** Drafts that a moved draft replaced. Each is offered at a start-up that finds no draft. */
+  /** Drafts that a moved draft replaced, or that hold an interrupted scan's photo. Each is offered at a start-up that finds no draft. */
   deferredDrafts: v.array(billDraftSchema),
   /** The pairs of same-named friends that the user chose not to merge. */
   dismissedMergeKeys: v.array(v.string()),
@@ -16,6 +16,8 @@ export const sessionValuesSchema = v.object({
   pendingDeletion: v.nullable(
     v.object({ keepLocalData: v.boolean(), isCloudDataDeleted: v.boolean() }),
   ),
+  /** Those of the account's `AuthUser`. They identify its owner after a deletion on another phone. */
+  providerUserIds: v.array(v.string()),
 });
 
 type SessionValues = v.InferOutput<typeof sessionValuesSchema>;
@@ -28,4 +30,5 @@ export const DEFAULT_SESSION_VALUES: SessionValues = {
   hasKeptRecords: false,
   keptRecordsQuestion: null,
   pendingDeletion: null,
+  providerUserIds: [],
 };

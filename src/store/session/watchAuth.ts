@@ -1,3 +1,6 @@
+import isDeepEqual from 'fast-deep-equal';
+import type { AuthUser } from '../../services/auth';
+import { commitChanges } from '../persistence/commitChanges';
 import type { AppThunk } from '../thunk';
 import { closeDeletedAccount } from './accountTransitions';
 import { userChanged } from './sessionSlice';
@@ -20,10 +23,12 @@ function reconcileSession(): AppThunk<Promise<void>> {
     getMutex(SESSION_MUTEX).runExclusive(async () => {
       const { ownerId, status, user } = getState().session;
       const { pendingDeletion } = getState().accountValues;
-      if (status !== 'ready' || user?.uid === ownerId) {
+      if (status !== 'ready') {
         return;
       }
-      if (pendingDeletion?.isCloudDataDeleted) {
+      if (user?.uid === ownerId) {
+        await dispatch(updateProviderUserIds(user));
+      } else if (pendingDeletion?.isCloudDataDeleted) {
         // The app was killed between `deleteUser` and the deletion's local step.
         await dispatch(closeDeletedAccount(pendingDeletion));
       } else if (user !== null) {
@@ -31,4 +36,20 @@ function reconcileSession(): AppThunk<Promise<void>> {
         await auth.signOut();
       }
     });
+}
+
+/** A stored account can lack these, and a sign-in on another phone can link a provider. */
+function updateProviderUserIds({
+  uid,
+  providerUserIds,
+}: AuthUser): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (
+      !isDeepEqual(providerUserIds, getState().accountValues.providerUserIds)
+    ) {
+      await dispatch(
+        commitChanges(uid, () => ({ values: { providerUserIds } })),
+      );
+    }
+  };
 }

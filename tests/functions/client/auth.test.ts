@@ -13,6 +13,7 @@ test('returns the name and address of a Google account', async () => {
   expect(await createEmulatorServices().auth.signIn(credential)).toEqual({
     uid: expect.any(String),
     provider: 'google',
+    providerUserIds: [`google.com/${JSON.parse(credential.idToken).sub}`],
     displayName: 'Mali',
     email,
   });
