@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createI18n } from '../../src/i18n/createI18n';
 import { writeAccount } from '../../src/store/persistence/writeAccount';
 import { buildDraft } from '../support/recordFactories';
@@ -105,13 +105,31 @@ describe('camera', () => {
     await expectCameraOpen();
   });
 
-  test('stays blocked when a later check reports requestable, as on Android', async () => {
+  test('asks again after "Ask every time" is chosen in the settings', async () => {
     const app = await openCapture({
       cameraPermission: 'requestable',
       permissionResponse: 'blocked',
     });
     await press(t('scan:camera.requestable.action'));
-    await returnToForeground(app, { cameraPermission: 'requestable' });
+    await press(t('scan:camera.blocked.action'));
+    await returnToForeground(app, {
+      cameraPermission: 'requestable',
+      permissionResponse: 'granted',
+    });
+    await press(t('scan:camera.requestable.action'));
+    await expectCameraOpen();
+  });
+
+  test('stays blocked on the return from Android’s permission dialog', async () => {
+    const app = await openCapture({ cameraPermission: 'requestable' });
+    let closeDialog;
+    jest
+      .spyOn(app.services.camera.permission, 'request')
+      .mockReturnValue(new Promise(resolve => (closeDialog = resolve)));
+    await press(t('scan:camera.requestable.action'));
+    await app.changeSettings({ isForeground: false });
+    await act(async () => closeDialog('blocked'));
+    await app.changeSettings({ isForeground: true });
     await expectText(t('scan:camera.blocked.title'));
   });
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { PermissionStatus } from '../../services/permission';
 import { useServices } from '../../services/ServicesContext';
 import { selectIsForeground } from '../../store/device/deviceSlice';
@@ -14,27 +14,21 @@ interface CameraAccess {
   reportFailure(): void;
 }
 
-/** Only a request reveals a refusal on Android, so a later check must not erase it. */
-function mergeStatus(
-  previous: CameraStatus,
-  checked: PermissionStatus,
-): CameraStatus {
-  const wasRefused = previous === 'denied' || previous === 'blocked';
-  return wasRefused && checked === 'requestable' ? previous : checked;
-}
-
 /** Tracks the camera permission, and checks it again when the user returns from the system settings. */
 export function useCameraAccess(): CameraAccess {
   const { permission } = useServices().camera;
   const isForeground = useAppSelector(selectIsForeground);
   const [status, setStatus] = useState<CameraStatus>('checking');
+  const isRequestPending = useRef(false);
+  const wasBehindDialog = useRef(false);
 
+  // Android's permission dialog puts the app in the background. A check on that
+  // return would report a refusal as `requestable`, and so erase the response.
   useEffect(() => {
-    if (isForeground) {
-      permission.getStatus().then(
-        checked => setStatus(previous => mergeStatus(previous, checked)),
-        () => setStatus('failed'),
-      );
+    if (!isForeground) {
+      wasBehindDialog.current = isRequestPending.current;
+    } else if (!wasBehindDialog.current) {
+      permission.getStatus().then(setStatus, () => setStatus('failed'));
     }
   }, [isForeground, permission]);
 
@@ -43,8 +37,10 @@ export function useCameraAccess(): CameraAccess {
   }
 
   function requestAccess(): void {
+    isRequestPending.current = true;
     permission
       .request()
+      .finally(() => (isRequestPending.current = false))
       .then(
         response => setStatus(response === 'requestable' ? 'denied' : response),
         reportFailure,
