@@ -46,7 +46,7 @@ export interface CloudDatabase {
   createFeedback(feedback: Feedback): Promise<void>;
 }
 
-export interface PhotoReference {
+interface PhotoReference {
   /** The account that queued the request. The server rejects any other caller. */
   ownerId: string;
   key: string;

@@ -7,36 +7,26 @@ import {
 import { View } from 'react-native';
 import { Camera, CameraType, type CameraApi } from 'react-native-camera-kit';
 import type { CameraPreviewProps } from '../photos';
+import { runWithTimeout } from '../runWithTimeout';
 import { ServiceError } from '../ServiceError';
 import { convertNativeError } from './nativeError';
 
 /** On Android, `capture` never settles if it is called before the camera has started. */
 const CAPTURE_TIMEOUT_MS = 10_000;
 
-function capturePhoto(camera: CameraApi | null): Promise<string> {
-  return new Promise((resolve, reject) => {
-    if (camera === null) {
-      reject(new ServiceError('unavailable', 'The camera is not mounted'));
-      return;
-    }
-    const timer = setTimeout(
-      () =>
-        reject(
-          new ServiceError(
-            'timeout',
-            `capture exceeded ${CAPTURE_TIMEOUT_MS} ms`,
-          ),
-        ),
+async function capturePhoto(camera: CameraApi | null): Promise<string> {
+  if (camera === null) {
+    throw new ServiceError('unavailable', 'The camera is not mounted');
+  }
+  try {
+    const photo = await runWithTimeout(
+      () => camera.capture(),
       CAPTURE_TIMEOUT_MS,
     );
-    camera
-      .capture()
-      .finally(() => clearTimeout(timer))
-      .then(
-        photo => resolve(photo.uri),
-        error => reject(convertNativeError(error, 'unavailable')),
-      );
-  });
+    return photo.uri;
+  } catch (error) {
+    throw convertNativeError(error, 'unavailable');
+  }
 }
 
 export function CameraPreview({

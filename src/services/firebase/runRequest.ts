@@ -1,4 +1,4 @@
-import { ServiceError } from '../ServiceError';
+import { runWithTimeout } from '../runWithTimeout';
 import { toServiceError } from './errors';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
@@ -10,17 +10,9 @@ export async function runRequest<T>(
   sendRequest: () => Promise<T>,
   timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<T> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => {
-      reject(new ServiceError('timeout', `No response in ${timeoutMs} ms`));
-    }, timeoutMs);
-  });
   try {
-    return await Promise.race([sendRequest(), timeout]);
+    return await runWithTimeout(sendRequest, timeoutMs);
   } catch (error) {
     throw toServiceError(error);
-  } finally {
-    clearTimeout(timer);
   }
 }
