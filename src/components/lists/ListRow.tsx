@@ -8,10 +8,15 @@ import {
   type ViewStyle,
 } from 'react-native';
 import type { ColorName } from '../../theme/colors';
+import { useIsTextExtraLarge } from '../../theme/fontScale';
 import { SPACING } from '../../theme/metrics';
 import { Icon } from '../Icon';
+import { Row } from '../layout/Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+/** With extra large text, `trailing` moves below titles that would be narrower than this. */
+const MIN_LARGE_TITLE_WIDTH = 180;
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -39,18 +44,34 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const isTextExtraLarge = useIsTextExtraLarge();
   const rowStyle = [styles.row, Boolean(subtitle) && styles.twoLineRow, style];
-  const content = (
+  const columns = (
     <>
-      {leading}
-      <View style={styles.titles}>
+      <View style={isTextExtraLarge ? styles.largeTitles : styles.titles}>
         <Text variant={titleVariant} color={titleColor} numberOfLines={2}>
           {title}
         </Text>
         {renderCaption(subtitle, 'left')}
       </View>
       {Boolean(trailing) && (
-        <View style={styles.trailing}>{renderCaption(trailing, 'right')}</View>
+        <View
+          style={[styles.trailing, isTextExtraLarge && styles.largeTrailing]}
+        >
+          {renderCaption(trailing, 'right')}
+        </View>
+      )}
+    </>
+  );
+  const content = (
+    <>
+      {leading}
+      {isTextExtraLarge ? (
+        <Row gap="md" justify="flex-end" canWrap style={styles.columns}>
+          {columns}
+        </Row>
+      ) : (
+        columns
       )}
       {hasChevron && (
         <Icon icon={ChevronRight} size={18} color="onSurfaceVariant" />
@@ -88,6 +109,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   twoLineRow: { minHeight: 64, paddingVertical: 10 },
+  columns: { flex: 1 },
   titles: { flex: 1 },
+  largeTitles: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LARGE_TITLE_WIDTH },
   trailing: { maxWidth: '45%', alignItems: 'flex-end' },
+  largeTrailing: { maxWidth: '100%' },
 });

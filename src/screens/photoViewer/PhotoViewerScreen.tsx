@@ -2,7 +2,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Header } from '../../components/layout/Header';
@@ -60,18 +60,22 @@ export function PhotoViewerScreen({
           </View>
         )}
         {photo.status === 'unavailable' && (
-          <StatusMessage
-            icon={ImageOff}
-            title={t('viewer.unavailableTitle')}
-            message={t('viewer.unavailableMessage')}
-            style={styles.message}
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.message}
           >
-            <Button
-              label={t('common:actions.tryAgain')}
-              variant="tonal"
-              onPress={photo.retry}
-            />
-          </StatusMessage>
+            <StatusMessage
+              icon={ImageOff}
+              title={t('viewer.unavailableTitle')}
+              message={t('viewer.unavailableMessage')}
+            >
+              <Button
+                label={t('common:actions.tryAgain')}
+                variant="tonal"
+                onPress={photo.retry}
+              />
+            </StatusMessage>
+          </ScrollView>
         )}
         {photo.status === 'ready' && (
           <>
@@ -102,7 +106,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   message: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: SCREEN_MARGIN,
   },

@@ -68,6 +68,7 @@ export function PremiumCard(): ReactNode {
             variant="label"
             color={isPremium ? 'onSummaryCard' : 'onAccent'}
             align="center"
+            maxFontSizeMultiplier={1.4}
           >
             {t(isPremium ? 'premium.manage' : 'premium.seePlans')}
           </Text>

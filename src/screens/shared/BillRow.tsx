@@ -15,6 +15,7 @@ import { getShareAmount } from '../../domain/split';
 import type { StackNavigation } from '../../navigation/routes';
 import { selectCategory } from '../../store/categories/categorySelectors';
 import { useAppSelector } from '../../store/hooks';
+import { useIsTextExtraLarge } from '../../theme/fontScale';
 import { SPACING } from '../../theme/metrics';
 import { useBillBackup } from './useBillBackup';
 import { useDateLabel } from './useDateLabel';
@@ -43,6 +44,7 @@ export const BillRow = memo(function BillRowContent({
   const { t } = useTranslation(['bills', 'common']);
   const navigation = useNavigation<StackNavigation>();
   const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isTextExtraLarge = useIsTextExtraLarge();
   const category = useAppSelector(state =>
     selectCategory(state, bill.categoryId),
   );
@@ -83,8 +85,12 @@ export const BillRow = memo(function BillRowContent({
         size={isCompact ? 'small' : 'regular'}
       />
       <View style={styles.flexible}>
-        <Row>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        <Row canWrap={isTextExtraLarge}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={1}
+            style={isTextExtraLarge ? styles.fullWidth : styles.title}
+          >
             {title}
           </Text>
           <Amount amount={total} currency={currency} />
@@ -121,5 +127,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   flexible: { flex: 1 },
+  fullWidth: { width: '100%' },
   title: { flex: 1, minWidth: '30%' },
 });

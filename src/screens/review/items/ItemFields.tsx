@@ -12,6 +12,7 @@ import {
   setQuantity,
   setUnitPrice,
 } from '../../../domain/draft/itemEdits';
+import { useIsTextExtraLarge } from '../../../theme/fontScale';
 import { SPACING } from '../../../theme/metrics';
 import { useItemErrorFormatter } from './useItemErrorFormatter';
 import { useSelectAllOnChange } from './useSelectAllOnChange';
@@ -37,6 +38,7 @@ export function ItemFields({
 }: ItemFieldsProps): ReactNode {
   const { t } = useTranslation(['review', 'common']);
   const formatItemError = useItemErrorFormatter();
+  const isTextExtraLarge = useIsTextExtraLarge();
   const quantityRef = useRef<TextInput>(null);
   const unitPriceRef = useRef<TextInput>(null);
   const lineTotalSelection = useSelectAllOnChange(item.id, item.lineTotalText);
@@ -61,7 +63,7 @@ export function ItemFields({
         onChangeText={name => onChange({ ...item, name })}
       />
       <View style={styles.numbers}>
-        <Row align="flex-end">
+        <Row align="flex-end" canWrap={isTextExtraLarge}>
           <TextField
             ref={quantityRef}
             nextRef={unitPriceRef}
@@ -72,7 +74,7 @@ export function ItemFields({
             value={item.quantityText}
             isInvalid={numberErrors.quantity !== null}
             onChangeText={text => onChange(setQuantity(item, text, currency))}
-            style={styles.quantity}
+            style={isTextExtraLarge ? styles.fullWidth : styles.quantity}
             boxStyle={styles.numberBox}
           />
           <AmountField
@@ -110,6 +112,7 @@ export function ItemFields({
 const styles = StyleSheet.create({
   numbers: { gap: SPACING.xs },
   quantity: { flex: 2 },
+  fullWidth: { width: '100%', marginBottom: SPACING.md },
   amount: { flex: 3 },
   numberBox: { paddingRight: SPACING.xs },
 });
