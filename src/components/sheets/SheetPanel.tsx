@@ -102,7 +102,7 @@ export function SheetPanel({
           )}
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastOutlet edge={isClosing ? 'bottom' : 'top'} />
+      <ToastOutlet edge={isClosing ? 'bottom' : 'top'} isInSheet />
     </View>
   );
 }

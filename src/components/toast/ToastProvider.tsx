@@ -17,6 +17,11 @@ export interface Toast {
   message: string;
   /** Such as Undo. Pressing it also hides the toast. */
   action?: TextAction;
+  /**
+   * Omits `action` over a sheet. The screen would open behind the sheet on iOS, and
+   * Android would remove the sheet's window without closing it, which blocks every later sheet.
+   */
+  isActionNavigation?: boolean;
   /** Raises the toast by this many points, to clear a taller footer than usual. */
   bottomOffset?: number;
   /** Moves the toast off a footer whose controls it would cover. */

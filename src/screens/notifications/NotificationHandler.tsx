@@ -48,6 +48,7 @@ export function NotificationHandler({
         alerts.length === 1
           ? `${alerts[0].title}\n${alerts[0].body}`
           : alerts.map(alert => alert.title).join('\n'),
+      isActionNavigation: true,
       action: {
         label: t('alert.view'),
         onPress: async () => {
