@@ -20,7 +20,7 @@ test('a failed read of local data can be retried', async () => {
   await changeSettings({ faults: {} });
   await press(t('actions.tryAgain'));
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(await screen.findByRole('button', { name: 'Home' })).toBeSelected();
 });
 
 test("the stored language overrides the phone's", async () => {
@@ -31,5 +31,5 @@ test("the stored language overrides the phone's", async () => {
 
   await restart();
 
-  expect(await screen.findByRole('tab', { name: 'หน้าแรก' })).toBeSelected();
+  expect(await screen.findByRole('button', { name: 'หน้าแรก' })).toBeSelected();
 });

@@ -15,6 +15,7 @@ interface AvatarStackProps {
   maxCount?: number;
 }
 
+/** Screen readers read the names as part of the enclosing button. */
 export function AvatarStack({
   people,
   maxCount = 8,
@@ -23,8 +24,8 @@ export function AvatarStack({
   const visibleCount = people.length > maxCount ? maxCount - 1 : people.length;
   return (
     <View
-      accessible
-      role="img"
+      // View flattening would discard the label.
+      collapsable={false}
       aria-label={people.map(({ name }) => name).join(', ')}
       style={styles.stack}
     >

@@ -11,7 +11,6 @@ const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   tonal: { background: 'primaryContainer', foreground: 'primary' },
   plain: { background: 'transparent', foreground: 'primary' },
-  accent: { background: 'accent', foreground: 'onAccent' },
   destructive: { background: 'negativeFill', foreground: 'onNegativeFill' },
 } as const;
 const DISABLED_COLORS = {

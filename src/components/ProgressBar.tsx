@@ -11,6 +11,8 @@ interface ProgressBarProps {
   progress: number;
   /** Read by screen readers. */
   label: string;
+  /** Lets a screen reader focus the bar. Otherwise the enclosing button's label includes `label`. */
+  isStandalone?: boolean;
   color?: ColorName;
   trackColor?: ColorName;
   height?: number;
@@ -19,6 +21,7 @@ interface ProgressBarProps {
 export function ProgressBar({
   progress,
   label,
+  isStandalone = false,
   color = 'primary',
   trackColor = 'surfaceVariant',
   height = 6,
@@ -32,7 +35,7 @@ export function ProgressBar({
   }));
   return (
     <View
-      accessible
+      accessible={isStandalone}
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -17,7 +17,8 @@ export function Spinner({
   const { colors } = useTheme();
   return (
     <ActivityIndicator
-      aria-label={t('loading')}
+      // Unlike `View`, this component ignores `aria-label`.
+      accessibilityLabel={t('loading')}
       size={size}
       color={colors[color]}
     />

@@ -6,7 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { useTabBarOffset } from '../components/layout/insets';
 import { Text } from '../components/Text';
@@ -24,6 +24,11 @@ const TAB_ICONS = {
   Settings,
 };
 const BAR_PADDING = 6;
+/** iOS has no trait for `tablist` or `tab`. VoiceOver reads the buttons of a `tabbar` as tabs. */
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: 'tabbar', tab: 'button' } as const)
+    : ({ bar: 'tablist', tab: 'tab' } as const);
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -45,16 +50,25 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   return (
     <>
       <TabBarFade height={bottom + TAB_BAR_HEIGHT} />
-      <View role="tablist" style={[styles.bar, { bottom }]}>
+      <View
+        accessibilityRole={ROLES.bar}
+        // View flattening would move the tabs out of the bar.
+        collapsable={false}
+        style={[styles.bar, { bottom }]}
+      >
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabParamList;
+          const label = t(`tabs.${name}`);
           const isSelected = index === state.index;
           const color = isSelected ? 'primary' : 'onSurfaceVariant';
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={ROLES.tab}
               aria-selected={isSelected}
+              // The label's size is capped, so with large text iOS enlarges it on a long press.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               onPress={() => selectTab(index)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
@@ -65,7 +79,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.15}
               >
-                {t(`tabs.${name}`)}
+                {label}
               </Text>
             </Touchable>
           );

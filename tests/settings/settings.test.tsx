@@ -27,7 +27,9 @@ describe('preferences', () => {
     expect(await screen.findByText('สกุลเงินหลัก')).toBeOnTheScreen();
 
     await restart();
-    expect(await screen.findByRole('tab', { name: 'ตั้งค่า' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'ตั้งค่า' }),
+    ).toBeOnTheScreen();
   });
 
   test('a new display name appears on Settings', async () => {

@@ -10,7 +10,7 @@ test('a Thai phone with demo data opens the Bills tab', async () => {
 
   await press(t('tabs.Bills'));
 
-  expect(screen.getByRole('tab', { name: t('tabs.Bills') })).toBeSelected();
+  expect(screen.getByRole('button', { name: t('tabs.Bills') })).toBeSelected();
 });
 
 test('a signed-in phone reaches Firestore only while it is online', async () => {

@@ -1,6 +1,11 @@
 import type { ReactNode, Ref, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 import { useFontScale } from '../../theme/fontScale';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -34,6 +39,9 @@ export function Input({
   const { scheme, colors } = useTheme();
   const fontScale = useFontScale(maxFontSizeMultiplier);
   const { isFocused, focusHandlers } = useFocusState(inputProps);
+  // With `selectTextOnFocus`, Android selects again at the next layout, so the next key
+  // would replace the text. iOS needs the prop to stay: it can read it after `onFocus`.
+  const isFocusedOnAndroid = isFocused && Platform.OS === 'android';
   const { value, placeholder = '', multiline } = inputProps;
   // `lineHeight` is left out, because iOS draws an input's text off centre with it.
   const { fontFamily, fontSize, letterSpacing } = getFontStyle(
@@ -59,8 +67,7 @@ export function Input({
       )}
       {...nextKeyProps}
       {...inputProps}
-      // While this is set, Android also selects at the next layout, so the next key would replace the text.
-      selectTextOnFocus={selectTextOnFocus && !isFocused}
+      selectTextOnFocus={selectTextOnFocus && !isFocusedOnAndroid}
       {...focusHandlers}
       style={[
         styles.input,
@@ -83,8 +90,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: {
     minHeight: 140,

@@ -63,7 +63,11 @@ export function RestoreProgressCard(): ReactNode {
         style={styles.row}
       />
       {billCount > 0 && fraction !== null && (
-        <ProgressBar progress={fraction} label={t('restoring.title')} />
+        <ProgressBar
+          progress={fraction}
+          label={t('restoring.title')}
+          isStandalone
+        />
       )}
     </Card>
   );
