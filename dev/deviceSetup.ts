@@ -16,6 +16,7 @@ import type { StandIns } from './standIns/createStandIns';
 export interface DeviceSetup {
   /** Stored under the active account, whatever their `ownerId`. */
   records?: RecordEntry[] | 'demo';
+  demoBillCount?: number;
   values?: Partial<AccountValues>;
   draft?: BillDraft;
   isSignedIn?: boolean;
@@ -48,11 +49,15 @@ async function purchasePremium(
 function listEntries(
   { clock, locale }: Services,
   ownerId: string,
-  records: DeviceSetup['records'] = [],
+  { records = [], demoBillCount }: DeviceSetup,
 ): RecordEntry[] {
   const isDemo = records === 'demo';
   const entries = isDemo
-    ? generateDemoRecords({ now: clock.now(), language: locale.getLanguage() })
+    ? generateDemoRecords({
+        now: clock.now(),
+        language: locale.getLanguage(),
+        billCount: demoBillCount,
+      })
     : records;
   // Otherwise each signed-in scenario would start by uploading hundreds of records.
   const isSynced = isDemo && ownerId !== SIGNED_OUT_OWNER_ID;
@@ -77,7 +82,7 @@ async function writeSetup(
     setup.isSignedIn || setup.isPremium
       ? await signInTestLogin(services)
       : SIGNED_OUT_OWNER_ID;
-  const entries = listEntries(services, ownerId, setup.records);
+  const entries = listEntries(services, ownerId, setup);
   const premiumValues = setup.isPremium
     ? await purchasePremium(services, ownerId)
     : {};
