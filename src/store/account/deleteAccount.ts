@@ -32,7 +32,7 @@ export function deleteAccount({
   return (dispatch, getState, { auth, functions, getMutex }) =>
     getMutex(SESSION_MUTEX).runExclusive(async () => {
       const isResumed = selectPendingDeletion(getState())?.isCloudDataDeleted;
-      if (!isResumed || !(await dispatch(retryUserDeletion()))) {
+      if (!isResumed || !(await dispatch(retryUserDeletion(keepLocalData)))) {
         const credential = await dispatch(prepareDeletion(keepLocalData));
         await dispatch(
           savePendingDeletion({ keepLocalData, isCloudDataDeleted: false }),
@@ -107,8 +107,12 @@ function downloadAccount(): AppThunk<Promise<void>> {
  * Repeats `deleteUser` without reauthentication, which is impossible if only
  * the earlier response was lost. Returns false if Auth requires a recent sign-in.
  */
-function retryUserDeletion(): AppThunk<Promise<boolean>> {
-  return async (_, getState, { auth }) => {
+function retryUserDeletion(keepLocalData: boolean): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { auth }) => {
+    // The user can have changed the choice, and a restart applies the stored one.
+    await dispatch(
+      savePendingDeletion({ keepLocalData, isCloudDataDeleted: true }),
+    );
     try {
       await auth.deleteUser();
       return true;
