@@ -25,11 +25,12 @@ function createStoreWithDuplicate({
   records = [],
   hasRestored = true,
   draft,
+  deferredDrafts = [],
 } = {}) {
   return createTestStore({
     isSignedIn: true,
     records: [...FRIENDS, ...records],
-    values: { hasRestored },
+    values: { hasRestored, deferredDrafts },
     draft,
   });
 }
@@ -99,6 +100,15 @@ test('a merge updates the unfinished draft', async () => {
   });
 
   expect(state.editor.newBillDraft.personIds).toEqual(['me', 'a']);
+});
+
+test('a merge updates a deferred draft', async () => {
+  const { accountValues } = await mergeDuplicate({
+    draft: buildDraft({ merchant: 'Som Tam Nua' }),
+    deferredDrafts: [buildDraft({ personIds: ['me', 'b'] })],
+  });
+
+  expect(accountValues.deferredDrafts[0].personIds).toEqual(['me', 'a']);
 });
 
 test('a dismissed merge is not offered after a restart', async () => {

@@ -40,7 +40,14 @@ export const selectDuplicateFriends = createSelector(
 export function mergeFriends(pair: DuplicateFriends): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     await dispatch(
-      saveComputedEdits(state => ({ edits: createMergeEdits(state, pair) })),
+      saveComputedEdits(state => ({
+        edits: createMergeEdits(state, pair),
+        values: {
+          deferredDrafts: state.accountValues.deferredDrafts.map(draft =>
+            replacePersonInSplit(draft, getReplacement(pair)),
+          ),
+        },
+      })),
     );
 
     const { newBillDraft, savedBillDraft } = getState().editor;

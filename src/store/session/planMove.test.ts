@@ -1,6 +1,8 @@
 import {
   buildBillEntries,
+  buildDraft,
   buildItem,
+  buildPerson,
 } from '../../../tests/support/recordFactories';
 import { SIGNED_OUT_OWNER_ID } from '../../domain/records/collections';
 import { DEFAULT_ACCOUNT_VALUES } from '../accountValues/accountValues';
@@ -56,4 +58,21 @@ test('leaves a record that the account has synced', () => {
   }));
 
   expect(planBillMove({ merchant: 'Edited' }, syncedEntries)).toEqual([]);
+});
+
+test('moves the tombstone of a friend whom a deferred draft names', () => {
+  const source = buildAccount(SIGNED_OUT_OWNER_ID, [
+    {
+      collection: 'people',
+      record: buildPerson({ id: 'ploy', deleted: true }),
+    },
+  ]);
+  const deferredDrafts = [buildDraft({ personIds: ['me', 'ploy'] })];
+
+  const { entries } = planMove(
+    { ...source, values: { ...source.values, deferredDrafts } },
+    buildAccount('user'),
+  );
+
+  expect(entries).toMatchObject([{ record: { id: 'ploy' } }]);
 });

@@ -91,13 +91,17 @@ function isUnsyncedCopy({
  * Returns the ids whose tombstones move too. A friend's holds the name that old
  * bills display. An expense's keeps another version of its bill from adding one.
  */
-function collectReferencedIds({ records, draft }: StoredAccount): Set<string> {
+function collectReferencedIds({
+  records,
+  values,
+  draft,
+}: StoredAccount): Set<string> {
   const bills = listActiveRecords(records.bills);
   return new Set([
     ...bills.map(bill => getBillExpenseId(bill.id)),
     ...bills.flatMap(bill => bill.personIds),
     ...listActiveRecords(records.repayments).map(({ personId }) => personId),
-    ...(draft?.personIds ?? []),
+    ...[draft, ...values.deferredDrafts].flatMap(bill => bill?.personIds ?? []),
   ]);
 }
 
