@@ -55,12 +55,35 @@ test('a closed draft is removed at once', async () => {
   expect(await loadDraftAfterKill(app)).toBeNull();
 });
 
-test('a failed write logs its cause', async () => {
-  const { store, services } = await createTestStore({ draft });
+describe('a failed write', () => {
   const cause = new Error('The disk is full');
-  jest.spyOn(services.storage, 'setMany').mockRejectedValue(cause);
-  const consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
-  store.dispatch(setMerchant('Soi 11'));
-  await flushPromises();
-  expect(consoleWarn).toHaveBeenCalledWith('The draft write failed', cause);
+
+  async function failDraftWrite() {
+    const app = await createTestStore({ draft, isSignedIn: true });
+    jest.spyOn(app.services.storage, 'setMany').mockRejectedValueOnce(cause);
+    jest.spyOn(console, 'warn').mockImplementation();
+    app.store.dispatch(setMerchant('Soi 11'));
+    await flushPromises();
+    return app;
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('logs its cause', async () => {
+    await failDraftWrite();
+    expect(console.warn).toHaveBeenCalledWith('The draft write failed', cause);
+  });
+
+  test('is repeated as the app enters the background', async () => {
+    const app = await failDraftWrite();
+    app.settings.set({ isForeground: false });
+    expect(await loadDraftAfterKill(app)).toMatchObject({ merchant: 'Soi 11' });
+  });
+
+  test('is repeated before a sign-out', async () => {
+    const { store } = await failDraftWrite();
+    await store.dispatch(signOut());
+    await store.dispatch(signIn('google'));
+    expect(selectActiveDraft(store.getState()).merchant).toBe('Soi 11');
+  });
 });

@@ -1,14 +1,19 @@
+import { deviceChanged } from '../device/deviceSlice';
 import type { RootState } from '../rootReducer';
 import { accountLoaded } from '../session/accountLoaded';
 import type { StartListening } from '../thunk';
 import { writeDraft } from './writeDraft';
 
-/** Stores the new bill's draft at each change. The changes during one write share the next. */
+/**
+ * Stores the new bill's draft at each change. The changes during one write share
+ * the next. A failed write is repeated at each clock tick and lifecycle change.
+ */
 export function listenForDraftChanges(startListening: StartListening): void {
   startListening({
     predicate: (action, state, previousState) =>
-      !accountLoaded.match(action) &&
-      state.editor.newBillDraft !== previousState.editor.newBillDraft,
+      (!accountLoaded.match(action) &&
+        state.editor.newBillDraft !== previousState.editor.newBillDraft) ||
+      (deviceChanged.match(action) && state.editor.hasWriteFailed),
     effect: async (_, { dispatch, extra, subscribe, unsubscribe }) => {
       // A queued write reads the draft when its turn comes, so no change until then needs another.
       unsubscribe();

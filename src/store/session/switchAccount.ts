@@ -1,4 +1,5 @@
 import { selectUnfinishedDraft } from '../editor/editorSelectors';
+import { writeDraft } from '../editor/writeDraft';
 import { writeActiveOwnerId } from '../persistence/activeOwner';
 import {
   attemptPendingRemoval,
@@ -25,8 +26,11 @@ export function switchAccount(
   ownerId: string,
   planSwitch: (target: StoredAccount) => Promise<SwitchPlan>,
 ): AppThunk<Promise<void>> {
-  return (dispatch, _, { storage, storageMutex }) =>
-    storageMutex.runExclusive(async () => {
+  return async (dispatch, getState, { storage, storageMutex }) => {
+    if (getState().editor.hasWriteFailed) {
+      await dispatch(writeDraft());
+    }
+    await storageMutex.runExclusive(async () => {
       await completePendingRemoval(storage);
       const target = await dispatch(getAccount(ownerId));
       const { changes, removal } = await planSwitch(target);
@@ -34,6 +38,7 @@ export function switchAccount(
       dispatch(accountLoaded(applyChanges(target, changes)));
       await attemptPendingRemoval(storage);
     });
+  };
 }
 
 /** Returns the active account from the state, and any other from storage. */
