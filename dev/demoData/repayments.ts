@@ -1,6 +1,7 @@
-import { computeBalances } from '../../src/domain/balances';
+import { updateBalances } from '../../src/domain/balances';
 import { getMonth, parseLocalDate, shiftDate } from '../../src/domain/dates';
 import type { Language } from '../../src/domain/language';
+import { createAdditions } from '../../src/domain/recordChanges';
 import type { Bill } from '../../src/domain/records/bill';
 import type { RecordContent } from '../../src/domain/records/fields';
 import type { Repayment } from '../../src/domain/records/repayment';
@@ -21,19 +22,22 @@ export function generateRepayments(
   return [...months].flatMap(month => {
     const monthBills = bills.filter(bill => getMonth(bill.date) === month);
     const date = shiftDate(monthBills[0].date, 1);
-    return [...computeBalances(monthBills, [])].flatMap(
-      ([personId, balances]) =>
-        balances.map(({ currency, amount }): RecordContent<Repayment> => ({
-          id: `demo-repayment-${month}-${personId}-${currency}`,
-          deleted: false,
-          createdAt: parseLocalDate(date).getTime(),
-          personId,
-          currency,
-          amount: Math.abs(amount),
-          direction: amount > 0 ? 'toMe' : 'fromMe',
-          date,
-          note: random.pickElement(NOTES[language]),
-        })),
+    const balancesByPerson = updateBalances(
+      new Map(),
+      createAdditions(monthBills),
+    );
+    return [...balancesByPerson].flatMap(([personId, balances]) =>
+      balances.map(({ currency, amount }): RecordContent<Repayment> => ({
+        id: `demo-repayment-${month}-${personId}-${currency}`,
+        deleted: false,
+        createdAt: parseLocalDate(date).getTime(),
+        personId,
+        currency,
+        amount: Math.abs(amount),
+        direction: amount > 0 ? 'toMe' : 'fromMe',
+        date,
+        note: random.pickElement(NOTES[language]),
+      })),
     );
   });
 }

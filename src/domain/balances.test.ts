@@ -3,7 +3,12 @@ import {
   buildItem,
   buildRepayment,
 } from '../../tests/support/recordFactories';
-import { computeBalances, computeBalanceTotals } from './balances';
+import { computeBalanceTotals, updateBalances } from './balances';
+import { createAdditions } from './recordChanges';
+
+function computeBalances(records) {
+  return updateBalances(new Map(), createAdditions(records));
+}
 
 function buildEqualBill(total, fields = {}) {
   return buildBill({
@@ -14,10 +19,7 @@ function buildEqualBill(total, fields = {}) {
 }
 
 test('a balance is the sum of the rounded shares', () => {
-  const balances = computeBalances(
-    [buildEqualBill(401), buildEqualBill(401)],
-    [],
-  );
+  const balances = computeBalances([buildEqualBill(401), buildEqualBill(401)]);
   expect(balances.get('a')).toEqual([{ currency: 'THB', amount: 400 }]);
 });
 
@@ -26,13 +28,13 @@ test('a bill that a friend paid counts only my own share', () => {
     personIds: ['me', 'a', 'b'],
     payerPersonId: 'a',
   });
-  expect([...computeBalances([bill], [])]).toEqual([
+  expect([...computeBalances([bill])]).toEqual([
     ['a', [{ currency: 'THB', amount: -3000 }]],
   ]);
 });
 
 test('a zero share creates no balance', () => {
-  expect(computeBalances([buildEqualBill(1)], []).size).toBe(0);
+  expect(computeBalances([buildEqualBill(1)]).size).toBe(0);
 });
 
 test('currencies have separate balances', () => {
@@ -40,7 +42,7 @@ test('currencies have separate balances', () => {
     buildEqualBill(1000, { currency: 'USD' }),
     buildEqualBill(15000),
   ];
-  expect(computeBalances(bills, []).get('a')).toEqual([
+  expect(computeBalances(bills).get('a')).toEqual([
     { currency: 'THB', amount: 7500 },
     { currency: 'USD', amount: 500 },
   ]);
@@ -55,7 +57,7 @@ test.each([
   (direction, amount, expected) => {
     const repayment = buildRepayment({ personId: 'a', direction, amount });
     expect(
-      computeBalances([buildEqualBill(15000)], [repayment]).get('a'),
+      computeBalances([buildEqualBill(15000), repayment]).get('a'),
     ).toEqual(expected);
   },
 );
@@ -65,7 +67,7 @@ test('totals do not offset one friend against another', () => {
     buildEqualBill(1000),
     buildEqualBill(400, { personIds: ['me', 'b'], payerPersonId: 'b' }),
   ];
-  expect(computeBalanceTotals(computeBalances(bills, []))).toEqual([
+  expect(computeBalanceTotals(computeBalances(bills))).toEqual([
     { currency: 'THB', owedToMe: 500, owedByMe: 200 },
   ]);
 });

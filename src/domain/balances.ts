@@ -1,7 +1,11 @@
+import type { RecordChange } from './recordChanges';
 import type { Bill } from './records/bill';
 import { ME_PERSON_ID } from './records/person';
 import type { Repayment } from './records/repayment';
 import { getShareAmount } from './split';
+
+/** A record that can change a friend's balance. */
+export type HistoryRecord = Bill | Repayment;
 
 /** A change in one friend's balance. Positive: the friend owes the user more. */
 interface BalanceChange {
@@ -15,7 +19,8 @@ export interface Balance {
   amount: number;
 }
 
-export type BalancesByPerson = Map<string, Balance[]>;
+/** Each friend's non-zero balances, one a currency, by person id. */
+export type BalancesByPerson = ReadonlyMap<string, Balance[]>;
 
 /** Running sums by person id, then by currency. */
 type AmountsByPerson = Map<string, Map<string, number>>;
@@ -49,46 +54,44 @@ export function getRepaymentBalanceChange({
   return { personId, amount: direction === 'toMe' ? -amount : amount };
 }
 
-/** Returns each friend's non-zero balances, one a currency, by person id. */
-export function computeBalances(
-  bills: readonly Bill[],
-  repayments: readonly Repayment[],
-): BalancesByPerson {
-  const amounts: AmountsByPerson = new Map();
-  for (const bill of bills) {
-    for (const change of getBillBalanceChanges(bill)) {
-      applyChange(amounts, change, bill.currency);
-    }
-  }
-  for (const repayment of repayments) {
-    applyChange(
-      amounts,
-      getRepaymentBalanceChange(repayment),
-      repayment.currency,
-    );
-  }
-  return listBalances(amounts);
+export function isRepayment(record: HistoryRecord): record is Repayment {
+  return 'direction' in record;
 }
 
-export function sumBalances(terms: BalancesByPerson[]): BalancesByPerson {
-  const amounts: AmountsByPerson = new Map();
-  for (const [personId, balances] of terms.flatMap(term => Array.from(term))) {
-    for (const { currency, amount } of balances) {
-      applyChange(amounts, { personId, amount }, currency);
-    }
-  }
-  return listBalances(amounts);
+export function getBalanceChanges(record: HistoryRecord): BalanceChange[] {
+  return isRepayment(record)
+    ? [getRepaymentBalanceChange(record)]
+    : getBillBalanceChanges(record);
 }
 
-export function negateBalances(
+/** Returns what `record` adds to one friend's balance. */
+export function getHistoryAmount(
+  record: HistoryRecord,
+  personId: string,
+): number {
+  const changes = getBalanceChanges(record);
+  return changes.find(change => change.personId === personId)?.amount ?? 0;
+}
+
+export function updateBalances(
   balancesByPerson: BalancesByPerson,
+  changes: RecordChange<HistoryRecord>[],
 ): BalancesByPerson {
-  return new Map(
-    Array.from(balancesByPerson, ([personId, balances]) => [
-      personId,
-      balances.map(({ currency, amount }) => ({ currency, amount: -amount })),
-    ]),
-  );
+  if (changes.length === 0) {
+    return balancesByPerson;
+  }
+  const amounts: AmountsByPerson = new Map();
+  for (const [personId, balances] of balancesByPerson) {
+    for (const { currency, amount } of balances) {
+      addAmount(amounts, personId, currency, amount);
+    }
+  }
+  for (const { record, sign } of changes) {
+    for (const { personId, amount } of getBalanceChanges(record)) {
+      addAmount(amounts, personId, record.currency, sign * amount);
+    }
+  }
+  return listBalances(amounts);
 }
 
 export function computeBalanceTotals(
@@ -114,10 +117,11 @@ export function getBalanceAmount(
   return balances.find(balance => balance.currency === currency)?.amount ?? 0;
 }
 
-function applyChange(
+function addAmount(
   amountsByPerson: AmountsByPerson,
-  { personId, amount }: BalanceChange,
+  personId: string,
   currency: string,
+  amount: number,
 ): void {
   const amounts = amountsByPerson.get(personId);
   if (amounts === undefined) {
@@ -129,7 +133,7 @@ function applyChange(
 
 /** Omits zero balances, and friends who have no other. */
 function listBalances(amountsByPerson: AmountsByPerson): BalancesByPerson {
-  const balancesByPerson: BalancesByPerson = new Map();
+  const balancesByPerson = new Map<string, Balance[]>();
   for (const [personId, amounts] of amountsByPerson) {
     const balances = Array.from(amounts, ([currency, amount]) => ({
       currency,

@@ -1,5 +1,5 @@
 import { buildBill } from '../../tests/support/recordFactories';
-import { filterBills, insertMonthHeadings } from './billList';
+import { listBillRows } from './billList';
 
 const bills = [
   buildBill({ merchant: 'Baan Suan Kitchen' }),
@@ -10,7 +10,9 @@ const bills = [
 ];
 
 function findMerchants(query, currency = null) {
-  return filterBills(bills, { query, currency }).map(bill => bill.merchant);
+  const months = [{ month: '2027-01', bills }];
+  const [, ...matches] = listBillRows(months, { query, currency }, Infinity);
+  return matches.map(bill => bill.merchant);
 }
 
 test.each([
@@ -37,15 +39,26 @@ test('the currency narrows a query', () => {
   expect(findMerchants('a', 'USD')).toEqual(["McDonald's"]);
 });
 
-test('each month has one heading', () => {
-  const [first, second, third] = ['2027-01-08', '2027-01-01', '2026-01-31'].map(
-    date => buildBill({ date }),
-  );
-  expect(insertMonthHeadings([first, second, third])).toEqual([
-    '2027-01',
-    first,
-    second,
-    '2026-01',
-    third,
-  ]);
+describe('bills of two months', () => {
+  const [first, second, third] = bills;
+  const months = [
+    { month: '2027-01', bills: [first, second] },
+    { month: '2026-01', bills: [third] },
+  ];
+
+  function listRows(query, minRowCount = Infinity) {
+    return listBillRows(months, { query, currency: null }, minRowCount);
+  }
+
+  test('each month has one heading', () => {
+    expect(listRows('')).toEqual(['2027-01', first, second, '2026-01', third]);
+  });
+
+  test('a month without a match has no heading', () => {
+    expect(listRows('amazon')).toEqual(['2026-01', third]);
+  });
+
+  test('the list ends with the month that reaches the row count', () => {
+    expect(listRows('', 2)).toEqual(['2027-01', first, second]);
+  });
 });

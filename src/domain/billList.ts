@@ -1,4 +1,3 @@
-import { getMonth } from './dates';
 import type { Bill } from './records/bill';
 import { normalizeSearchText } from './textSearch';
 
@@ -6,6 +5,12 @@ export interface BillFilter {
   query: string;
   /** Null for every currency. */
   currency: string | null;
+}
+
+/** One month's bills, newest first. */
+export interface BillMonth {
+  month: string;
+  bills: readonly Bill[];
 }
 
 /** A bill, or the `YYYY-MM` heading of the bills that follow it. */
@@ -16,38 +21,50 @@ const IGNORED_CHARACTERS = /[ '’.-]/g;
 
 /** Normalising costs far more than matching, and every keystroke searches the same merchants. */
 const normalizedMerchantCache = new Map<string, string>();
+const merchantListCache = new WeakMap<readonly Bill[], string[]>();
 
-/** Returns the bills in `currency` whose merchant contains every word of `query`. */
-export function filterBills(
-  bills: readonly Bill[],
+/**
+ * Lists the bills in `currency` whose merchant contains every word of `query`,
+ * under month headings. It stops after the month that reaches `minRowCount` rows.
+ */
+export function listBillRows(
+  months: readonly BillMonth[],
   { query, currency }: BillFilter,
-): readonly Bill[] {
+  minRowCount: number,
+): BillListRow[] {
   const words = normalizeSearchText(query)
     .split(' ')
     .map(word => word.replace(IGNORED_CHARACTERS, ''))
     .filter(Boolean);
-  if (words.length === 0 && currency === null) {
-    return bills;
-  }
-  return bills.filter(
-    bill =>
-      (currency === null || bill.currency === currency) &&
-      words.every(word => normalizeMerchant(bill.merchant).includes(word)),
-  );
-}
-
-/** Puts a heading before each month of `bills`, which must be sorted by date. */
-export function insertMonthHeadings(bills: readonly Bill[]): BillListRow[] {
-  const rows: BillListRow[] = [];
-  let month: string | null = null;
-  for (const bill of bills) {
-    if (month === null || !bill.date.startsWith(month)) {
-      month = getMonth(bill.date);
-      rows.push(month);
+  let rows: BillListRow[] = [];
+  for (const { month, bills } of months) {
+    const matches = searchMerchants(bills, words).filter(
+      bill => currency === null || bill.currency === currency,
+    );
+    if (matches.length > 0) {
+      rows = rows.concat(month, matches);
     }
-    rows.push(bill);
+    if (rows.length >= minRowCount) {
+      break;
+    }
   }
   return rows;
+}
+
+function searchMerchants(
+  bills: readonly Bill[],
+  words: string[],
+): readonly Bill[] {
+  if (words.length === 0) {
+    return bills;
+  }
+  const merchants =
+    merchantListCache.get(bills) ??
+    bills.map(bill => normalizeMerchant(bill.merchant));
+  merchantListCache.set(bills, merchants);
+  return bills.filter((_, index) =>
+    words.every(word => merchants[index].includes(word)),
+  );
 }
 
 function normalizeMerchant(merchant: string): string {

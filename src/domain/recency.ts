@@ -1,34 +1,45 @@
-interface DatedRecord {
+export interface DatedRecord {
+  id: string;
   date: string;
   createdAt: number;
 }
 
-/** Orders records from the newest date, and within a date from the last one entered. */
+/**
+ * Orders records from the newest date, and within a date from the last one
+ * entered. The `id` breaks a tie, so that a binary search finds each record.
+ */
 export function compareByRecency(
   first: DatedRecord,
   second: DatedRecord,
 ): number {
-  if (first.date === second.date) {
-    return second.createdAt - first.createdAt;
-  }
-  return first.date < second.date ? 1 : -1;
+  return (
+    compareStrings(second.date, first.date) ||
+    second.createdAt - first.createdAt ||
+    compareStrings(first.id, second.id)
+  );
 }
 
-/** Merges two lists that are each newest first, in linear time. */
-export function mergeByRecency<
-  First extends DatedRecord,
-  Second extends DatedRecord,
->(first: readonly First[], second: readonly Second[]): (First | Second)[] {
-  const merged: (First | Second)[] = [];
-  let secondIndex = 0;
-  for (const record of first) {
-    while (
-      secondIndex < second.length &&
-      compareByRecency(second[secondIndex], record) < 0
-    ) {
-      merged.push(second[secondIndex++]);
+/** Returns the index that `record` has, or would have, in the newest-first `records`. */
+export function findSortedIndex(
+  records: readonly DatedRecord[],
+  record: DatedRecord,
+): number {
+  let startIndex = 0;
+  let endIndex = records.length;
+  while (startIndex < endIndex) {
+    const middleIndex = Math.floor((startIndex + endIndex) / 2);
+    if (compareByRecency(records[middleIndex], record) < 0) {
+      startIndex = middleIndex + 1;
+    } else {
+      endIndex = middleIndex;
     }
-    merged.push(record);
   }
-  return merged.concat(second.slice(secondIndex));
+  return startIndex;
+}
+
+function compareStrings(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
 }

@@ -1,5 +1,6 @@
 /** Valid records for tests. Each factory takes only the fields that a test is about. */
-import { v4 as createId } from 'uuid';
+// Version 7 ids ascend, so records with the same date and `createdAt` sort in the order of their creation.
+import { v7 as createId } from 'uuid';
 import { createBillExpense } from '../../src/domain/billExpense';
 import { computeSubtotal, computeTotal } from '../../src/domain/billTotals';
 import type { BillDraft, DraftItem } from '../../src/domain/draft/billDraft';

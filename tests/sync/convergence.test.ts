@@ -4,6 +4,7 @@ import { createBillExpense } from '../../src/domain/billExpense';
 import { COLLECTIONS } from '../../src/domain/records/collections';
 import { ServiceError } from '../../src/services/ServiceError';
 import { readAccount } from '../../src/store/persistence/readAccount';
+import { createRecordTable } from '../../src/store/records/recordTables';
 import { syncNow } from '../../src/store/sync/syncThunks';
 import { TEST_NOW } from '../support/testDevice';
 import {
@@ -131,9 +132,7 @@ describe(`three phones after random operations (seed ${SEED})`, () => {
 
   test.each(COLLECTIONS)('have the same %s as the cloud', async collection => {
     const cloudRecords = await readCloudRecords(phones[0], collection);
-    expect(new Map(cloudRecords.map(record => [record.id, record]))).toEqual(
-      records[collection],
-    );
+    expect(createRecordTable(cloudRecords)).toEqual(records[collection]);
   });
 
   test('have the latest saved version of every record', () => {

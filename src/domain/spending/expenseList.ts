@@ -1,4 +1,3 @@
-import { compareByRecency } from '../recency';
 import type { Expense } from '../records/expense';
 
 export interface DayTotal {
@@ -13,13 +12,13 @@ export function isExpense(row: ExpenseListRow | undefined): row is Expense {
   return row !== undefined && 'id' in row;
 }
 
-/** Lists `expenses` newest first, with a heading before each day. */
+/** Puts a heading before each day of `expenses`, which must be sorted by date. */
 export function listExpensesByDay(
   expenses: readonly Expense[],
 ): ExpenseListRow[] {
   const rows: ExpenseListRow[] = [];
   let day: DayTotal = { date: '', total: 0 };
-  for (const expense of [...expenses].sort(compareByRecency)) {
+  for (const expense of expenses) {
     if (expense.date !== day.date) {
       day = { date: expense.date, total: 0 };
       rows.push(day);

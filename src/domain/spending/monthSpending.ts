@@ -1,8 +1,14 @@
 import type { Category } from '../categories';
 import { getMonth } from '../dates';
+import {
+  type RecordChange,
+  updateByKey,
+  updateSortedList,
+  updateSum,
+} from '../recordChanges';
 import type { Expense } from '../records/expense';
 
-/** One month's expenses in one currency, in no particular order. */
+/** One month's expenses in one currency, newest first. */
 export interface MonthSpending {
   total: number;
   expenses: Expense[];
@@ -11,38 +17,50 @@ export interface MonthSpending {
 /** Holds only the months that have an expense. */
 export type SpendingByMonth = ReadonlyMap<string, MonthSpending>;
 
+/** Holds only the currencies that have an expense. */
+export type SpendingByCurrency = ReadonlyMap<string, SpendingByMonth>;
+
 export interface CategoryTotal {
   category: Category;
   total: number;
 }
 
-/** Groups the active expenses by currency and then by month, in one pass. */
-export function indexSpending(
-  expenses: Iterable<Expense>,
-): ReadonlyMap<string, SpendingByMonth> {
-  const index = new Map<string, Map<string, MonthSpending>>();
-  for (const expense of expenses) {
-    if (expense.deleted) {
-      continue;
-    }
-    let spendingByMonth = index.get(expense.currency);
-    if (spendingByMonth === undefined) {
-      spendingByMonth = new Map();
-      index.set(expense.currency, spendingByMonth);
-    }
-    const month = getMonth(expense.date);
-    const spending = spendingByMonth.get(month);
-    if (spending === undefined) {
-      spendingByMonth.set(month, {
-        total: expense.amount,
-        expenses: [expense],
-      });
-    } else {
-      spending.total += expense.amount;
-      spending.expenses.push(expense);
-    }
-  }
-  return index;
+export const NO_MONTHS: SpendingByMonth = new Map();
+export const NO_SPENDING: MonthSpending = { total: 0, expenses: [] };
+
+/** `changes` must be newest first. */
+export function updateSpending(
+  spendingByCurrency: SpendingByCurrency,
+  changes: RecordChange<Expense>[],
+): SpendingByCurrency {
+  return updateByKey(
+    spendingByCurrency,
+    changes,
+    expense => [expense.currency],
+    updateCurrencySpending,
+  );
+}
+
+function updateCurrencySpending(
+  spendingByMonth: SpendingByMonth = NO_MONTHS,
+  changes: RecordChange<Expense>[],
+): SpendingByMonth | null {
+  const nextSpending = updateByKey(
+    spendingByMonth,
+    changes,
+    expense => [getMonth(expense.date)],
+    updateMonthSpending,
+  );
+  return nextSpending.size > 0 ? nextSpending : null;
+}
+
+function updateMonthSpending(
+  spending: MonthSpending = NO_SPENDING,
+  changes: RecordChange<Expense>[],
+): MonthSpending | null {
+  const total = updateSum(spending.total, changes, expense => expense.amount);
+  const expenses = updateSortedList(spending.expenses, changes);
+  return expenses.length > 0 ? { total, expenses } : null;
 }
 
 /** Returns the categories that have an expense, the largest total first. */

@@ -1,12 +1,15 @@
 import { buildExpense } from '../../../tests/support/recordFactories';
-import { indexSpending } from './monthSpending';
+import { compareByRecency } from '../recency';
+import { createAdditions } from '../recordChanges';
+import { updateSpending } from './monthSpending';
 import { summarizeMonth } from './monthSummary';
 
 function summarizeAmounts(month, amountByDate) {
   const expenses = Object.entries(amountByDate).map(([date, amount]) =>
     buildExpense({ date, amount }),
   );
-  return summarizeMonth(indexSpending(expenses).get('THB'), {
+  const changes = createAdditions(expenses.sort(compareByRecency));
+  return summarizeMonth(updateSpending(new Map(), changes).get('THB'), {
     month,
     currency: 'THB',
     today: '2027-01-08',

@@ -6,7 +6,7 @@ import { ErrorScreen } from '../../components/layout/ErrorScreen';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useSheet } from '../../components/sheets/useSheet';
-import { type HistoryRecord, isRepayment } from '../../domain/friendHistory';
+import { type HistoryRecord, isRepayment } from '../../domain/balances';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectFriendSummary } from '../../store/people/friendSelectors';

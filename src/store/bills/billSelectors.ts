@@ -1,46 +1,40 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { BillMonth } from '../../domain/billList';
 import { createCurrencyComparator } from '../../domain/currency';
+import type { RecordCounts } from '../../domain/recordChanges';
 import type { Bill } from '../../domain/records/bill';
 import {
   SIGNED_OUT_OWNER_ID,
   type SyncState,
 } from '../../domain/records/collections';
 import { selectPreferences } from '../preferences/preferenceSelectors';
-import { createIncrementalSelector } from '../records/createIncrementalSelector';
 import type { RootState } from '../rootReducer';
-import { updateBillCounts, updateSortedBills } from './billChanges';
 
-const selectStoredBills = createSelector(
-  (state: RootState) => state.records.bills,
-  (table): Bill[] => Array.from(table.values()),
+/** The months that have a bill, newest first. */
+export const selectBillMonths = createSelector(
+  (state: RootState) => state.indexes.billsByMonth,
+  (billsByMonth): BillMonth[] =>
+    Array.from(billsByMonth, ([month, bills]) => ({ month, bills })).sort(
+      (first, second) => (first.month < second.month ? 1 : -1),
+    ),
 );
 
 /** Newest first. */
-export const selectBills = createIncrementalSelector(
-  selectStoredBills,
-  [],
-  (bills: Bill[], changes): Bill[] =>
-    updateSortedBills(bills, changes, bill => !bill.deleted),
+export const selectBills = createSelector(selectBillMonths, (months): Bill[] =>
+  // `concat` copies whole lists, over ten times as fast as `flat`.
+  ([] as Bill[]).concat(...months.map(({ bills }) => bills)),
 );
 
-/** The number of bills that each person is in, by person id. */
-export const selectBillCountsByPerson = createIncrementalSelector(
-  selectBills,
-  new Map<string, number>(),
-  (counts, changes) =>
-    updateBillCounts(counts, changes, bill => bill.personIds),
-);
-
-const selectBillCountsByCurrency = createIncrementalSelector(
-  selectBills,
-  new Map<string, number>(),
-  (counts, changes) =>
-    updateBillCounts(counts, changes, bill => [bill.currency]),
+/** The number of bills that each friend is in, by person id. */
+export const selectBillCountsByPerson = createSelector(
+  (state: RootState) => state.indexes.billsByFriend,
+  (billsByFriend): RecordCounts =>
+    new Map(Array.from(billsByFriend, ([id, bills]) => [id, bills.length])),
 );
 
 /** The currencies that have a bill, the default one first. */
 export const selectBillCurrencies = createSelector(
-  selectBillCountsByCurrency,
+  (state: RootState) => state.indexes.billCountsByCurrency,
   (state: RootState) => selectPreferences(state).defaultCurrency,
   (counts, defaultCurrency): string[] =>
     Array.from(counts.keys()).sort(createCurrencyComparator(defaultCurrency)),

@@ -4,6 +4,11 @@ import {
   type Category,
   OTHER_CATEGORY_ID,
 } from '../../domain/categories';
+import {
+  createAdditions,
+  type RecordCounts,
+  updateCounts,
+} from '../../domain/recordChanges';
 import { listActiveRecords } from '../records/recordTables';
 import type { RootState } from '../rootReducer';
 
@@ -46,22 +51,16 @@ export function selectNextCategoryColorIndex(state: RootState): number {
 }
 
 /** By category id, over all months and currencies. */
-export const selectExpenseCountsByCategory = createSelector(
-  (state: RootState) => state.records.expenses,
-  countByCategory,
-);
+export function selectExpenseCountsByCategory(state: RootState): RecordCounts {
+  return state.indexes.expenseCountsByCategory;
+}
 
 export const selectBudgetCountsByCategory = createSelector(
   (state: RootState) => state.records.budgets,
-  countByCategory,
+  (budgets): RecordCounts =>
+    updateCounts(
+      new Map(),
+      createAdditions(listActiveRecords(budgets)),
+      ({ categoryId }) => (categoryId === null ? [] : [categoryId]),
+    ),
 );
-
-function countByCategory(
-  table: ReadonlyMap<string, { categoryId: string | null; deleted: boolean }>,
-): Map<string | null, number> {
-  const counts = new Map<string | null, number>();
-  for (const { categoryId } of listActiveRecords(table)) {
-    counts.set(categoryId, (counts.get(categoryId) ?? 0) + 1);
-  }
-  return counts;
-}

@@ -14,10 +14,7 @@ import {
   selectPreferences,
 } from '../preferences/preferenceSelectors';
 import type { RootState } from '../rootReducer';
-import {
-  selectMonthTotal,
-  selectSpendingIndex,
-} from '../spending/spendingSelectors';
+import { selectMonthTotal } from '../spending/spendingSelectors';
 
 const getTranslator = weakMapMemoize((language: Language) =>
   createI18n(language).getFixedT(language, 'notifications'),
@@ -80,7 +77,7 @@ export function createSummaryNotification(
   month: string,
 ): LocalNotification | null {
   const { defaultCurrency, language } = selectPreferences(state);
-  const currencies = Array.from(selectSpendingIndex(state).keys())
+  const currencies = Array.from(state.indexes.spendingByCurrency.keys())
     .filter(currency => selectMonthTotal(state, month, currency) > 0)
     .sort(createCurrencyComparator(defaultCurrency));
   if (currencies.length === 0) {

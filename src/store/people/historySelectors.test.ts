@@ -3,18 +3,19 @@ import {
   buildItem,
   buildRepayment,
 } from '../../../tests/support/recordFactories';
-import { getHistoryAmount } from '../../domain/friendHistory';
+import { getHistoryAmount } from '../../domain/balances';
 import { recordsStored } from '../records/recordsReducer';
 import { rootReducer } from '../rootReducer';
-import { createFriendHistorySelector } from './historySelectors';
+import { selectFriendHistory } from './historySelectors';
 
 function listHistory(bills, repayments) {
   const entries = [
     ...bills.map(record => ({ collection: 'bills', record })),
     ...repayments.map(record => ({ collection: 'repayments', record })),
   ];
-  return createFriendHistorySelector('a')(
+  return selectFriendHistory(
     rootReducer(undefined, recordsStored(entries)),
+    'a',
   );
 }
 

@@ -1,36 +1,12 @@
-import { createSelector } from '@reduxjs/toolkit';
-import {
-  getHistoryAmount,
-  type HistoryRecord,
-} from '../../domain/friendHistory';
-import { compareByRecency, mergeByRecency } from '../../domain/recency';
-import type { Bill } from '../../domain/records/bill';
-import { updateSortedBills } from '../bills/billChanges';
-import { selectBills } from '../bills/billSelectors';
-import { createIncrementalSelector } from '../records/createIncrementalSelector';
+import type { HistoryRecord } from '../../domain/balances';
 import type { RootState } from '../rootReducer';
-import { selectRepayments } from './balanceSelectors';
 
-/** Creates a selector of the records that make up one friend's balances, newest first. */
-export function createFriendHistorySelector(
+const EMPTY_HISTORY: HistoryRecord[] = [];
+
+/** The records that make up one friend's balances, newest first. */
+export function selectFriendHistory(
+  state: RootState,
   personId: string,
-): (state: RootState) => HistoryRecord[] {
-  function changesBalance(record: HistoryRecord): boolean {
-    return getHistoryAmount(record, personId) !== 0;
-  }
-  const selectFriendBills = createIncrementalSelector(
-    selectBills,
-    [],
-    (bills: Bill[], changes) =>
-      updateSortedBills(bills, changes, changesBalance),
-  );
-  return createSelector(
-    selectFriendBills,
-    selectRepayments,
-    (bills, repayments) =>
-      mergeByRecency(
-        bills,
-        repayments.filter(changesBalance).sort(compareByRecency),
-      ),
-  );
+): readonly HistoryRecord[] {
+  return state.indexes.historyByFriend.get(personId) ?? EMPTY_HISTORY;
 }

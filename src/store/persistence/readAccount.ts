@@ -10,7 +10,11 @@ import {
   accountValuesSchema,
   DEFAULT_ACCOUNT_VALUES,
 } from '../accountValues/accountValues';
-import type { RecordTable, RecordTables } from '../records/recordTables';
+import {
+  createRecordTable,
+  type RecordTable,
+  type RecordTables,
+} from '../records/recordTables';
 import {
   getAccountPrefix,
   getCollectionPrefix,
@@ -69,7 +73,7 @@ function parseTable<C extends Collection>(
   const records = texts
     .map(text => parseStoredValue(RECORD_SCHEMAS[collection], text))
     .filter(record => record !== null);
-  return new Map(records.map(record => [record.id, record]));
+  return createRecordTable<C>(records);
 }
 
 function parseValues(ownerId: string, textByKey: TextByKey): AccountValues {

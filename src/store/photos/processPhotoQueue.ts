@@ -3,12 +3,12 @@ import {
   type ServiceErrorCode,
 } from '../../services/ServiceError';
 import type { RootState } from '../rootReducer';
-import { listPendingRecords } from '../sync/pendingRecords';
 import {
   assertScopeCurrent,
   commitInScope,
   type SyncScope,
 } from '../sync/syncScope';
+import { selectHasUnpushedBills } from '../sync/syncSelectors';
 import type { PhotoQueue } from '../sync/syncValues';
 import type { AppThunk } from '../thunk';
 import { removeReleasedPhoto } from './photoThunks';
@@ -54,16 +54,13 @@ export function processPhotoQueue(scope: SyncScope): AppThunk<Promise<void>> {
 
 /** A deletion waits for the sync of its bill, whose pull can bring a later edit that uses the photo. */
 function isOperationDue(
-  { accountValues, records }: RootState,
+  state: RootState,
   key: string,
   operation: PhotoOperation,
 ): boolean {
   return (
-    accountValues.photoQueue[key] === operation &&
-    (operation === 'upload' ||
-      listPendingRecords(records.bills).every(
-        bill => bill.syncState !== 'local',
-      ))
+    state.accountValues.photoQueue[key] === operation &&
+    (operation === 'upload' || !selectHasUnpushedBills(state))
   );
 }
 

@@ -34,14 +34,15 @@ export function selectSelectedCurrency(state: RootState): string {
 /** The default currency, then the others that any record uses, in alphabetical order. */
 export const selectUsedCurrencies = createSelector(
   (state: RootState) => selectPreferences(state).defaultCurrency,
+  (state: RootState) => state.indexes,
   (state: RootState) => state.records,
-  (defaultCurrency, { bills, expenses, budgets, repayments }): string[] => {
-    const currencies = new Set<string>();
-    for (const table of [bills, expenses, budgets, repayments]) {
-      listActiveRecords<{ currency: string; deleted: boolean }>(table).forEach(
-        record => currencies.add(record.currency),
-      );
-    }
+  (defaultCurrency, indexes, { budgets, repayments }): string[] => {
+    const currencies = new Set([
+      ...indexes.billCountsByCurrency.keys(),
+      ...indexes.spendingByCurrency.keys(),
+      ...listActiveRecords(budgets).map(budget => budget.currency),
+      ...listActiveRecords(repayments).map(repayment => repayment.currency),
+    ]);
     currencies.delete(defaultCurrency);
     return [defaultCurrency, ...Array.from(currencies).sort()];
   },

@@ -3,8 +3,9 @@ import { getMonth } from '../../domain/dates';
 import { listExpensesByDay } from '../../domain/spending/expenseList';
 import {
   computeCategoryTotals,
-  indexSpending,
   type MonthSpending,
+  NO_MONTHS,
+  NO_SPENDING,
   type SpendingByMonth,
 } from '../../domain/spending/monthSpending';
 import { summarizeMonth } from '../../domain/spending/monthSummary';
@@ -14,14 +15,6 @@ import { selectToday } from '../device/deviceSlice';
 import { selectIsPremium } from '../premium/premiumSelectors';
 import type { RootState } from '../rootReducer';
 
-const NO_MONTHS: SpendingByMonth = new Map();
-const NO_SPENDING: MonthSpending = { total: 0, expenses: [] };
-
-export const selectSpendingIndex = createSelector(
-  (state: RootState) => state.records.expenses,
-  expenses => indexSpending(expenses.values()),
-);
-
 export function selectCurrentMonth(state: RootState): string {
   return getMonth(selectToday(state));
 }
@@ -30,7 +23,7 @@ function selectSpendingByMonth(
   state: RootState,
   currency: string,
 ): SpendingByMonth {
-  return selectSpendingIndex(state).get(currency) ?? NO_MONTHS;
+  return state.indexes.spendingByCurrency.get(currency) ?? NO_MONTHS;
 }
 
 export function selectMonthSpending(

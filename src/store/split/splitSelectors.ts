@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { compareByRecency } from '../../domain/recency';
+import type { Bill } from '../../domain/records/bill';
 import type { Person } from '../../domain/records/person';
-import { selectBills } from '../bills/billSelectors';
 import { selectFriends } from '../people/peopleSelectors';
+import type { RootState } from '../rootReducer';
 
 const selectFriendsById = createSelector(
   selectFriends,
@@ -9,9 +11,18 @@ const selectFriendsById = createSelector(
     new Map(friends.map(friend => [friend.id, friend])),
 );
 
+/** The latest bill of each friend, newest first. */
+const selectLatestBills = createSelector(
+  (state: RootState) => state.indexes.billsByFriend,
+  (billsByFriend): Bill[] =>
+    Array.from(billsByFriend.values(), bills => bills[0]).sort(
+      compareByRecency,
+    ),
+);
+
 /** Friends by their latest bill, then those without a bill. Archived ones are included. */
 export const selectRecentFriends = createSelector(
-  selectBills,
+  selectLatestBills,
   selectFriendsById,
   (bills, friendsById): Person[] => {
     const personIds = new Set<string>();
@@ -27,7 +38,7 @@ export const selectRecentFriends = createSelector(
 
 /** The friends of the latest bill that has any, without archived and deleted ones. */
 export const selectPreviousGroup = createSelector(
-  selectBills,
+  selectLatestBills,
   selectFriendsById,
   (bills, friendsById): Person[] => {
     for (const bill of bills) {

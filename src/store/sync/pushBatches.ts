@@ -1,11 +1,13 @@
-import type { PushGroup } from './pendingRecords';
+import type { PushGroup } from './pushQueue';
 
 export const MAX_BATCH_WRITE_COUNT = 200;
 /** Firestore's wire format is about three times as long, and must upload within one request timeout. */
 export const MAX_BATCH_JSON_LENGTH = 250_000;
 
 /** Packs `groups` into batches in order. It is lazy, so that a large queue is never serialized at once. */
-export function* createBatches(groups: PushGroup[]): Generator<PushGroup[]> {
+export function* createBatches(
+  groups: Iterable<PushGroup>,
+): Generator<PushGroup[]> {
   let batch: PushGroup[] = [];
   let writeCount = 0;
   let jsonLength = 0;

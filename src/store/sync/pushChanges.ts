@@ -8,8 +8,8 @@ import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../thunk';
 import { checkDeletionMarker } from './checkDeletionMarker';
 import { mergeCloudEntries } from './mergeCloudEntries';
-import { listPushGroups, type PushGroup } from './pendingRecords';
 import { createBatches } from './pushBatches';
+import { iteratePushGroups, type PushGroup } from './pushQueue';
 import { assertScopeCurrent, commitInScope, type SyncScope } from './syncScope';
 
 /** The server received the batch and refused at least one of its records. */
@@ -20,7 +20,8 @@ export function pushChanges(scope: SyncScope): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     assertScopeCurrent(getState(), scope);
     const rejectedEntries: RecordEntry[] = [];
-    for (const batch of createBatches(listPushGroups(getState().records))) {
+    const groups = iteratePushGroups(getState().pushQueue);
+    for (const batch of createBatches(groups)) {
       rejectedEntries.push(...(await dispatch(pushBatch(scope, batch))));
     }
     if (rejectedEntries.length > 0) {

@@ -8,7 +8,7 @@ import {
   selectIsSignedIn,
   selectUser,
 } from '../session/sessionSlice';
-import { countPendingChanges, listPendingRecords } from './pendingRecords';
+import { countPushGroups } from './pushQueue';
 
 export type BackupState =
   | 'signedOut'
@@ -54,9 +54,12 @@ export function selectSyncErrorCode({
 }
 
 /** A bill whose push failed or was refused does not count. */
-export function selectHasUnpushedBills({ records }: RootState): boolean {
-  return listPendingRecords(records.bills).some(
-    bill => bill.syncState === 'local',
+export function selectHasUnpushedBills({ pushQueue }: RootState): boolean {
+  return pushQueue.bills.some(group =>
+    group.some(
+      ({ collection, record }) =>
+        collection === 'bills' && record.syncState === 'local',
+    ),
   );
 }
 
@@ -71,6 +74,20 @@ export const selectBackupStatus = createSelector(
     lastSyncedAt,
     errorCode,
   }),
+);
+
+const selectRestoredFraction = createSelector(
+  ({ records }: RootState) => records.bills.size + records.expenses.size,
+  (state: RootState) => state.pushQueue,
+  (state: RootState) => state.sync.restoreTotal,
+  (storedCount, { bills, expenses }, restoreTotal): number | null => {
+    if (restoreTotal === null) {
+      return null;
+    }
+    const pendingEntries = [...bills.values(), ...expenses.values()].flat();
+    const restoredCount = storedCount - pendingEntries.length;
+    return restoredCount >= restoreTotal ? 1 : restoredCount / restoreTotal;
+  },
 );
 
 /** Null unless the account's first pull on this phone is unfinished. */
@@ -105,25 +122,12 @@ function selectBackupState(state: RootState): BackupState {
   return isRunning || selectPendingCount(state) > 0 ? 'syncing' : 'synced';
 }
 
-function selectPendingCount({ accountValues, records }: RootState): number {
+function selectPendingCount({ accountValues, pushQueue }: RootState): number {
   return (
-    countPendingChanges(records) + Object.keys(accountValues.photoQueue).length
+    countPushGroups(pushQueue) + Object.keys(accountValues.photoQueue).length
   );
 }
 
 function selectIsRestoring(state: RootState): boolean {
   return selectIsSignedIn(state) && !state.accountValues.hasRestored;
-}
-
-function selectRestoredFraction({ records, sync }: RootState): number | null {
-  if (sync.restoreTotal === null) {
-    return null;
-  }
-  const restoredCount = [records.bills, records.expenses].reduce(
-    (count, table) => count + table.size - listPendingRecords(table).length,
-    0,
-  );
-  return restoredCount >= sync.restoreTotal
-    ? 1
-    : restoredCount / sync.restoreTotal;
 }

@@ -4,8 +4,8 @@ import {
   memo,
   type ReactElement,
   type ReactNode,
+  useCallback,
   useEffect,
-  useMemo,
   useRef,
 } from 'react';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -15,15 +15,15 @@ import { SectionHeader } from '../../../components/lists/SectionHeader';
 import {
   type BillFilter,
   type BillListRow,
-  filterBills,
-  insertMonthHeadings,
+  listBillRows,
 } from '../../../domain/billList';
 import { formatDate } from '../../../domain/dateFormat';
 import type { Bill } from '../../../domain/records/bill';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { selectBills } from '../../../store/bills/billSelectors';
+import { selectBillMonths } from '../../../store/bills/billSelectors';
 import { useAppSelector } from '../../../store/hooks';
 import { RestoreProgressCard } from '../../shared/RestoreProgressCard';
+import { usePagedRows } from '../../shared/usePagedRows';
 import { useSyncRefreshControl } from '../../shared/useSyncRefreshControl';
 import { NoResults } from './NoResults';
 import { SwipeableBillRow } from './SwipeableBillRow';
@@ -45,11 +45,14 @@ export const BillList = memo(function BillListContent({
   const refreshControl = useSyncRefreshControl();
   const listRef = useRef<FlashListRef<BillListRow>>(null);
   const openRowRef = useRef<SwipeableMethods>(null);
-  const bills = useAppSelector(selectBills);
-  const rows = useMemo(
-    () => insertMonthHeadings(filterBills(bills, { query, currency })),
-    [bills, query, currency],
+  const months = useAppSelector(selectBillMonths);
+  const pagedListProps = usePagedRows(
+    useCallback(
+      minRowCount => listBillRows(months, { query, currency }, minRowCount),
+      [months, query, currency],
+    ),
   );
+  const rows = pagedListProps.data;
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -76,7 +79,7 @@ export const BillList = memo(function BillListContent({
   return (
     <FlashList
       ref={listRef}
-      data={rows}
+      {...pagedListProps}
       keyExtractor={row => (isBill(row) ? row.id : row)}
       getItemType={row => (isBill(row) ? 'bill' : 'month')}
       renderItem={({ item, index }) => renderRow(item, index)}

@@ -1,15 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { useListPadding } from '../../../components/layout/insets';
 import { ListCell } from '../../../components/lists/ListCell';
 import { SectionHeader } from '../../../components/lists/SectionHeader';
 import { StatusMessage } from '../../../components/StatusMessage';
-import type { HistoryRecord } from '../../../domain/friendHistory';
+import type { HistoryRecord } from '../../../domain/balances';
 import { useAppSelector } from '../../../store/hooks';
-import { createFriendHistorySelector } from '../../../store/people/historySelectors';
+import { selectFriendHistory } from '../../../store/people/historySelectors';
+import { usePagedRows } from '../../shared/usePagedRows';
 import { HistoryRow } from './HistoryRow';
 
 interface HistoryListProps {
@@ -28,14 +29,13 @@ export function HistoryList({
 }: HistoryListProps): ReactNode {
   const { t } = useTranslation('friends');
   const padding = useListPadding('footer');
-  const selectHistory = useMemo(
-    () => createFriendHistorySelector(personId),
-    [personId],
+  const records = useAppSelector(state => selectFriendHistory(state, personId));
+  const pagedListProps = usePagedRows(
+    useCallback(rowCount => records.slice(0, rowCount), [records]),
   );
-  const records = useAppSelector(selectHistory);
   return (
     <FlashList
-      data={records}
+      {...pagedListProps}
       keyExtractor={record => record.id}
       renderItem={({ item, index }) => (
         <ListCell isFirst={index === 0} isLast={index === records.length - 1}>

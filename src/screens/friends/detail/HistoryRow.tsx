@@ -12,7 +12,7 @@ import {
   getHistoryAmount,
   type HistoryRecord,
   isRepayment,
-} from '../../../domain/friendHistory';
+} from '../../../domain/balances';
 import { selectCategoryResolver } from '../../../store/categories/categorySelectors';
 import { useAppSelector } from '../../../store/hooks';
 import { useDateLabel } from '../../shared/useDateLabel';
