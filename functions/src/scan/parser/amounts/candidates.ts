@@ -124,11 +124,11 @@ function listResegmentedSpellings(
       PENALTIES.splitNumeral,
     ]);
   }
-  if (
-    format.symbolUse !== 'none' &&
-    /^\d\d/.test(numeral) &&
-    !TRAILING_SYMBOL.test(before)
-  ) {
+  // Some Thai tills print ฿, which OCR can read as 8, on the total alone.
+  const mayHaveSymbol =
+    format.symbolUse !== 'none' ||
+    (format.currency === 'THB' && numeral.startsWith('8'));
+  if (mayHaveSymbol && /^\d\d/.test(numeral) && !TRAILING_SYMBOL.test(before)) {
     const isLikely = format.symbolUse !== 'some' && /^[58]/.test(numeral);
     const spelling = restoreSeparator(numeral.slice(1), format.decimalCount);
     const repairPenalty = numeral.endsWith(spelling)

@@ -5,7 +5,6 @@ import type { ScannedItem } from '../../../../../src/domain/scan';
 import type { OcrPage } from '../../ocrPage';
 import type { Layout } from '../reading/chooseLayout';
 import type { ReceiptRow } from '../rows/receiptRow';
-
 import { findDoubtfulItems } from './findDoubtfulItems';
 import { groupItemRows, type ItemGroup } from './groupItemRows';
 import { cleanItemNames } from './itemName';
@@ -14,10 +13,8 @@ import { findQuantity } from './quantity';
 /** Shorter sequences occur by chance among quantities. */
 const MIN_NUMBERED_COUNT = 4;
 
-export function buildItems(
-  { reading, rows, format }: Layout,
-  page: OcrPage,
-): ScannedItem[] {
+export function buildItems(layout: Layout, page: OcrPage): ScannedItem[] {
+  const { reading, rows, format } = layout;
   const groups = groupItemRows(reading.entries, rows, format);
   const texts = removeLineNumbers(groups.map(getItemText));
   const items = groups.map((group, index) => ({
@@ -25,11 +22,10 @@ export function buildItems(
     ...findQuantity(texts[index], group.entry.amount, format),
   }));
   const doubtfulItems = findDoubtfulItems(
-    reading,
+    layout,
     new Set(
       items.filter(item => item.unitPrice !== null).map(item => item.entry),
     ),
-    format,
   );
   const names = cleanItemNames(items.map(item => item.remainder));
   return items.slice(0, MAX_ITEM_COUNT).map((item, index) => ({

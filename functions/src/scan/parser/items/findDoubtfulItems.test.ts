@@ -72,6 +72,18 @@ test('flags the items whose prices were moved a line', () => {
   ).toEqual(['Ramen', 'Gyoza']);
 });
 
+test('flags the last item when the sum that confirms it was moved a line', () => {
+  expect(
+    listFlaggedNames(`
+    Ramen    189.00
+    Gyoza     72.00
+    Subtotal
+    VAT      261.00
+    Total     18.27
+             279.27`),
+  ).toEqual(['Gyoza']);
+});
+
 test('flags an item without a name', () => {
   expect(
     listFlaggedNames('Ramen  189.00\n        72.00\nTotal  261.00'),

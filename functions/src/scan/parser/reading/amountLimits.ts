@@ -66,14 +66,13 @@ export function isPossible(
 }
 
 export function isUnreadRounding(
-  { row, amount }: Entry,
+  { amount }: Entry,
   { section, balance }: Ledger,
   format: AmountFormat,
 ): boolean {
   const limit = format.decimalCount > 0 ? 10 ** format.exponent : Infinity;
   return (
     section !== 'items' &&
-    !hasKind(row, 'discount') &&
     (balance + amount) % (ROUNDING_STEP * getPrintedUnit(format)) === 0 &&
     Math.abs(amount) < Math.min(limit, MIN_CHARGE_SHARE * balance)
   );

@@ -123,6 +123,16 @@ describe('rounding', () => {
     ).toEqual({ items: [2192], roundingAdjustment: -2, total: 2190 });
   });
 
+  test('is a discount of the satang', () => {
+    expect(
+      parseAmounts(`
+      Salmon         212.40
+      Subtotal       212.40
+      Satang disc     -0.15
+      Total          212.25`),
+    ).toEqual({ items: [21240], roundingAdjustment: -15, total: 21225 });
+  });
+
   test('is not invented when no row prints it', () => {
     expect(
       parseAmounts(`

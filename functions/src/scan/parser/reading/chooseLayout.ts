@@ -2,7 +2,7 @@ import { type AmountFormat, detectAmountFormat } from '../amounts/amountFormat';
 import type { Line } from '../rows/lines';
 import { readRows } from '../rows/readRows';
 import { hasKind, type ReceiptRow } from '../rows/receiptRow';
-import { listShiftedLines } from '../rows/shiftPrices';
+import { hasMovedPrice, listShiftedLines } from '../rows/shiftPrices';
 import { chooseReading, type Reading } from './chooseReading';
 import { findForcedEntries } from './findForcedEntries';
 
@@ -39,15 +39,23 @@ export function chooseLayout(lines: Line[], currency: string): Layout {
     format,
     Math.ceil(WIDE_SEARCH_BUDGET / rows.length),
   );
+  // A move below the chosen total explains nothing: it only hides the rows that contradict that total.
+  const shiftedLayouts = listShiftedLines(rows)
+    .map(otherLines => readLayout(otherLines, format))
+    .filter(other =>
+      other.reading.entries.some(({ row }) => hasMovedPrice(row)),
+    );
   const alternatives = [
     readLayout(lines, { ...format, decimalCount: 0 }),
-    ...[...listShiftedLines(rows), ...moveLeadingTotal(rows, reading)].map(
-      otherLines => readLayout(otherLines, format),
+    ...shiftedLayouts,
+    ...moveLeadingTotal(rows, reading).map(otherLines =>
+      readLayout(otherLines, format),
     ),
   ]
     .filter(
       other =>
         other.reading.areItemsConfirmed &&
+        (other.reading.isBalanced || !reading.areItemsConfirmed) &&
         hasLabelledTotal(other.reading) &&
         other.reading.score >= reading.score + MIN_ALTERNATIVE_GAIN,
     )

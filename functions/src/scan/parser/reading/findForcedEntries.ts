@@ -22,7 +22,7 @@ export function findForcedEntries(entries: Entry[]): Entry[] {
   const firstSums = entries.filter(isSum).slice(0, 1);
   return [
     ...findForcedItemRows(entries),
-    ...firstSums.filter(({ penalty }) => penalty >= MIN_FORCED_PENALTY),
+    ...firstSums.filter(isDamaged),
     ...entries.filter(contradictsLabel),
   ];
 }
@@ -96,17 +96,22 @@ function followsSum(entries: Entry[], index: number): boolean {
   );
 }
 
-function isForcedItem({ row, penalty }: Entry): boolean {
-  const isDamaged =
+function isDamaged({ row, penalty }: Entry): boolean {
+  return (
     penalty >= MIN_FORCED_PENALTY ||
-    getPriceBox(row).confidence < MIN_PRICE_CONFIDENCE;
+    getPriceBox(row).confidence < MIN_PRICE_CONFIDENCE
+  );
+}
+
+function isForcedItem(entry: Entry): boolean {
+  const { row } = entry;
   const mayBeSum =
     hasKind(row, 'groupSum') && hasKind(row, 'subtotal', 'total', 'breakdown');
   const mayBeCount =
     row.price.isBare && hasKind(row, 'note', 'subtotal', 'total');
   const looksLikeItem =
     hasKind(row, 'name', 'blank') && !hasKind(row, 'outsideColumn');
-  return isDamaged || mayBeSum || mayBeCount || !looksLikeItem;
+  return isDamaged(entry) || mayBeSum || mayBeCount || !looksLikeItem;
 }
 
 /** True for a row that looks like an item but was given another role. */

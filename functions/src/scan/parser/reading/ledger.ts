@@ -15,6 +15,14 @@ export type Role =
   | 'total'
   | 'ignored';
 
+/** The roles that lead from the sum of the items to the total. Each is also a kind of label. */
+export const ADJUSTMENT_ROLES = [
+  'tax',
+  'serviceCharge',
+  'discount',
+  'rounding',
+] as const;
+
 /** One row's role. `amount` is negative for a discount and for rounding down. */
 export interface Entry extends AmountCandidate {
   row: PricedRow;

@@ -1,5 +1,5 @@
 import { hasKind, type PricedRow } from '../rows/receiptRow';
-import type { Entry } from './ledger';
+import { ADJUSTMENT_ROLES, type Entry } from './ledger';
 import { listRoleScores, scoreRoles } from './roleScores';
 import { scoreTotalEvidence } from './totalEvidence';
 
@@ -14,12 +14,6 @@ const FLIPPED_SIGN_PENALTY = 0.25;
 /** Where another reading of either the total or a charge would balance, the total stays as read. */
 const TOTAL_REPAIR_WEIGHT = 0.2;
 const FOOTNOTE_PENALTY = 2;
-const FOOTNOTE_ROLES = [
-  'tax',
-  'serviceCharge',
-  'discount',
-  'rounding',
-] as const;
 
 /** Lists every role of `row` with every reading of its price. */
 export function listRowOptions(
@@ -54,7 +48,7 @@ export function listRowOptions(
 /** Indexes, by signed amount, the charges that are printed below the total that contains them. */
 export function indexFootnotes(rows: PricedRow[]): Map<number, RowOption> {
   const footnotes = rows.flatMap(row =>
-    FOOTNOTE_ROLES.filter(role => hasKind(row, role)).flatMap(role =>
+    ADJUSTMENT_ROLES.filter(role => hasKind(row, role)).flatMap(role =>
       row.amounts.flatMap(amount =>
         applySign({ row, role, amount, penalty: 0 }, -FOOTNOTE_PENALTY),
       ),

@@ -58,16 +58,17 @@ function inferChargeRole(
   entries: Entry[],
   format: AmountFormat,
 ): Role {
-  const base = sumEntries(entries, 'item') + sumEntries(entries, 'discount');
-  const entriesAbove = entries.slice(0, entries.indexOf(charge));
+  const itemSum = sumEntries(entries, 'item');
+  const base = itemSum + sumEntries(entries, 'discount');
   if (hasNationalTaxRates(format.currency)) {
-    const chargedBase =
-      base +
+    const entriesAbove = entries.slice(0, entries.indexOf(charge));
+    const chargesAbove =
       sumEntries(entriesAbove, 'serviceCharge') +
       sumEntries(entriesAbove, 'unnamedCharge');
-    const isTax = [base, chargedBase, sumEntries(entries, 'item')].some(
-      taxBase => isCustomaryTax(charge.amount, taxBase, format),
-    );
+    // Tills differ in whether the discounts and the other charges count towards the tax base.
+    const isTax = [base, itemSum]
+      .flatMap(amount => [amount, amount + chargesAbove])
+      .some(taxBase => isCustomaryTax(charge.amount, taxBase, format));
     return isTax ? 'tax' : 'serviceCharge';
   }
   const combinedTax =

@@ -21,6 +21,7 @@ test.each([
     'Subtotal  95.00\nTotal  96.00\nVisa  95.00',
   ],
   ['a misread subtotal', 'Subtotal  85.00\nTotal  95.00'],
+  ['the only ฿ read as 8', 'Total  895.00'],
   ['category subtotals', 'Food  60.00\nBeverage  35.00\nTotal  95.00'],
 ])('finds the total with %s', (_, summary) => {
   expect(parseAmounts(`${ITEMS}\n${summary}`)).toEqual({
@@ -52,6 +53,36 @@ test('does not take the cash for an unread total', () => {
   expect(
     parseText(`${ITEMS}\nTotal\nCash  100.00\nChange  5.00`).total,
   ).toBeNull();
+});
+
+test('does not move the cash up to an unread total that it does not balance', () => {
+  const summary = `
+      Subtotal      95.00
+      VAT            6.65
+      Total
+      Cash         120.00
+      Change        18.35`;
+  expect(parseText(ITEMS + summary).total).toBeNull();
+});
+
+test('does not take a tax base that is labelled as net for the total', () => {
+  const summary = `
+      Subtotal      95.00
+      Birthday      35.00
+      Total         60.00
+      Net           56.07
+      VAT            3.93`;
+  expect(parseText(ITEMS + summary).total).toBe(6000);
+});
+
+test('does not move the total away to balance a bill whose discount is unread', () => {
+  const summary = `
+      ยอดรวม        95.00
+      ส่วนลดข้าวกล่อง
+      ส่วนลดนมสด       7.00
+      ยอดสุทธิ        72.00
+      ขอบคุณ`;
+  expect(parseText(ITEMS + summary).total).toBe(7200);
 });
 
 test('keeps a misread tax rather than bending it to the total', () => {

@@ -23,7 +23,12 @@ export function scoreTotalEvidence(
   if (listPaidAmounts(rowsBelow).includes(amount)) {
     return PAID_AMOUNT_SCORE;
   }
-  if (billRows.some(laterRow => supersedesTotal(laterRow, row, amount))) {
+  const isSuperseded = billRows.some(
+    laterRow =>
+      supersedesTotal(laterRow, row, amount) &&
+      !isTaxBase(laterRow, amount, billRows),
+  );
+  if (isSuperseded) {
     return -SUPERSEDED_PENALTY;
   }
   return rowsBelow.some(({ amounts }) => amounts.includes(amount))
@@ -39,13 +44,21 @@ function isSettlement(row: PricedRow): boolean {
 }
 
 /** Returns the tendered amounts less the change. Both can share a row: `Cash/Change 40.00 8.00`. */
-function listPaidAmounts(rows: PricedRow[]): number[] {
+export function listPaidAmounts(rows: PricedRow[]): number[] {
   const settlementRows = rows.filter(isSettlement);
   const changeRow = settlementRows.find(row => hasKind(row, 'change'));
   const change = changeRow ? getAmount(changeRow) : 0;
   return settlementRows
     .filter(row => hasKind(row, 'payment'))
     .flatMap(row => row.amounts.map(tendered => tendered - change));
+}
+
+/** `Net` labels a total, unless it is `total` less a tax that one of `rows` prints. */
+function isTaxBase(row: PricedRow, total: number, rows: PricedRow[]): boolean {
+  return rows.some(
+    other =>
+      hasKind(other, 'tax') && getAmount(row) + getAmount(other) === total,
+  );
 }
 
 /** True when `laterRow` shows that the bill goes on below `row`, whose price is `amount`. */

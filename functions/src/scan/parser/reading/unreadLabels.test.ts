@@ -27,6 +27,18 @@ describe('a charge with an unknown label', () => {
     ).toEqual({ items: [12500, 2000], tax: 1015, total: 15515 });
   });
 
+  test('is tax at the national rate of the prices and service before a discount', () => {
+    expect(
+      parseAmounts(`
+      Hot pot       1,000.00
+      Subtotal      1,000.00
+      Voucher        -300.00
+      Service         100.00
+      Wqk              77.00
+      Total           877.00`),
+    ).toMatchObject({ serviceCharge: 10000, tax: 7700 });
+  });
+
   test('is a local tax, not rounding, when the total is not round', () => {
     expect(
       parseAmounts(

@@ -1,9 +1,16 @@
 /** On curled paper, row grouping can pair a run of prices with the labels one line off. */
 import { createLine, getLastBox, type Line, PRICE_BOX } from './lines';
-import { hasKind, type ReceiptRow } from './receiptRow';
+import {
+  getPriceBox,
+  hasKind,
+  type PricedRow,
+  type ReceiptRow,
+} from './receiptRow';
 
 /** Each copy is searched afresh, so the number of lines in all copies is bounded. */
 const MAX_COPIED_LINE_COUNT = 400;
+/** Sums cannot confirm that a moved price is beside the right name, so it has no confidence. */
+const MOVED_PRICE_CONFIDENCE = 0;
 
 /**
  * Lists copies of the page with one run of prices moved down or up a line, the
@@ -20,6 +27,10 @@ export function listShiftedLines(rows: ReceiptRow[]): Line[][] {
     .sort((first, second) => first.run.length - second.run.length)
     .slice(0, Math.floor(MAX_COPIED_LINE_COUNT / rows.length))
     .map(({ run, step }) => movePrices(rows, new Set(run), step));
+}
+
+export function hasMovedPrice(row: PricedRow): boolean {
+  return getPriceBox(row).confidence === MOVED_PRICE_CONFIDENCE;
 }
 
 /** Lists the runs of priced rows that would fill `vacantRow` if they moved by `step`. */
@@ -77,8 +88,9 @@ function movePrices(
       const source = rows[row.index - step];
       return [
         ...(run.has(row) ? row.boxes.slice(0, -1) : row.boxes),
-        // Sums cannot confirm that a moved price is beside the right name, so it has no confidence.
-        ...(run.has(source) ? [{ ...getLastBox(source), confidence: 0 }] : []),
+        ...(run.has(source)
+          ? [{ ...getLastBox(source), confidence: MOVED_PRICE_CONFIDENCE }]
+          : []),
       ];
     })
     .filter(boxes => boxes.length > 0)
