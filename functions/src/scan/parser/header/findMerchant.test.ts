@@ -25,6 +25,9 @@ describe('merchant', () => {
     ['Mill Street Cafe\n44 Mill Street', 'Mill Street Cafe'],
     ["Bill's Diner", "Bill's Diner"],
     ['K&Q', 'K&Q'],
+    ['Blue Heron อารีย์ซอย 4 (00931)', 'Blue Heron'],
+    ['Blue Heronท่าพระ', 'Blue Heron'],
+    ['Heron\nBlue Heron', 'Blue Heron'],
     ['ข้าวซอยแม่คำ', 'ข้าวซอยแม่คำ'],
     ['BUY ONE GET ONE FREE\nBlue Heron', 'Blue Heron'],
     ['Flame Roasted\nHeron Holdings\nHeron Riverside', 'Heron'],
@@ -38,6 +41,7 @@ describe('merchant', () => {
     ['Heron Riverside', 'www.heron.co.th', 'Heron'],
     ['Heron Seafood Kitchen', 'www.heron.com', 'Heron Seafood Kitchen'],
     ['Table 4', 'Thanks for visiting Blue Heron!', 'Blue Heron'],
+    ['Heron', 'www.blue-heron.com', 'blue Heron'],
     ['Table 4', 'Powered by tillmaker.com', null],
   ])('in %j above %j is %s', (header, footer, merchant) => {
     expect(

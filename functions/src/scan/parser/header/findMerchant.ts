@@ -9,7 +9,7 @@ import {
   LEGAL_NAME,
   NAME_CONTINUATION,
 } from './headerText';
-import { correctName, listBrands } from './mentions';
+import { completeName, correctName, listBrands } from './mentions';
 import {
   extractTradingName,
   removeLocality,
@@ -114,7 +114,7 @@ function createCandidate(
     .filter(other => other !== row)
     .map(({ text }) => text);
   const name = correctName(
-    trimToBrand(extractTradingName(row.text), brands),
+    completeName(trimToBrand(extractTradingName(row.text), brands), brands),
     otherTexts,
     getMainBox(row).confidence < MIN_SPELLING_CONFIDENCE,
   );

@@ -25,6 +25,8 @@ const INITIALS = /^[A-Z] ?[\d&] ?[A-Z]$/;
 const HOUSE_NUMBER = /^\d\d[\d\s,/-]*\p{L}.*[ .,].*\p{L}{2}/u;
 const STREET_OR_POSTCODE =
   /\p{L}[,. -]*\d{5}\b|\b(?:street|road|rd|ave|avenue|blvd|hwy|suite|floor|level|units?|lot|jalan|jln|soi)\b|\bno[.: ]+\d|ถนน|(?:ซอย|ชั้น).*\d|แขวง|ตำบล|อำเภอ|ที่อยู่/iu;
+/** A branch is often named after its street. It has a label, or follows a Latin name in Thai. */
+const BRANCH_NAME = /สาขา|branch|^[^ก-๎]*[a-z]{3} ?[ก-๎]/i;
 const CONTACT_DETAIL =
   /\d{5}|\d{3}[-. ]\d{4}|www\.|\.com|@\w+\.|\b(?:tel|phone|fax)\b|โทร/i;
 
@@ -37,7 +39,7 @@ export function isStreetAddress(text: string): boolean {
     hasAddressForm &&
     !DOCUMENT_TITLE.test(text) &&
     !ORDER_DETAIL.test(text) &&
-    !/สาขา|branch/i.test(text)
+    !BRANCH_NAME.test(text)
   );
 }
 

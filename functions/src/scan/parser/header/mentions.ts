@@ -11,6 +11,9 @@ const THIRD_PARTY =
 /** OCR often loses this many letters at the ends of a logo. */
 const MAX_LOST_LETTER_COUNT = 3;
 const MAX_LOGO_ERROR_RATE = 1 / 3;
+/** Between two legible prints of one word. */
+const MAX_WORD_ERROR_RATE = 1 / 6;
+const MAX_LOGO_WORD_COUNT = 3;
 
 /** Lists the names that `texts` give in a greeting or a farewell, then in a web or mail address. */
 export function listBrands(texts: string[]): string[] {
@@ -52,4 +55,21 @@ export function correctName(
   return matches.some(word => foldText(word) === foldedName)
     ? name
     : (matches[0] ?? name);
+}
+
+/**
+ * OCR often reads only the largest word of a logo. Restores the words before it
+ * from one of `brands`: `Heron` beside `blue-heron.com` is `blue Heron`.
+ */
+export function completeName(name: string, brands: string[]): string {
+  const foldedName = foldText(name);
+  const maxErrorCount = MAX_WORD_ERROR_RATE * foldedName.length;
+  const completions = brands.flatMap(brand => {
+    const words = brand.split(/[ -]/).slice(0, MAX_LOGO_WORD_COUNT);
+    const index = words.findIndex(
+      word => distance(foldText(word), foldedName) <= maxErrorCount,
+    );
+    return index < 0 ? [] : [[...words.slice(0, index), name].join(' ')];
+  });
+  return completions.includes(name) ? name : (completions[0] ?? name);
 }

@@ -27,7 +27,7 @@ const NAME_AFFIXES = [
   /(?:(?:restaurant|store) ?)?# ?\d[\d-]*$|(?<=\p{L}) \d{3,}$/iu,
   // A branch after a dash or an at sign, or in Thai after a Latin name.
   /(?<=\w \w{3,}) ?- ?\p{L}{4,} \p{L}.*|(?<=\p{L}.) (?:- |@ ?)\p{L}.*/u,
-  /(?<=[A-Za-z]{3}) [ก-๎].*/,
+  /(?<=[A-Za-z]{3}) ?[ก-๎].*/,
   BRANCH_LOCATION,
   // The operating company before a comma: `Siam Retail, Quick Mart`.
   /^[A-Z][A-Z\d ]{1,11}, ?(?!INC|LLC|LTD)(?=.*[a-z]{4})/,
