@@ -1,12 +1,16 @@
+import { findMaxBy } from './statistics';
+
 /** A possible match between an element of one sequence and an element of another. */
 export interface Match {
   firstIndex: number;
   secondIndex: number;
 }
 
+/** A linked list of matches, from the last to the first, with their total score. */
 interface Chain<Candidate> {
-  last?: Candidate;
-  rest?: Chain<Candidate>;
+  /** Absent, like `previous`, in the empty chain. */
+  match?: Candidate;
+  previous?: Chain<Candidate>;
   score: number;
 }
 
@@ -16,28 +20,32 @@ interface Chain<Candidate> {
  */
 export function findBestMatching<Candidate extends Match>(
   candidates: Candidate[],
-  scoreMatch: (match: Candidate, previous?: Candidate) => number,
+  scoreMatch: (match: Candidate, previousMatch?: Candidate) => number,
 ): Candidate[] {
+  // Dynamic programming: the empty chain, then the best chain that ends with each candidate.
   const chains: Chain<Candidate>[] = [{ score: 0 }];
   for (const match of candidates) {
-    let best: Chain<Candidate> = { score: -Infinity };
-    for (const rest of chains) {
-      const canExtend =
-        !rest.last ||
-        (rest.last.firstIndex < match.firstIndex &&
-          rest.last.secondIndex < match.secondIndex);
-      const score = canExtend
-        ? rest.score + scoreMatch(match, rest.last)
-        : -Infinity;
-      if (score > best.score) {
-        best = { last: match, rest, score };
-      }
-    }
-    chains.push(best);
+    const extendedChains = chains
+      .filter(chain => !chain.match || isBefore(chain.match, match))
+      .map(previous => ({
+        match,
+        previous,
+        score: previous.score + scoreMatch(match, previous.match),
+      }));
+    chains.push(findMaxBy(extendedChains, chain => chain.score));
   }
-  return listMatches(chains.reduce((a, b) => (b.score > a.score ? b : a)));
+  return listMatches(findMaxBy(chains, chain => chain.score));
 }
 
-function listMatches<Candidate>({ last, rest }: Chain<Candidate>): Candidate[] {
-  return last && rest ? [...listMatches(rest), last] : [];
+function isBefore(match: Match, other: Match): boolean {
+  return (
+    match.firstIndex < other.firstIndex && match.secondIndex < other.secondIndex
+  );
+}
+
+function listMatches<Candidate>({
+  match,
+  previous,
+}: Chain<Candidate>): Candidate[] {
+  return match && previous ? [...listMatches(previous), match] : [];
 }

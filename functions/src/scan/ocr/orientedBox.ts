@@ -18,7 +18,8 @@ export interface OrientedBox extends Axes {
   bend: Point[];
 }
 
-const MIN_LINE_ASPECT_RATIO = 1.8;
+/** A less elongated box is a single character or noise, and has no reliable height or angle. */
+export const MIN_LINE_ASPECT_RATIO = 1.8;
 
 export function toImagePoint(axes: Axes, { x, y }: Point): Point {
   const cos = Math.cos(axes.angle);
@@ -76,7 +77,7 @@ export function getRight(box: OrientedBox): number {
   return box.x + box.width / 2;
 }
 
-/** Returns the typical height of a line, also in a sideways photo and ignoring specks, or 0 if there is none. */
+/** Returns the typical height of a line, also in a sideways photo and ignoring noise, or 0 if there is none. */
 export function measureTextHeight(boxes: OrientedBox[]): number {
   const lines = boxes.filter(
     ({ width, height }) =>
@@ -89,7 +90,7 @@ export function measureTextAngle(boxes: OrientedBox[]): number {
   return computeMedian(boxes.map(box => box.angle));
 }
 
-/** Returns the centre and size of the smallest level rectangle around `points`. */
+/** Returns the centre and size of the smallest axis-aligned rectangle around `points`. */
 export function measureBounds(
   points: Point[],
 ): Point & { width: number; height: number } {

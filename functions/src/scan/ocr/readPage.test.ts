@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { readPage } from './readPage';
-import { createLexicon } from './recognition/correctSpelling';
+import { createModels } from './testFixtures';
 
 /** Marks a line of 100 by 10 pixels every 30 rows. */
 async function detectLines({ data, width }) {
@@ -11,7 +11,7 @@ async function detectLines({ data, width }) {
 
 test('stops recognising when the signal aborts', async () => {
   const controller = new AbortController();
-  const models = {
+  const models = createModels({
     detector: detectLines,
     thaiRecognizer: async () => Float32Array.of(0, 1, 1, 1),
     thaiAlphabet: { bases: ['', 'A'], vowels: [''], tones: [''] },
@@ -19,9 +19,7 @@ test('stops recognising when the signal aborts', async () => {
       controller.abort(new Error('Timed out'));
       return Float32Array.of(1);
     }),
-    latinAlphabet: [''],
-    thaiLexicon: createLexicon([]),
-  };
+  });
   const image = await sharp({
     create: { width: 600, height: 800, channels: 3, background: 'white' },
   })

@@ -1,22 +1,22 @@
 import { InvalidImageError } from '../InvalidImageError';
 import type { OcrPage, TextBox } from '../ocrPage';
-import { decodeImage } from './image/decodeImage';
 import { dropBackgroundText } from './detection/dropBackgroundText';
+import { locateText } from './detection/locateText';
+import { decodeImage } from './image/decodeImage';
+import { groupRows } from './layout/groupRows';
+import type { OcrModels } from './models/ocrModels';
+import { getLeft, getRight, type OrientedBox } from './orientedBox';
+import { correctSpelling } from './recognition/correctSpelling';
 import {
   computeConfidence,
   isVisible,
   joinGlyphs,
   type Glyph,
 } from './recognition/glyph';
-import { groupRows } from './layout/groupRows';
 import { listAlternatives } from './recognition/listAlternatives';
-import { locateText } from './detection/locateText';
-import type { OcrModels } from './models/ocrModels';
-import { getLeft, getRight, type OrientedBox } from './orientedBox';
-import { correctSpelling } from './recognition/correctSpelling';
 import { readBox } from './recognition/readBox';
 
-interface ReadBox extends OrientedBox {
+interface RecognizedBox extends OrientedBox {
   glyphs: Glyph[];
 }
 
@@ -35,14 +35,14 @@ function checkTextLength(boxes: OrientedBox[]): void {
   }
 }
 
-function isText({ glyphs, width, height }: ReadBox): boolean {
+function isText({ glyphs, width, height }: RecognizedBox): boolean {
   return (
     computeConfidence(glyphs) >= MIN_BOX_CONFIDENCE &&
     glyphs.filter(isVisible).length * MAX_GLYPH_SPACING >= width / height
   );
 }
 
-function toTextBox(box: ReadBox): TextBox {
+function toTextBox(box: RecognizedBox): TextBox {
   return {
     text: joinGlyphs(box.glyphs),
     alternatives: listAlternatives(box.glyphs),
@@ -67,16 +67,16 @@ export async function readPage(
   signal?.throwIfAborted();
   const { image, rotation, boxes } = await locateText(models, photo);
   checkTextLength(boxes);
-  const readBoxes: ReadBox[] = [];
+  const recognizedBoxes: RecognizedBox[] = [];
   for (const box of dropBackgroundText(image, boxes)) {
     signal?.throwIfAborted();
     const glyphs = await readBox(models, image, box);
-    readBoxes.push({
+    recognizedBoxes.push({
       ...box,
       glyphs: correctSpelling(glyphs, models.thaiLexicon),
     });
   }
-  const rows = groupRows(readBoxes.filter(isText));
+  const rows = groupRows(recognizedBoxes.filter(isText));
   return {
     width: image.width,
     height: image.height,

@@ -11,3 +11,13 @@ export function computeMedian(values: number[]): number {
 export function clamp(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
 }
+
+/** Returns the first of `items` with the greatest value. `items` must not be empty. */
+export function findMaxBy<Item>(
+  items: Item[],
+  getValue: (item: Item) => number,
+): Item {
+  return items.reduce((best, item) =>
+    getValue(item) > getValue(best) ? item : best,
+  );
+}

@@ -1,7 +1,9 @@
 /** Builders shared by the OCR unit tests. */
-import { createGlyph, type Glyph } from './recognition/glyph';
 import type { GreyImage } from './image/greyImage';
+import type { OcrModels } from './models/ocrModels';
 import type { OrientedBox } from './orientedBox';
+import { createLexicon } from './recognition/correctSpelling';
+import { createGlyph, type Glyph } from './recognition/glyph';
 
 export function createBox(overrides: Partial<OrientedBox>): OrientedBox {
   return {
@@ -28,16 +30,55 @@ export function createImage(
 
 /**
  * Returns evenly spaced, confident glyphs. `_` leaves a position empty, and
- * `doubts` replaces the candidates at an index of `text`.
+ * `candidatesByIndex` replaces the candidates at an index of `text`.
  */
 export function createGlyphs(
   text: string,
-  doubts: Record<number, Record<string, number>> = {},
+  candidatesByIndex: Record<number, Record<string, number>> = {},
 ): Glyph[] {
   return [...text]
     .map((character, index) => {
-      const candidates = doubts[index] ?? { [character]: 0.99 };
+      const candidates = candidatesByIndex[index] ?? { [character]: 0.99 };
       return createGlyph(new Map(Object.entries(candidates)), index / 2);
     })
     .filter(glyph => glyph.text !== '_');
+}
+
+/** Returns a recogniser's output that reads as `text` in `alphabet`, with `marks` ending each frame. */
+export function createFrames(
+  text: string,
+  alphabet: string[],
+  {
+    confidence = 1,
+    marks = [],
+  }: { confidence?: number; marks?: number[] } = {},
+): Float32Array {
+  // A blank after each character keeps repeated ones apart.
+  const frames = [...text]
+    .flatMap(character => [character, ''])
+    .flatMap(character => [
+      ...alphabet.map(entry => (entry === character ? confidence : 0)),
+      ...marks,
+    ]);
+  return Float32Array.from(frames);
+}
+
+/** Returns models that detect and read nothing, except for `overrides`. */
+export function createModels(overrides: Partial<OcrModels>): OcrModels {
+  return {
+    detector: async ({ data }) => new Float32Array(data.length),
+    latinRecognizer: async () => new Float32Array(),
+    latinAlphabet: [''],
+    thaiRecognizer: async () => new Float32Array(),
+    thaiAlphabet: { bases: [''], vowels: [], tones: [] },
+    thaiLexicon: createLexicon([]),
+    ...overrides,
+  };
+}
+
+/** A detector that marks every dark pixel as text. */
+export async function detectDarkPixels({
+  data,
+}: GreyImage): Promise<Float32Array> {
+  return Float32Array.from(data, level => 1 - level / 255);
 }

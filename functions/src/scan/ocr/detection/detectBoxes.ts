@@ -1,15 +1,16 @@
 import { InvalidImageError } from '../../InvalidImageError';
-import { buildBoxes } from './buildBoxes';
 import { cropBox } from '../image/cropBox';
-import { findRegions } from './findRegions';
 import type { GreyImage } from '../image/greyImage';
 import type { Network } from '../models/ocrModels';
 import { toImagePoint, type OrientedBox } from '../orientedBox';
+import { buildBoxes } from './buildBoxes';
+import { findRegions } from './findRegions';
 
 /** The box height, in pixels of its input, at which the detector is most accurate. */
-export const IDEAL_TEXT_HEIGHT = 24;
+const IDEAL_TEXT_HEIGHT = 24;
+/** The detector halves its input five times, so each side must be a multiple of this. */
 const SIDE_MULTIPLE = 32;
-/** The least sum of scores in a region. A textured table gives many weaker specks. */
+/** The least sum of scores in a region. A textured table gives many weaker regions. */
 const MIN_REGION_SCORE = 4;
 /** Bounds the later steps, which compare pairs of boxes. */
 const MAX_REGION_COUNT = 1500;
@@ -23,7 +24,19 @@ function computeSide(pixelCount: number, ratio: number): number {
   return SIDE_MULTIPLE * Math.max(1, Math.round(side / SIDE_MULTIPLE));
 }
 
-/** Finds the text in `area`, which the detector sees scaled to about `pixelCount` pixels. */
+/** Returns the input size at which text of `textHeight` in `area` has the detector's ideal height. */
+export function computeIdealPixelCount(
+  area: OrientedBox,
+  textHeight: number,
+): number {
+  return area.width * area.height * (IDEAL_TEXT_HEIGHT / textHeight) ** 2;
+}
+
+/**
+ * Finds the text in `area`, which the detector sees widened by
+ * `horizontalStretch` and scaled to about `pixelCount` pixels.
+ * @throws InvalidImageError for more than `MAX_REGION_COUNT` regions.
+ */
 export async function detectBoxes(
   detector: Network,
   image: GreyImage,
@@ -45,7 +58,7 @@ export async function detectBoxes(
       `The image has ${regions.length} text regions; the limit is ${MAX_REGION_COUNT}.`,
     );
   }
-  const cores = regions.map(region =>
+  const imageRegions = regions.map(region =>
     region.map(({ x, y }) =>
       toImagePoint(area, {
         x: ((x + 0.5) / width - 0.5) * area.width,
@@ -53,5 +66,5 @@ export async function detectBoxes(
       }),
     ),
   );
-  return buildBoxes(cores, area.height / height);
+  return buildBoxes(imageRegions, area.height / height);
 }

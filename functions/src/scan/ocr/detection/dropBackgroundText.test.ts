@@ -1,5 +1,5 @@
-import { dropBackgroundText } from './dropBackgroundText';
 import { createBox, createImage } from '../testFixtures';
+import { dropBackgroundText } from './dropBackgroundText';
 
 const NAME = createBox({ x: 100, y: 20, width: 160 });
 const EDGE_TEXT = createBox({ x: 280, y: 20, width: 50 });

@@ -12,6 +12,7 @@ interface Block {
 
 /** A gutter this many grey levels darker than the printed lines is not paper. */
 const MIN_GUTTER_CONTRAST = 90;
+/** The number of grey levels that are sampled along a box or across a gutter. */
 const SAMPLE_COUNT = 8;
 
 function findBlocks(boxes: OrientedBox[]): Block[] {
@@ -28,11 +29,15 @@ function findBlocks(boxes: OrientedBox[]): Block[] {
   return blocks;
 }
 
+function getBlockWidth({ left, right }: Block): number {
+  return right - left;
+}
+
 function sampleLevels(image: GreyImage, box: OrientedBox): number[] {
   return [...cropBox(image, box, SAMPLE_COUNT, 1).data];
 }
 
-/** Returns the typical darkest level on the way from `block` to `mainBlock`. */
+/** Returns the median, over the boxes of `block`, of the darkest level between it and `mainBlock`. */
 function measureGutterLevel(
   image: GreyImage,
   block: Block,
@@ -62,7 +67,7 @@ export function dropBackgroundText(
   boxes: OrientedBox[],
 ): OrientedBox[] {
   const [mainBlock, ...otherBlocks] = findBlocks(boxes).sort(
-    (a, b) => b.right - b.left - (a.right - a.left),
+    (a, b) => getBlockWidth(b) - getBlockWidth(a),
   );
   if (otherBlocks.length === 0) {
     return boxes;

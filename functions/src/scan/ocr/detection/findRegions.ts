@@ -1,5 +1,6 @@
 import type { Point } from '../orientedBox';
 
+/** The two thresholds of hysteresis on the detector's text probability. */
 const STRONG_SCORE = 0.9;
 const WEAK_SCORE = 0.1;
 
@@ -30,6 +31,7 @@ export function findRegions(scores: Float32Array, width: number): Point[][] {
     }
   }
 
+  /** Breadth-first search from the pixels at `queueStart` and after. */
   function growRegions(queueStart: number, minScore: number): void {
     for (let index = queueStart; index < queue.length; index++) {
       const { pixel, region } = queue[index];
@@ -40,8 +42,8 @@ export function findRegions(scores: Float32Array, width: number): Point[][] {
     }
   }
 
-  for (const minScore of [STRONG_SCORE, WEAK_SCORE]) {
-    growRegions(0, minScore);
+  /** Makes a region of each connected set of unvisited pixels. */
+  function addRegions(minScore: number): void {
     for (let index = 0; index < scores.length; index++) {
       if (scores[index] >= minScore && !isVisited[index]) {
         const region: Point[] = [];
@@ -51,5 +53,9 @@ export function findRegions(scores: Float32Array, width: number): Point[][] {
       }
     }
   }
+
+  addRegions(STRONG_SCORE);
+  growRegions(0, WEAK_SCORE);
+  addRegions(WEAK_SCORE);
   return regions;
 }

@@ -1,26 +1,27 @@
 import type { PhotoRotation } from '../../../../../src/domain/records/bill';
-import { isVisible } from '../recognition/glyph';
 import type { GreyImage } from '../image/greyImage';
 import type { OcrModels } from '../models/ocrModels';
 import type { OrientedBox } from '../orientedBox';
+import { isVisible } from '../recognition/glyph';
 import { recognizeThai } from '../recognition/recognizers';
 import { computeMean } from '../statistics';
 
+/** The number of boxes that are read in each direction. */
 const SAMPLE_COUNT = 8;
 /** In box heights. */
 const MIN_SAMPLE_LENGTH = 2;
 const MAX_SAMPLE_LENGTH = 5;
-const CERTAIN_CONFIDENCE = 0.98;
-/** Shares of certain glyphs. Upright text typically has 0.85, and inverted text 0.3. */
-const MIN_UPRIGHT_SHARE = 0.72;
-const MIN_LEGIBLE_SHARE = 0.2;
+const HIGH_CONFIDENCE = 0.98;
+/** Fractions of glyphs above `HIGH_CONFIDENCE`. Upright text typically has 0.85, and inverted text 0.3. */
+const MIN_UPRIGHT_FRACTION = 0.72;
+const MIN_LEGIBLE_FRACTION = 0.2;
 
 function isElongated(box: OrientedBox): boolean {
   return box.width > MIN_SAMPLE_LENGTH * box.height;
 }
 
 /** Returns the same rectangle, read from bottom to top. */
-function turnBox(box: OrientedBox): OrientedBox {
+function swapBoxAxes(box: OrientedBox): OrientedBox {
   return {
     ...box,
     width: box.height,
@@ -46,11 +47,11 @@ export async function findRotation(
   boxes: OrientedBox[],
 ): Promise<{ rotation: PhotoRotation; isLegible: boolean }> {
   const horizontalBoxes = boxes.filter(isElongated);
-  const verticalBoxes = boxes.map(turnBox).filter(isElongated);
+  const verticalBoxes = boxes.map(swapBoxAxes).filter(isElongated);
   const isSideways = verticalBoxes.length > horizontalBoxes.length;
   const samples = selectSamples(isSideways ? verticalBoxes : horizontalBoxes);
 
-  async function measureCertainShare(extraAngle: number): Promise<number> {
+  async function measureConfidentFraction(extraAngle: number): Promise<number> {
     const readings = await Promise.all(
       samples.map(box =>
         recognizeThai(models, image, { ...box, angle: box.angle + extraAngle }),
@@ -58,18 +59,20 @@ export async function findRotation(
     );
     const glyphs = readings.flat().filter(isVisible);
     return computeMean(
-      glyphs.map(glyph => Number(glyph.confidence > CERTAIN_CONFIDENCE)),
+      glyphs.map(glyph => Number(glyph.confidence > HIGH_CONFIDENCE)),
     );
   }
 
-  const share = await measureCertainShare(0);
-  const invertedShare =
-    share < MIN_UPRIGHT_SHARE ? await measureCertainShare(Math.PI) : 0;
+  const fraction = await measureConfidentFraction(0);
+  const invertedFraction =
+    fraction < MIN_UPRIGHT_FRACTION
+      ? await measureConfidentFraction(Math.PI)
+      : 0;
   const [rotation, invertedRotation] = isSideways
     ? ([90, 270] as const)
     : ([0, 180] as const);
   return {
-    rotation: invertedShare > share ? invertedRotation : rotation,
-    isLegible: Math.max(share, invertedShare) >= MIN_LEGIBLE_SHARE,
+    rotation: invertedFraction > fraction ? invertedRotation : rotation,
+    isLegible: Math.max(fraction, invertedFraction) >= MIN_LEGIBLE_FRACTION,
   };
 }

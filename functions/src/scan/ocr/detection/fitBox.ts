@@ -7,8 +7,9 @@ import {
 } from '../orientedBox';
 import { computeMean, computeMedian } from '../statistics';
 
+/** PP-OCR's `unclip_ratio`: each side of a region moves out by this × its area ÷ its perimeter. */
 const UNCLIP_RATIO = 1.7;
-/** The length of one straight piece of the centre line, in core thicknesses. */
+/** The length of one straight segment of the centre line, in region thicknesses. */
 const SLICE_LENGTH = 6;
 
 function computeCentroid(points: Point[]): Point {
@@ -31,10 +32,12 @@ function computeAxisAngle(points: Point[]): number {
   return angle - Math.round(angle / (Math.PI / 2)) * (Math.PI / 2);
 }
 
+/** Divides `points` into vertical slices of equal width, and omits the empty ones. */
 function slicePoints(points: Point[], sliceCount: number): Point[][] {
   const { x, width } = measureBounds(points);
   const slices = Array.from({ length: sliceCount }, (): Point[] => []);
   for (const point of points) {
+    // The extra pixel keeps the fraction of the rightmost point below 1.
     const fraction = 0.5 + (point.x - x) / (width + 1);
     slices[Math.floor(fraction * sliceCount)].push(point);
   }
@@ -42,20 +45,20 @@ function slicePoints(points: Point[], sliceCount: number): Point[][] {
 }
 
 /**
- * Fits a box to `core`, the pixels that the detector marked, which are
+ * Fits a box to `region`, the pixels that the detector marked, which are
  * `pixelSize` apart. The detector marks a shrunken band along the middle of the
  * text, so the box adds the margin that was taken off.
  */
 export function fitBox(
-  core: Point[],
+  region: Point[],
   pixelSize: number,
-  angle = computeAxisAngle(core),
+  angle = computeAxisAngle(region),
 ): OrientedBox {
   const axes = { x: 0, y: 0, angle };
-  const points = core.map(point => toLocalPoint(axes, point));
+  const points = region.map(point => toLocalPoint(axes, point));
   const bounds = measureBounds(points);
   const width = bounds.width + pixelSize;
-  const meanThickness = (core.length * pixelSize ** 2) / width;
+  const meanThickness = (region.length * pixelSize ** 2) / width;
   const slices = slicePoints(
     points,
     Math.max(1, Math.floor(width / (SLICE_LENGTH * meanThickness))),

@@ -1,4 +1,3 @@
-import { detectBoxes, IDEAL_TEXT_HEIGHT } from './detectBoxes';
 import type { GreyImage } from '../image/greyImage';
 import type { Network } from '../models/ocrModels';
 import {
@@ -7,6 +6,7 @@ import {
   toLocalPoint,
   type OrientedBox,
 } from '../orientedBox';
+import { computeIdealPixelCount, detectBoxes } from './detectBoxes';
 
 /** The size of a box that may hold several lines, in typical text heights. */
 const MIN_STACK_HEIGHT = 1.7;
@@ -15,6 +15,7 @@ const MAX_STACK_WIDTH = 7;
 /** Logos and QR codes have the same size, so the extra work is bounded. */
 const MAX_STACK_COUNT = 6;
 const MAX_PIXEL_COUNT = 100_000;
+/** Widens each amount until the detector sees it as a horizontal line. */
 const HORIZONTAL_STRETCH = 1.8;
 
 function containsCenter(outer: OrientedBox, inner: OrientedBox): boolean {
@@ -39,14 +40,11 @@ export async function splitStackedBoxes(
       width > MIN_STACK_WIDTH * textHeight &&
       width < MAX_STACK_WIDTH * textHeight,
   );
-  let result = boxes;
+  let splitBoxes = boxes;
   for (const stack of stacks.slice(0, MAX_STACK_COUNT)) {
     const area = { ...stack, width: stack.width + textHeight, angle, bend: [] };
     const pixelCount =
-      HORIZONTAL_STRETCH *
-      area.width *
-      area.height *
-      (IDEAL_TEXT_HEIGHT / textHeight) ** 2;
+      HORIZONTAL_STRETCH * computeIdealPixelCount(area, textHeight);
     const parts = await detectBoxes(
       detector,
       image,
@@ -54,13 +52,13 @@ export async function splitStackedBoxes(
       Math.min(MAX_PIXEL_COUNT, pixelCount),
       HORIZONTAL_STRETCH,
     );
-    const others = result.filter(box => box !== stack);
+    const otherBoxes = splitBoxes.filter(box => box !== stack);
     const lines = parts.filter(
-      part => !others.some(box => containsCenter(box, part)),
+      part => !otherBoxes.some(box => containsCenter(box, part)),
     );
     if (lines.filter(line => line.width > line.height).length > 1) {
-      result = [...others, ...lines];
+      splitBoxes = [...otherBoxes, ...lines];
     }
   }
-  return result;
+  return splitBoxes;
 }

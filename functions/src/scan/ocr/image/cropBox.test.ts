@@ -1,9 +1,9 @@
-import { cropBox } from './cropBox';
 import { createBox, createImage } from '../testFixtures';
+import { cropBox } from './cropBox';
 
 const GRADIENT = createImage(10, 10, (x, y) => 10 * y + x);
 
-test('copies the pixels under a level box', () => {
+test('copies the pixels under an axis-aligned box', () => {
   const box = createBox({ x: 3, y: 2, width: 2, height: 2 });
   expect([...cropBox(GRADIENT, box, 2, 2).data]).toEqual([12, 13, 22, 23]);
 });

@@ -1,24 +1,29 @@
-import type { GreyImage } from './greyImage';
 import { getBendAt, toImagePoint, type OrientedBox } from '../orientedBox';
 import { clamp } from '../statistics';
+import type { GreyImage } from './greyImage';
 
+/** Bounds the time that one output pixel takes. */
 const MAX_SAMPLES_PER_SIDE = 4;
 /** The width, in source pixels, that one interpolated sample represents well. */
 const SAMPLE_WIDTH = 1.7;
+/** Just over one pixel, so that a sample always has a column to its right and a row below it. */
+const EDGE_INSET = 1.001;
 
 /** Bilinear interpolation. A point outside the image takes the nearest edge's level. */
 function sampleLevel(image: GreyImage, x: number, y: number): number {
   const { data, width, height } = image;
-  const column = clamp(x - 0.5, 0, width - 1.001);
-  const row = clamp(y - 0.5, 0, height - 1.001);
+  const column = clamp(x - 0.5, 0, width - EDGE_INSET);
+  const row = clamp(y - 0.5, 0, height - EDGE_INSET);
   const left = Math.trunc(column);
   const top = Math.trunc(row);
-  const upper = top * width + left;
-  const lower = upper + width;
+  const upperIndex = top * width + left;
+  const lowerIndex = upperIndex + width;
   const upperLevel =
-    data[upper] + (data[upper + 1] - data[upper]) * (column - left);
+    data[upperIndex] +
+    (data[upperIndex + 1] - data[upperIndex]) * (column - left);
   const lowerLevel =
-    data[lower] + (data[lower + 1] - data[lower]) * (column - left);
+    data[lowerIndex] +
+    (data[lowerIndex + 1] - data[lowerIndex]) * (column - left);
   return upperLevel + (lowerLevel - upperLevel) * (row - top);
 }
 
@@ -47,9 +52,9 @@ export function cropBox(
 
   for (let index = 0; index < width * columnSampleCount; index++) {
     const column = Math.floor(index / columnSampleCount);
-    const along = (index + 0.5) * columnStep - box.width / 2;
-    const top = getBendAt(box, along) + (rowStep - box.height) / 2;
-    let { x, y } = toImagePoint(box, { x: along, y: top });
+    const localX = (index + 0.5) * columnStep - box.width / 2;
+    const top = getBendAt(box, localX) + (rowStep - box.height) / 2;
+    let { x, y } = toImagePoint(box, { x: localX, y: top });
     for (let row = 0; row < height; row++) {
       for (let sample = 0; sample < rowSampleCount; sample++) {
         levels[row * width + column] += sampleWeight * sampleLevel(image, x, y);

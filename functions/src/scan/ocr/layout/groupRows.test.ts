@@ -1,6 +1,6 @@
-import { groupRows } from './groupRows';
 import { toImagePoint } from '../orientedBox';
 import { createBox } from '../testFixtures';
+import { groupRows } from './groupRows';
 
 const LINE_PITCH = 22;
 

@@ -6,31 +6,40 @@ import {
   type OrientedBox,
   type Point,
 } from '../orientedBox';
+import { computeMean, computeMedian } from '../statistics';
 import { createSlopeField, traceLine, type SlopeField } from './slopeField';
 import { splitColumns } from './splitColumns';
-import { computeMean, computeMedian } from '../statistics';
+
+/** A box with the y at which its printed line crosses a column. */
+interface TracedBox<Box> {
+  box: Box;
+  y: number;
+}
 
 /** A box that may continue a row. */
-interface Link extends Match {
-  box: OrientedBox;
+interface Link<Box = OrientedBox> extends Match {
+  box: Box;
   /** How far the box is below the row's extension, in box heights. */
   offset: number;
 }
 
-/** Lengths are in box heights. The allowed offset grows with the gap that a link crosses. */
+/** In box heights. The allowed offset grows with the horizontal gap that a link crosses. */
 const MAX_ADJACENT_OFFSET = 0.5;
 const MAX_OFFSET_PER_GAP = 0.04;
 const MAX_OFFSET = 0.85;
+/** In box heights. Nearer to its end, a box's centre line is only extrapolated. */
 const ANCHOR_INSET = 1.5;
-/** The vertical distance over which a fold displaces rows alike. */
+/** In box heights: the vertical distance over which a fold displaces rows alike. */
 const FOLD_LENGTH = 8;
-const LINK_REWARD = 0.45;
-const OFFSET_PENALTY = 0.3;
+/** The score of a link without any offset. Starting a new row scores 0. */
+const MAX_LINK_SCORE = 0.45;
+/** The weight of a link's squared offset. Its squared change from the previous link weighs 1. */
+const OFFSET_WEIGHT = 0.3;
 
-/** Returns a point on the centre line near the left (-1) or right (1) end. */
-function getAnchor(box: OrientedBox, side: -1 | 1): Point {
-  const reach = Math.max(0, box.width / 2 - ANCHOR_INSET * box.height);
-  return getCenterLinePoint(box, side * reach);
+/** Returns the point on the centre line, near one end of `box`, from which its line is traced. */
+function getAnchor(box: OrientedBox, side: 'left' | 'right'): Point {
+  const distance = Math.max(0, box.width / 2 - ANCHOR_INSET * box.height);
+  return getCenterLinePoint(box, side === 'left' ? -distance : distance);
 }
 
 function sortBy<Item>(items: Item[], getKey: (item: Item) => number): Item[] {
@@ -50,33 +59,22 @@ function scoreLink({ box, offset }: Link, previous?: Link): number {
       Math.exp(-Math.abs(box.y - previous.box.y) / (FOLD_LENGTH * box.height))
     : 0;
   return (
-    LINK_REWARD - OFFSET_PENALTY * offset ** 2 - (offset - expectedOffset) ** 2
+    MAX_LINK_SCORE -
+    OFFSET_WEIGHT * offset ** 2 -
+    (offset - expectedOffset) ** 2
   );
 }
 
-/** Appends each box of `column` to a row, in order, or starts a new row with it. */
-function appendColumn<Box extends OrientedBox>(
-  rows: Box[][],
-  column: Box[],
-  getSlope: SlopeField,
-): Box[][] {
-  const x = computeMedian(column.map(box => getAnchor(box, -1).x));
-  const rowEnds = sortBy(
-    rows.map(row => {
-      const box = row[row.length - 1];
-      return { row, box, y: traceLine(getSlope, getAnchor(box, 1), x) };
-    }),
-    end => end.y,
-  );
-  const starts = sortBy(
-    column.map(box => ({ box, y: traceLine(getSlope, getAnchor(box, -1), x) })),
-    start => start.y,
-  );
-  const candidates = rowEnds.flatMap((end, firstIndex) =>
-    starts.flatMap(({ box, y }, secondIndex) => {
-      const height = (end.box.height + box.height) / 2;
-      const gap = (getLeft(box) - getRight(end.box)) / height;
-      const offset = (y - end.y) / height;
+/** Lists the pairs of a row's last box and a box of the next column that are close to one line. */
+function listLinks<Box extends OrientedBox>(
+  rowEnds: TracedBox<Box>[],
+  column: TracedBox<Box>[],
+): Link<Box>[] {
+  return rowEnds.flatMap((rowEnd, firstIndex) =>
+    column.flatMap(({ box, y }, secondIndex) => {
+      const height = (rowEnd.box.height + box.height) / 2;
+      const gap = (getLeft(box) - getRight(rowEnd.box)) / height;
+      const offset = (y - rowEnd.y) / height;
       const maxOffset = Math.min(
         MAX_OFFSET,
         MAX_ADJACENT_OFFSET + MAX_OFFSET_PER_GAP * gap,
@@ -86,7 +84,28 @@ function appendColumn<Box extends OrientedBox>(
         : [];
     }),
   );
-  const links = findBestMatching(candidates, scoreLink);
+}
+
+/** Appends each box of `column` to a row, in order, or starts a new row with it. */
+function appendColumn<Box extends OrientedBox>(
+  rows: Box[][],
+  column: Box[],
+  getSlope: SlopeField,
+): Box[][] {
+  const columnX = computeMedian(column.map(box => getAnchor(box, 'left').x));
+  const traceBox = (box: Box, side: 'left' | 'right'): TracedBox<Box> => ({
+    box,
+    y: traceLine(getSlope, getAnchor(box, side), columnX),
+  });
+  const rowEnds = sortBy(
+    rows.map(row => ({ row, ...traceBox(row[row.length - 1], 'right') })),
+    ({ y }) => y,
+  );
+  const tracedColumn = sortBy(
+    column.map(box => traceBox(box, 'left')),
+    ({ y }) => y,
+  );
+  const links = findBestMatching(listLinks(rowEnds, tracedColumn), scoreLink);
   links.forEach(link => rowEnds[link.firstIndex].row.push(link.box));
   const unlinkedBoxes = column.filter(
     box => !links.some(link => link.box === box),

@@ -1,5 +1,6 @@
 import {
   getCenterLinePoint,
+  MIN_LINE_ASPECT_RATIO,
   type OrientedBox,
   type Point,
 } from '../orientedBox';
@@ -13,11 +14,12 @@ interface SlopeSample extends Point {
   weight: number;
 }
 
-/** A box that is less elongated than this has no reliable angle of its own. */
-const MIN_ASPECT_RATIO = 1.8;
-/** In box heights. */
+/** In box heights: the longest segment of a centre line that gives one sample. */
 const SAMPLE_LENGTH = 4;
-const SAMPLE_REACH = 3;
+/** In text heights: the distance at which a sample's weight falls to a quarter. */
+const SAMPLE_RADIUS = 3;
+/** A traced line consists of this many straight segments. */
+const TRACE_STEP_COUNT = 4;
 
 function sampleSlopes(box: OrientedBox): SlopeSample[] {
   const sampleCount = Math.ceil(box.width / (SAMPLE_LENGTH * box.height));
@@ -34,18 +36,18 @@ function sampleSlopes(box: OrientedBox): SlopeSample[] {
   });
 }
 
-/** The slope at a point is a mean in which near and long pieces of text weigh most. */
+/** The slope at a point is a mean in which near and long segments of text weigh most. */
 export function createSlopeField(boxes: OrientedBox[]): SlopeField {
   const samples = boxes
-    .filter(box => box.width >= MIN_ASPECT_RATIO * box.height)
+    .filter(box => box.width >= MIN_LINE_ASPECT_RATIO * box.height)
     .flatMap(sampleSlopes);
   const textHeight = computeMedian(boxes.map(box => box.height));
   return point => {
     let slopeSum = 0;
     let weightSum = 0;
     for (const sample of samples) {
-      const dx = (sample.x - point.x) / (SAMPLE_REACH * textHeight);
-      const dy = (sample.y - point.y) / (SAMPLE_REACH * textHeight);
+      const dx = (sample.x - point.x) / (SAMPLE_RADIUS * textHeight);
+      const dy = (sample.y - point.y) / (SAMPLE_RADIUS * textHeight);
       const weight = sample.weight / (1 + dx * dx + dy * dy) ** 2;
       slopeSum += weight * sample.slope;
       weightSum += weight;
@@ -53,8 +55,6 @@ export function createSlopeField(boxes: OrientedBox[]): SlopeField {
     return weightSum === 0 ? 0 : slopeSum / weightSum;
   };
 }
-
-const TRACE_STEP_COUNT = 4;
 
 /** Follows the printed line through `start` and returns its y at `x`. */
 export function traceLine(

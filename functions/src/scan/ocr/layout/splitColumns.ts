@@ -3,6 +3,7 @@ import {
   toLocalPoint,
   type OrientedBox,
 } from '../orientedBox';
+import { findMaxBy } from '../statistics';
 
 interface Span<Box> {
   box: Box;
@@ -10,16 +11,18 @@ interface Span<Box> {
   right: number;
 }
 
+/** Takes the spans at the x that crosses the most of them as a column, and recurses on both sides. */
 function splitSpans<Box>(spans: Span<Box>[]): Box[][] {
   if (spans.length === 0) {
     return [];
   }
-  const { x, column } = spans
-    .map(({ left }) => ({
+  const { x, column } = findMaxBy(
+    spans.map(({ left }) => ({
       x: left,
       column: spans.filter(span => span.left <= left && left <= span.right),
-    }))
-    .reduce((a, b) => (b.column.length > a.column.length ? b : a));
+    })),
+    candidate => candidate.column.length,
+  );
   return [
     ...splitSpans(spans.filter(span => span.right < x)),
     column.map(span => span.box),
@@ -40,9 +43,9 @@ export function splitColumns<Box extends OrientedBox>(boxes: Box[]): Box[][] {
   return splitSpans(
     boxes.map(box => {
       const { x } = toLocalPoint(paperAxes, box);
-      // The margins of neighbours on one row may overlap.
-      const reach = Math.max(box.width - box.height, box.width / 2) / 2;
-      return { box, left: x - reach, right: x + reach };
+      // The margins of neighbours on one row may overlap, so a span omits up to half a height at each end.
+      const halfWidth = Math.max(box.width - box.height, box.width / 2) / 2;
+      return { box, left: x - halfWidth, right: x + halfWidth };
     }),
   );
 }

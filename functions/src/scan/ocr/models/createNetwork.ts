@@ -9,6 +9,9 @@ interface NetworkOptions {
   threadCount: number;
 }
 
+/** onnxruntime's levels run from 0, verbose, to 4, fatal. */
+const LOG_SEVERITY_ERROR = 3;
+
 export async function createNetwork(
   model: Uint8Array,
   { mean, deviation, threadCount }: NetworkOptions,
@@ -17,7 +20,7 @@ export async function createNetwork(
     intraOpNumThreads: threadCount,
     // Input sizes vary, so a cached allocation plan would rarely be reused.
     enableMemPattern: false,
-    logSeverityLevel: 3,
+    logSeverityLevel: LOG_SEVERITY_ERROR,
     // Spinning threads make a scan several times slower when the cores are shared.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   });

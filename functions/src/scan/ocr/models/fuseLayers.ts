@@ -19,6 +19,10 @@ interface Affine {
   offset: number;
 }
 
+/** The operators with which the published graphs compute an `Affine`, and `x * clip(x + 3, 0, 6) / 6`. */
+const AFFINE = ['Mul', 'Add'];
+const HARD_SWISH = ['Add', 'Clip', 'Mul', 'Div'];
+
 function readAffine(graph: Graph, multiply: GraphNode, add: GraphNode): Affine {
   const [scale] = getConstant(graph, multiply.input[0]);
   const [offset] = getConstant(graph, add.input[1]);
@@ -72,7 +76,8 @@ function isPointwiseConvolution(graph: Graph, node: GraphNode): boolean {
 /** Unlike Mul and Add, a batch normalisation keeps the convolutions' memory layout. */
 function createAffineNode(
   graph: Graph,
-  [input, output]: [string, string],
+  input: string,
+  output: string,
   channelCount: number,
   affine: Affine,
 ): GraphNode {
@@ -112,12 +117,9 @@ function fuseActivation(graph: Graph, sequence: GraphNode[]): GraphNode[] {
   return [
     convolution,
     ...createHardSwishNodes(input, activation),
-    createAffineNode(graph, [activation, output], channelCount, affine),
+    createAffineNode(graph, activation, output, channelCount, affine),
   ];
 }
-
-const AFFINE = ['Mul', 'Add'];
-const HARD_SWISH = ['Add', 'Clip', 'Mul', 'Div'];
 
 export function fuseLayers(graph: Graph): void {
   replaceSequences(

@@ -39,9 +39,9 @@ export function createNode(
   output: string,
   floatAttributes: Record<string, number> = {},
 ): GraphNode {
-  const attribute = Object.entries(floatAttributes).map(([name, f]) => ({
+  const attribute = Object.entries(floatAttributes).map(([name, value]) => ({
     name,
-    f,
+    f: value,
     type: onnx.AttributeProto.AttributeType.FLOAT,
   }));
   return onnx.NodeProto.create({ opType, input, output: [output], attribute });

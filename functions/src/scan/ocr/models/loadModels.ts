@@ -8,18 +8,20 @@ import { editModel, type Graph } from './graph';
 import type { OcrModels } from './ocrModels';
 import { mergeColorChannels, selectClasses } from './pruneLayers';
 
-/** The CTC blank and Latin text, without the semicolon, which on a receipt is a smudged comma. */
+/** The CTC blank, some accents, and printable ASCII except the semicolon, which on a receipt is a misread comma. */
 const LATIN_CLASS_PATTERN = /^[ -:<-~£€¥éèàüöäÉÜÖÄ]?$/;
 /** PP-OCR often reads punctuation as its Chinese, full-width form. */
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e\uffe5]/g;
 
 /** The function's CPU count. */
 const THREAD_COUNT = 2;
+/** The detector was trained with ImageNet's normalisation, here averaged over the three colours. */
 const DETECTOR_OPTIONS = {
   mean: 114.5,
   deviation: 57.6,
   threadCount: THREAD_COUNT,
 };
+/** PP-OCR's recogniser takes values from -1 to 1. */
 const LATIN_OPTIONS = {
   mean: 127.5,
   deviation: 127.5,
@@ -39,6 +41,7 @@ async function readPaddleModel(
   });
 }
 
+/** Returns the text of each output class: the CTC blank, the lines of the dictionary, then a space. */
 async function loadPaddleAlphabet(): Promise<string[]> {
   const dictionary = await readFile(paddlePaths.dictionaryPath, 'utf8');
   const characters = dictionary

@@ -4,7 +4,8 @@ import type { Lexicon } from '../recognition/correctSpelling';
 /** Runs a network on one image and returns its output, flattened. */
 export type Network = (image: GreyImage) => Promise<Float32Array>;
 
-interface ThaiAlphabet {
+/** A base is a character that takes horizontal space; vowels and tones are marks above or below it. */
+export interface ThaiAlphabet {
   bases: string[];
   vowels: string[];
   tones: string[];

@@ -19,8 +19,9 @@ export function mergeColorChannels(graph: Graph): void {
 
 /** Keeps only `classIndexes` in a graph that ends with MatMul, Add and Softmax. */
 export function selectClasses(graph: Graph, classIndexes: number[]): void {
-  for (const node of graph.nodes.slice(-3, -1)) {
-    const name = node.input[1];
+  const [multiply, add] = graph.nodes.slice(-3);
+  // The last dimension of both the weights and the biases is the class.
+  for (const name of [multiply.input[1], add.input[1]]) {
     const shape = getShape(graph, name);
     const classCount = shape[shape.length - 1];
     const values = getConstant(graph, name);

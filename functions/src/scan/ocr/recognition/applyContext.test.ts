@@ -1,6 +1,6 @@
+import { createGlyphs } from '../testFixtures';
 import { applyContext } from './applyContext';
 import { joinGlyphs } from './glyph';
-import { createGlyphs } from '../testFixtures';
 
 test('a doubtful letter between digits becomes a digit', () => {
   const glyphs = createGlyphs('1O5', { 1: { O: 0.7, 0: 0.2 } });

@@ -1,28 +1,31 @@
-import { createGlyph, type Glyph } from './glyph';
+import { findMaxBy } from '../statistics';
+import type { Glyph } from './glyph';
 
-const CHARACTER_KINDS = [/\d/, /[a-z]/i, /\p{Script=Thai}/u];
-const NEIGHBOR_BOOST = 3;
+const CHARACTER_CLASSES = [/\d/, /[a-z]/i, /\p{Script=Thai}/u];
+/** Multiplies a candidate's probability once for each neighbour of its class. */
+const NEIGHBOR_FACTOR = 3;
 
-function findKind(text = ''): RegExp | undefined {
-  return CHARACTER_KINDS.find(kind => kind.test(text));
+/** Returns undefined for punctuation and spaces. */
+function findCharacterClass(text: string): RegExp | undefined {
+  return CHARACTER_CLASSES.find(pattern => pattern.test(text));
 }
 
-/** Resolves a doubt between a digit and a letter, such as 0 or O, in favour of the neighbours' kind. */
+/** Decides between a digit and a letter, such as 0 and O, in favour of the neighbours' character class. */
 export function applyContext(glyphs: Glyph[]): Glyph[] {
+  const classes = glyphs.map(glyph => findCharacterClass(glyph.text));
   return glyphs.map((glyph, index) => {
-    if (!findKind(glyph.text)) {
+    if (!classes[index]) {
       return glyph;
     }
-    const neighborKinds = [index - 1, index + 1].flatMap(
-      at => findKind(glyphs[at]?.text) ?? [],
+    const countNeighbors = (text: string): number =>
+      [classes[index - 1], classes[index + 1]].filter(pattern =>
+        pattern?.test(text),
+      ).length;
+    const [bestText] = findMaxBy(
+      [...glyph.candidates],
+      ([text, probability]) =>
+        probability * NEIGHBOR_FACTOR ** countNeighbors(text),
     );
-    const boosted = [...glyph.candidates].map(([text, probability]) => {
-      const matches = neighborKinds.filter(kind => kind === findKind(text));
-      return [text, probability * NEIGHBOR_BOOST ** matches.length] as const;
-    });
-    return {
-      ...glyph,
-      text: createGlyph(new Map(boosted), glyph.position).text,
-    };
+    return { ...glyph, text: bestText };
   });
 }

@@ -4,8 +4,10 @@ import { joinGlyphs } from './glyph';
 
 const lexicon = createLexicon(['กาแฟ', 'ข้าวสวย']);
 
-function correctText(text, doubts) {
-  return joinGlyphs(correctSpelling(createGlyphs(text, doubts), lexicon));
+function correctText(text, candidatesByIndex) {
+  return joinGlyphs(
+    correctSpelling(createGlyphs(text, candidatesByIndex), lexicon),
+  );
 }
 
 test('takes the runner-up letter that completes a word', () => {

@@ -58,17 +58,23 @@ function listWords(
  */
 export function correctSpelling(glyphs: Glyph[], lexicon: Lexicon): Glyph[] {
   // The element at index n is the best spelling of the first n glyphs.
-  const best: Spelling[] = [{ texts: [], cost: 0 }];
-  glyphs.forEach((glyph, start) => {
+  const bestSpellings: Spelling[] = [{ texts: [], cost: 0 }];
+  glyphs.forEach((glyph, startIndex) => {
     const unknownGlyph = { texts: [glyph.text], cost: UNKNOWN_GLYPH_COST };
-    for (const step of [unknownGlyph, ...listWords(glyphs, start, lexicon)]) {
-      const end = start + step.texts.length;
-      const cost = best[start].cost + step.cost;
-      if (cost < (best[end]?.cost ?? Infinity)) {
-        best[end] = { texts: [...best[start].texts, ...step.texts], cost };
+    for (const step of [
+      unknownGlyph,
+      ...listWords(glyphs, startIndex, lexicon),
+    ]) {
+      const endIndex = startIndex + step.texts.length;
+      const cost = bestSpellings[startIndex].cost + step.cost;
+      if (cost < (bestSpellings[endIndex]?.cost ?? Infinity)) {
+        bestSpellings[endIndex] = {
+          texts: [...bestSpellings[startIndex].texts, ...step.texts],
+          cost,
+        };
       }
     }
   });
-  const { texts } = best[glyphs.length];
+  const { texts } = bestSpellings[glyphs.length];
   return glyphs.map((glyph, index) => ({ ...glyph, text: texts[index] }));
 }

@@ -5,6 +5,10 @@ import {
   type Glyph,
 } from './glyph';
 
+/** Returns the texts that `character` can be in `frame`, each with its odds against the best. */
+type CharacterExpander = (character: string, frame: Float32Array) => Candidates;
+
+/** The CTC class for "no character". */
 const BLANK_INDEX = 0;
 /** Below 1 ÷ the size of either alphabet, so that the best class always qualifies. */
 const MIN_CANDIDATE_PROBABILITY = 0.003;
@@ -35,11 +39,11 @@ function findPeakIndexes(frames: Float32Array[], alphabet: string[]): number[] {
   frames.forEach((frame, index) => {
     const bestClass = findMaxIndex(frame.subarray(0, alphabet.length));
     if (bestClass !== BLANK_INDEX) {
-      const last = peakIndexes.length - 1;
+      const lastIndex = peakIndexes.length - 1;
       if (bestClass !== previousClass) {
         peakIndexes.push(index);
-      } else if (frame[bestClass] > frames[peakIndexes[last]][bestClass]) {
-        peakIndexes[last] = index;
+      } else if (frame[bestClass] > frames[peakIndexes[lastIndex]][bestClass]) {
+        peakIndexes[lastIndex] = index;
       }
     }
     previousClass = bestClass;
@@ -47,26 +51,26 @@ function findPeakIndexes(frames: Float32Array[], alphabet: string[]): number[] {
   return peakIndexes;
 }
 
+function keepCharacter(character: string): Candidates {
+  return new Map([[character, 1]]);
+}
+
 /**
  * Greedy CTC decoding. Each frame starts with the probabilities of `alphabet`,
- * and together the frames span `length` box heights. `addMarks` completes a
- * character from the rest of its frame, with each result's odds against the best.
+ * and together the frames span `length` box heights.
  */
 export function decodeFrames(
   frames: Float32Array[],
   alphabet: string[],
   length: number,
-  addMarks: (
-    character: string,
-    frame: Float32Array,
-  ) => Candidates = character => new Map([[character, 1]]),
+  expandCharacter: CharacterExpander = keepCharacter,
 ): Glyph[] {
   return findPeakIndexes(frames, alphabet).map(frameIndex => {
     const frame = frames[frameIndex];
     const candidates: Candidates = new Map();
     alphabet.forEach((character, index) => {
       if (index !== BLANK_INDEX && frame[index] >= MIN_CANDIDATE_PROBABILITY) {
-        for (const [text, odds] of addMarks(character, frame)) {
+        for (const [text, odds] of expandCharacter(character, frame)) {
           addCandidate(candidates, text, frame[index] * odds);
         }
       }

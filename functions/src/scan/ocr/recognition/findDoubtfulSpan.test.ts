@@ -1,5 +1,5 @@
-import { findDoubtfulSpan } from './findDoubtfulSpan';
 import { createGlyphs } from '../testFixtures';
+import { findDoubtfulSpan } from './findDoubtfulSpan';
 
 test('a confident sentence has none', () => {
   expect(findDoubtfulSpan(createGlyphs('Thank you, come again'))).toBeNull();

@@ -5,16 +5,20 @@ const MIN_TRUSTED_LENGTH = 12;
 const MIN_LATIN_CONFIDENCE = 0.9;
 /** Lower, because PP-OCR helps only if the letter is not Thai at all. */
 const MIN_THAI_CONFIDENCE = 0.5;
-const AMOUNT_START = /^\d([., ]\d|\D?$)/;
+/** A digit before a separator and another digit, or at most one character from the end of the line. */
+const AMOUNT_DIGIT = /^\d([., ]\d|\D?$)/;
 
 function isDoubtful(glyph: Glyph, index: number, glyphs: Glyph[]): boolean {
   const minConfidence = isThaiGlyph(glyph)
     ? MIN_THAI_CONFIDENCE
     : MIN_LATIN_CONFIDENCE;
-  const nextTexts = glyphs.slice(index, index + 3).map(({ text }) => text);
+  const remainingText = glyphs
+    .slice(index)
+    .map(({ text }) => text)
+    .join('');
   return (
     (isVisible(glyph) && glyph.confidence < minConfidence) ||
-    AMOUNT_START.test(nextTexts.join(''))
+    AMOUNT_DIGIT.test(remainingText)
   );
 }
 

@@ -1,12 +1,13 @@
-import { computeMean } from '../statistics';
+import { computeMean, findMaxBy } from '../statistics';
 
 /** Probabilities by text. */
 export type Candidates = Map<string, number>;
 
 /** A recognised character; in Thai, with the marks above and below it. */
 export interface Glyph {
-  /** The most probable of `candidates`, and its probability. */
+  /** One of `candidates`: the most probable, unless the context or the lexicon prefers another. */
   text: string;
+  /** The highest probability among `candidates`. */
   confidence: number;
   candidates: Candidates;
   /** The distance from the centre of the box, in box heights. */
@@ -14,8 +15,9 @@ export interface Glyph {
 }
 
 export function createGlyph(candidates: Candidates, position: number): Glyph {
-  const [text, confidence] = [...candidates].reduce((a, b) =>
-    b[1] > a[1] ? b : a,
+  const [text, confidence] = findMaxBy(
+    [...candidates],
+    ([, probability]) => probability,
   );
   return { text, confidence, candidates, position };
 }

@@ -1,5 +1,5 @@
-import { listAlternatives } from './listAlternatives';
 import { createGlyphs } from '../testFixtures';
+import { listAlternatives } from './listAlternatives';
 
 test('lists single-digit changes, likeliest first', () => {
   const glyphs = createGlyphs('63.00', {

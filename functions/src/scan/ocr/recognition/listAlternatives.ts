@@ -1,5 +1,6 @@
 import { joinGlyphs, type Glyph } from './glyph';
 
+/** Each alternative is another chance for the parser to balance a bill by coincidence. */
 const MAX_ALTERNATIVE_COUNT = 3;
 const MIN_PROBABILITY = 0.02;
 

@@ -1,6 +1,6 @@
+import { createGlyphs } from '../testFixtures';
 import { joinGlyphs } from './glyph';
 import { mergeGlyphs } from './mergeGlyphs';
-import { createGlyphs } from '../testFixtures';
 
 describe('in a Latin line', () => {
   test.each([

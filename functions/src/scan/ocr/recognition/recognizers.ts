@@ -1,9 +1,9 @@
 import { cropBox } from '../image/cropBox';
+import type { GreyImage } from '../image/greyImage';
+import type { OcrModels, ThaiAlphabet } from '../models/ocrModels';
+import type { OrientedBox } from '../orientedBox';
 import { decodeFrames, splitFrames } from './decodeFrames';
 import type { Candidates, Glyph } from './glyph';
-import type { GreyImage } from '../image/greyImage';
-import type { OcrModels } from '../models/ocrModels';
-import type { OrientedBox } from '../orientedBox';
 
 /** How a recogniser expects a line of text to be cropped. */
 interface LineFormat {
@@ -14,20 +14,31 @@ interface LineFormat {
   heightScale: number;
 }
 
-const LATIN_FORMAT = { height: 48, widthPerBoxHeight: 48, heightScale: 1 };
-const THAI_FORMAT = { height: 40, widthPerBoxHeight: 42, heightScale: 1.1 };
-/** In box heights. */
+const LATIN_FORMAT: LineFormat = {
+  height: 48,
+  widthPerBoxHeight: 48,
+  heightScale: 1,
+};
+const THAI_FORMAT: LineFormat = {
+  height: 40,
+  widthPerBoxHeight: 42,
+  heightScale: 1.1,
+};
+/** In box heights: added at each end, so that the crop does not cut a character. */
 const SIDE_MARGIN = 0.1;
 /**
  * In box heights: the median distance by which the Thai recogniser places a
  * character to the right of where PP-OCR does. Measure it again after retraining.
  */
 const THAI_POSITION_OFFSET = 0.1;
-/** In pixels. */
+/** In pixels: the width of one PP-OCR frame. */
 const WIDTH_MULTIPLE = 8;
+/** In pixels. A longer line is compressed, which bounds its time and memory. */
 const MAX_WIDTH = 2400;
 
+/** Only a consonant carries vowel and tone marks. */
 const THAI_CONSONANT = /[ก-ฮ]/;
+/** A combination of marks with lower odds against the best one is not a candidate. */
 const MIN_MARK_ODDS = 0.003;
 
 /** Returns the length of the crop in box heights. */
@@ -81,12 +92,29 @@ function appendMarks(
   return new Map(markedTexts.filter(([, odds]) => odds >= MIN_MARK_ODDS));
 }
 
+/** Returns `base` with each plausible combination of the marks whose probabilities end `frame`. */
+function expandThaiBase(
+  base: string,
+  frame: Float32Array,
+  { bases, vowels, tones }: ThaiAlphabet,
+): Candidates {
+  const unmarked = new Map([[base, 1]]);
+  if (!THAI_CONSONANT.test(base)) {
+    return unmarked;
+  }
+  const vowelProbabilities = frame.subarray(bases.length, -tones.length);
+  const toneProbabilities = frame.subarray(-tones.length);
+  const withVowels = appendMarks(unmarked, vowels, vowelProbabilities);
+  return appendMarks(withVowels, tones, toneProbabilities);
+}
+
 /** The project's recogniser, which reads Thai and ASCII. */
 export async function recognizeThai(
-  { thaiRecognizer, thaiAlphabet: { bases, vowels, tones } }: OcrModels,
+  { thaiRecognizer, thaiAlphabet }: OcrModels,
   image: GreyImage,
   box: OrientedBox,
 ): Promise<Glyph[]> {
+  const { bases, vowels, tones } = thaiAlphabet;
   const output = await thaiRecognizer(cropLine(image, box, THAI_FORMAT));
   const frames = splitFrames(
     output,
@@ -96,18 +124,7 @@ export async function recognizeThai(
     frames,
     bases,
     getCropLength(box),
-    (base, frame) => {
-      const unmarked = new Map([[base, 1]]);
-      if (!THAI_CONSONANT.test(base)) {
-        return unmarked;
-      }
-      const withVowels = appendMarks(
-        unmarked,
-        vowels,
-        frame.subarray(bases.length, -tones.length),
-      );
-      return appendMarks(withVowels, tones, frame.subarray(-tones.length));
-    },
+    (base, frame) => expandThaiBase(base, frame, thaiAlphabet),
   );
   return glyphs.map(glyph => ({
     ...glyph,
