@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { ReceiptLabel } from './metrics';
+import * as v from 'valibot';
+import { type ReceiptLabel, receiptLabelSchema } from './receiptLabel';
 
 export interface LabelledImage {
   file: string;
@@ -9,10 +10,16 @@ export interface LabelledImage {
 
 const IMAGE_EXTENSION = /\.(jpe?g|png|webp)$/i;
 
-/** The label of an image without items may omit every field. */
+const labelFileSchema = v.pipe(v.string(), v.parseJson(), receiptLabelSchema);
+
 function readLabel(labelFile: string): ReceiptLabel {
-  const label = JSON.parse(readFileSync(labelFile, 'utf8'));
-  return { currency: 'THB', items: [], ...label };
+  const result = v.safeParse(labelFileSchema, readFileSync(labelFile, 'utf8'));
+  if (!result.success) {
+    throw new Error(
+      `${labelFile} is not a valid label:\n${v.summarize(result.issues)}`,
+    );
+  }
+  return result.output;
 }
 
 /** Lists the images under `directory` that have a JSON label of the same name. */

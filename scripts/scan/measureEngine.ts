@@ -38,6 +38,7 @@ async function measureScan(
     result,
     inferredCurrency: currency,
     durationMs,
+    // `maxRSS` is in kilobytes.
     peakMegabytes: Math.round(process.resourceUsage().maxRSS / 1024),
   };
 }

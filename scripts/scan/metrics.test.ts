@@ -1,9 +1,6 @@
 import type { ScannedReceipt } from '../../src/domain/scan';
-import {
-  computeMetrics,
-  computeNoItemsMetric,
-  type ReceiptLabel,
-} from './metrics';
+import { computeMetrics, computeNoItemsMetric } from './metrics';
+import type { ReceiptLabel } from './receiptLabel';
 
 function createItem(name: string, lineTotal: number, needsReview = false) {
   const boundingBox = { x: 0, y: 0, width: 1, height: 1 };
@@ -74,11 +71,13 @@ test.each([
   },
 );
 
-test('scores names by script, with 0 for a missed item', () => {
-  expect(scoreResult({ items: [createItem('SO AP', 500)] })).toMatchObject({
-    'Names, Latin': 0.75,
-    'Names, Thai': 0,
-  });
+test('scores a name by its edit distance, ignoring case and spaces', () => {
+  const items = [createItem('SO AP', 500), RICE];
+  expect(scoreResult({ items })['Names, Latin']).toBe(0.75);
+});
+
+test('scores the name of a missed item as 0', () => {
+  expect(scoreResult({ items: [SOUP] })['Names, Thai']).toBe(0);
 });
 
 test('does not score a redacted header', () => {

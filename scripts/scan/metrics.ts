@@ -1,27 +1,10 @@
 /** Scores scan results against labels. Amounts are in minor units. */
 import { distance } from 'fastest-levenshtein';
+import { computeMean } from '../../functions/src/scan/ocr/statistics';
 import { computeMismatch, computeTotal } from '../../src/domain/billTotals';
 import { sumAmounts } from '../../src/domain/money';
 import type { ScannedReceipt } from '../../src/domain/scan';
-
-interface LabelledItem {
-  name: string;
-  lineTotal: number;
-}
-
-/** The expected result for one image. Null means not printed or not legible. */
-export interface ReceiptLabel {
-  merchant: string | null;
-  date: string | null;
-  currency: string;
-  items: LabelledItem[];
-  tax: number;
-  serviceCharge: number;
-  discount: number;
-  roundingAdjustment: number;
-  total: number | null;
-  tags?: string[];
-}
+import type { ReceiptLabel } from './receiptLabel';
 
 export interface ScanSample {
   label: ReceiptLabel;
@@ -182,13 +165,10 @@ function averageScores<T>(
   entries: T[],
   getScore: (entry: T) => number | boolean,
 ): Metric {
-  const sum = entries.reduce(
-    (total, entry) => total + Number(getScore(entry)),
-    0,
-  );
+  const scores = entries.map(entry => Number(getScore(entry)));
   return {
     name,
-    value: entries.length === 0 ? null : sum / entries.length,
+    value: entries.length === 0 ? null : computeMean(scores),
     sampleCount: entries.length,
   };
 }

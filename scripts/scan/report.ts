@@ -25,6 +25,7 @@ function groupReceipts(samples: TimedSample[]): TimedSample[][] {
   ];
 }
 
+/** Returns the median of each group, or 0 for a group without receipts. */
 function computeMedianDurations(samples: TimedSample[]): number[] {
   return groupReceipts(samples).map(group =>
     computeMedian(group.map(sample => sample.durationMs)),

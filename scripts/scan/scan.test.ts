@@ -69,8 +69,9 @@ beforeAll(async () => {
   const directory = await mkdtemp(path.join(os.tmpdir(), 'salueng-scan-'));
   const files = [];
   for (const [name, image] of Object.entries(await createImages())) {
-    files.push(path.join(directory, name));
-    await writeFile(files.at(-1), await image);
+    const file = path.join(directory, name);
+    await writeFile(file, await image);
+    files.push(file);
   }
   const { stdout, stderr } = spawnSync(
     'npm',
@@ -87,10 +88,6 @@ beforeAll(async () => {
   }
 }, 240_000);
 
-function getLineTotals(name) {
-  return results[name].items.map(item => item.lineTotal);
-}
-
 describe('kinds of receipt', () => {
   test('reads an English receipt with added charges', () => {
     expect(results.english).toMatchObject({
@@ -99,15 +96,17 @@ describe('kinds of receipt', () => {
     });
   });
 
-  test('reads Thai names, a Thai month and included VAT', () => {
-    expect(results.thai).toMatchObject({
-      ...THAI_RECEIPT.label,
-      includedTax: 4200,
-    });
+  test('reads a Thai receipt', () => {
+    expect(results.thai).toMatchObject(THAI_RECEIPT.label);
+  });
+
+  test('reads VAT that the total includes', () => {
+    expect(results.thai.includedTax).toBe(4200);
   });
 
   test.each([40, 100])('reads every amount of %i items', itemCount => {
-    expect(getLineTotals(`items${itemCount}`)).toEqual(
+    const { items } = results[`items${itemCount}`];
+    expect(items.map(item => item.lineTotal)).toEqual(
       createLongReceipt(itemCount).lineTotals,
     );
   });
@@ -145,7 +144,7 @@ describe('kinds of photo', () => {
   });
 
   test.each([90, 180, 270])(
-    'turns a photo without EXIF by %i°',
+    'rotates a photo without EXIF by %i°',
     photoRotation => {
       expect(results[`rotated${photoRotation}`]).toMatchObject({
         items,
@@ -172,11 +171,10 @@ describe('kinds of photo', () => {
 });
 
 test.each([
-  ['dense', /the limit is/],
-  ['truncated', /cannot be decoded/],
-  ['oversized', /25200000 pixels/],
-  ['text', /cannot be decoded/],
-])('refuses the %s file', (name, message) => {
-  expect(results[name].error).toMatch(/^InvalidImageError/);
-  expect(results[name].error).toMatch(message);
+  ['dense', /^InvalidImageError: .*the limit is/],
+  ['truncated', /^InvalidImageError: .*cannot be decoded/],
+  ['oversized', /^InvalidImageError: .*25200000 pixels/],
+  ['text', /^InvalidImageError: .*cannot be decoded/],
+])('refuses the %s file', (name, expectedError) => {
+  expect(results[name].error).toMatch(expectedError);
 });

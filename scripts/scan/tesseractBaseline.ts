@@ -15,19 +15,23 @@ const LANGUAGES = ['tha', 'eng'];
 export async function createTesseractWorker(): Promise<Worker> {
   // tesseract.js takes one `langPath`, but each language is a package of its own.
   const langPath = await mkdtemp(path.join(os.tmpdir(), 'salueng-tessdata-'));
-  for (const language of LANGUAGES) {
-    const name = `${language}.traineddata.gz`;
-    await copyFile(
-      require.resolve(`@tesseract.js-data/${language}/4.0.0_best_int/${name}`),
-      path.join(langPath, name),
-    );
+  try {
+    for (const language of LANGUAGES) {
+      const name = `${language}.traineddata.gz`;
+      await copyFile(
+        require.resolve(
+          `@tesseract.js-data/${language}/4.0.0_best_int/${name}`,
+        ),
+        path.join(langPath, name),
+      );
+    }
+    return await createWorker(LANGUAGES, OEM.LSTM_ONLY, {
+      langPath,
+      cacheMethod: 'none',
+    });
+  } finally {
+    await rm(langPath, { recursive: true });
   }
-  const worker = await createWorker(LANGUAGES, OEM.LSTM_ONLY, {
-    langPath,
-    cacheMethod: 'none',
-  });
-  await rm(langPath, { recursive: true });
-  return worker;
 }
 
 /** Joins words less than a line height apart, as the parser expects of a box. */

@@ -1,13 +1,14 @@
 import sharp from 'sharp';
 import { MAX_PHOTO_SIDE, PHOTO_JPEG_QUALITY } from '../../../src/domain/limits';
 
-interface PhotoStyle {
+export interface PhotoStyle {
   /** Clockwise, in degrees. */
   angle?: number;
   /** The standard deviation of the lens blur, in pixels. */
   blurSigma?: number;
 }
 
+/** In pixels: the width of table that shows on each side of the paper. */
 const TABLE_MARGIN = 100;
 
 function drawTable(width: number, height: number): Buffer {

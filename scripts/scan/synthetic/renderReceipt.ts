@@ -15,6 +15,7 @@ interface PrintStyle {
 
 const FONT_DIRECTORY = path.join(__dirname, '../../../assets/fonts');
 const FONT_FILES = ['SplineSansMono-Medium.ttf', 'Anuphan-Regular.ttf'];
+/** In pixels. */
 const PAPER_WIDTH = 640;
 const MARGIN = 48;
 const FONT_SIZE = 28;

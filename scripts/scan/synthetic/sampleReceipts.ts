@@ -1,4 +1,4 @@
-import type { ReceiptLabel } from '../metrics';
+import type { ReceiptLabel } from '../receiptLabel';
 import { RULE, type ReceiptLine } from './renderReceipt';
 
 export interface SampleReceipt {

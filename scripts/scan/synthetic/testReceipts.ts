@@ -18,6 +18,7 @@ export function createLongReceipt(itemCount: number): {
   lines: ReceiptLine[];
   lineTotals: number[];
 } {
+  // Repeatable prices from 10.00 to 299.75 that vary in length and digits.
   const lineTotals = Array.from(
     { length: itemCount },
     (_, index) => 1000 + ((index * 3725) % 29000),
