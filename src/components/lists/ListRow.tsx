@@ -15,9 +15,6 @@ import { Row } from '../layout/Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-/** With extra large text, `trailing` moves below titles that would be narrower than this. */
-const MIN_LARGE_TITLE_WIDTH = 180;
-
 export interface ListRowProps extends AccessibilityProps {
   title: string;
   titleColor?: ColorName;
@@ -111,7 +108,8 @@ const styles = StyleSheet.create({
   twoLineRow: { minHeight: 64, paddingVertical: 10 },
   columns: { flex: 1 },
   titles: { flex: 1 },
-  largeTitles: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LARGE_TITLE_WIDTH },
+  // A `trailing` that is wider than the rest wraps. With `flexShrink`, Yoga would ignore the basis.
+  largeTitles: { flexGrow: 1, flexBasis: '70%' },
   trailing: { maxWidth: '45%', alignItems: 'flex-end' },
   largeTrailing: { maxWidth: '100%' },
 });
