@@ -39,6 +39,28 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'refusals',
+    setup: ({ today }) => ({
+      records: [buildBudgetEntry({ month: getMonth(today), categoryId: null })],
+    }),
+    async run(app) {
+      const { t, press, fill, changeSettings, capture } = app;
+      await openBudgets(app);
+      await press(t('budgets:form.add'));
+      await fill(t('budgets:form.limit', { month: '' }), '4000');
+      await changeSettings({
+        faults: { 'storage.setMany': { code: 'unknown' } },
+      });
+      await press(t('actions.save'));
+      await capture('save-failed');
+      await press(t('fields.category'));
+      await capture('category-picker');
+      await press(t('budgets:allSpending'));
+      await press(t('actions.save'));
+      await capture('duplicate');
+    },
+  },
+  {
     name: 'copy',
     setup: ({ today }) => {
       const month = getMonth(today);

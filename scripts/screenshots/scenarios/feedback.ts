@@ -26,11 +26,18 @@ export const scenarios: Scenario[] = [
       await capture('signed-out');
       await fill(t('feedback:message'), MESSAGES[language].repeat(60));
       await press(t('feedback:signIn'));
+      await capture('sign-in');
       await press(t('signIn:providers.google'));
       await press(t('feedback:screenshot.add'));
       await waitForText(t('feedback:screenshot.attached'));
       await capture('too-long');
+      await fill(t('feedback:message'), '');
+      await press(t('feedback:send'));
+      await capture('required');
       await fill(t('feedback:message'), MESSAGES[language]);
+      await press(t('actions.back'));
+      await capture('discard');
+      await press(t('discard.cancel'));
       await changeSettings({ isOnline: false });
       await capture('offline');
       await changeSettings({

@@ -7,6 +7,7 @@ import {
 import { getMonth } from '../../../src/domain/dates';
 import { buildScannedDraft } from '../reviewDrafts';
 import type { Scenario } from '../scenario';
+import { SYNC_FAULTS } from '../settingsSetups';
 
 export const scenarios: Scenario[] = [
   {
@@ -69,7 +70,7 @@ export const scenarios: Scenario[] = [
     setup: {
       isSignedIn: true,
       values: { hasRestored: false },
-      settings: { faults: { 'database.pullRecords': { code: 'unavailable' } } },
+      settings: { faults: SYNC_FAULTS },
     },
     async run({ t, waitForText, changeSettings, capture }) {
       await waitForText(t('home:restoring.error'));

@@ -23,4 +23,13 @@ export const scenarios: Scenario[] = [
       await capture('granted');
     },
   },
+  {
+    name: 'unavailable',
+    setup: { settings: { notificationPermission: 'unavailable' } },
+    async run({ t, press, capture }) {
+      await press(t('tabs.Settings'));
+      await press(t('notifications:title'));
+      await capture('unavailable');
+    },
+  },
 ];

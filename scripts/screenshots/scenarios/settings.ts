@@ -1,7 +1,15 @@
 import { SAMPLE_PHOTO_KEY } from '../../../dev/demoData/recentBills';
-import { buildBillEntries } from '../../../tests/support/recordFactories';
+import {
+  buildBillEntries,
+  buildProfileEntry,
+} from '../../../tests/support/recordFactories';
 import { DISPLAY_NAMES, type Scenario } from '../scenario';
-import { createAccountSetup } from '../settingsSetups';
+import { createAccountSetup, SYNC_FAULTS } from '../settingsSetups';
+
+const LONG_NAMES = {
+  en: 'Maliwan Charoensawatdiphong',
+  th: 'มะลิวัลย์ เจริญสวัสดิพงศ์ ณ อยุธยา',
+};
 
 export const scenarios: Scenario[] = [
   {
@@ -16,6 +24,7 @@ export const scenarios: Scenario[] = [
         faults: { 'database.pullRecords': { delayMs: 600_000 } },
       });
       await press(t('settings:account.signIn'));
+      await capture('sign-in');
       await press(t('signIn:providers.google'));
       await waitForText(t('settings:backup.restoring'));
       await capture('restoring');
@@ -38,12 +47,30 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'long-name',
+    setup: ({ language }) => ({
+      records: [
+        buildProfileEntry({ displayName: LONG_NAMES[language], language }),
+      ],
+    }),
+    async run({ t, press, fill, capture, language }) {
+      await press(t('tabs.Settings'));
+      await capture('long-name');
+      await press(LONG_NAMES[language]);
+      await capture('profile-long-name');
+      await press(t('settings:defaultCurrency'));
+      await capture('currency');
+      await fill(t('currencyPicker.search'), 'xyz');
+      await capture('currency-no-results');
+    },
+  },
+  {
     name: 'failures',
     setup: createAccountSetup({
       isPremium: true,
       settings: {
         faults: {
-          'database.pushRecords': { code: 'unavailable' },
+          ...SYNC_FAULTS,
           'sharing.shareFile': { code: 'unknown' },
         },
       },

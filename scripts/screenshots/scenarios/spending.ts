@@ -1,3 +1,4 @@
+import { BUILT_IN_CATEGORIES } from '../../../src/domain/categories';
 import { getMonth, shiftMonth } from '../../../src/domain/dates';
 import {
   buildBudgetEntry,
@@ -30,12 +31,36 @@ export const scenarios: Scenario[] = [
     setup: { records: 'demo', isPremium: true },
     async run({ t, press, capture, page }) {
       await press(t('tabs.Spending'));
-      const bars = page
-        .getByRole('group', { name: t('spending:chart.label') })
-        .getByRole('button');
-      await bars.nth(11).dragTo(bars.nth(7), { steps: 5 });
-      await bars.nth(7).and(page.locator('[aria-selected="true"]')).waitFor();
       await capture('twelve-months');
+      await page
+        .getByRole('group', { name: t('spending:chart.label') })
+        .getByRole('button')
+        .nth(5)
+        .click();
+      await capture('earlier-month');
+    },
+  },
+  {
+    name: 'many-categories',
+    setup: ({ today }) => ({
+      records: BUILT_IN_CATEGORIES.map(({ id }, index) =>
+        buildExpenseEntry({
+          date: today,
+          categoryId: id,
+          amount: 24_500 * (index + 1),
+        }),
+      ),
+    }),
+    async run({ t, press, scrollBy, capture }) {
+      await press(t('tabs.Spending'));
+      await scrollBy(250);
+      await capture('categories-collapsed');
+      await press(
+        t('spending:breakdown.showAll', {
+          categoryCount: BUILT_IN_CATEGORIES.length,
+        }),
+      );
+      await capture('categories-expanded');
     },
   },
   {
