@@ -14,6 +14,7 @@ import type { RecordEntry } from '../../domain/records/collections';
 import { timestampSchema } from '../../domain/records/fields';
 import { scanUsageSchema } from '../../domain/scanQuota';
 import type { CloudDatabase } from '../cloud';
+import { mapInSlices } from './mapInSlices';
 import { pullRecords } from './pullRecords';
 import {
   getCollectionReference,
@@ -25,18 +26,18 @@ import { runRequest, TRANSFER_TIMEOUT_MS } from './runRequest';
 
 const deletionMarkerSchema = v.object({ deletedAt: timestampSchema });
 
-function pushRecords(
+async function pushRecords(
   firestore: Firestore,
   entries: RecordEntry[],
 ): Promise<void> {
   const batch = writeBatch(firestore);
-  for (const entry of entries) {
+  await mapInSlices(entries, entry => {
     const { ownerId, id } = entry.record;
     batch.set(
       getRecordReference(firestore, ownerId, entry.collection, id),
       toDocument(entry),
     );
-  }
+  });
   return batch.commit();
 }
 

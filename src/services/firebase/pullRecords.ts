@@ -19,6 +19,7 @@ import {
 import type { Collection } from '../../domain/records/collections';
 import { PROFILE_ID } from '../../domain/records/profile';
 import type { PullPage } from '../cloud';
+import { mapInSlices } from './mapInSlices';
 import {
   advanceCursor,
   createCursor,
@@ -109,9 +110,10 @@ export async function pullRecords(
   const cursor: PullCursor =
     cursorText === null ? createCursor(0) : JSON.parse(cursorText);
   const snapshots = await readPage(reference, cursor);
-  const entries = snapshots.flatMap(
-    snapshot => parseDocument(collection, snapshot) ?? [],
+  const parsedEntries = await mapInSlices(snapshots, snapshot =>
+    parseDocument(collection, snapshot),
   );
+  const entries = parsedEntries.filter(entry => entry !== null);
 
   const nextCursor = advanceCursor(cursor, snapshots);
   // A full page can end among documents with one `syncedAt`, so only the last page is verified.
