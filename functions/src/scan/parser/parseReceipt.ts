@@ -4,6 +4,7 @@ import { detectCurrency } from './header/detectCurrency';
 import { findDate } from './header/findDate';
 import { findMerchant } from './header/findMerchant';
 import { buildItems } from './items/buildItems';
+import { isNameless } from './items/itemName';
 import { chooseLayout } from './reading/chooseLayout';
 import type { Entry } from './reading/ledger';
 import { summarizeReading } from './reading/summarizeReading';
@@ -29,15 +30,23 @@ export function parseReceipt(
   const layout = chooseLayout(lines, currency);
   const { rows } = layout;
   const { entries } = layout.reading;
-  const firstItem = entries.find(entry => entry.role === 'item');
   return {
-    merchant: findMerchant(rows, firstItem?.row.index ?? rows.length),
+    merchant: findMerchant(rows, findFirstItemIndex(entries) ?? rows.length),
     date,
     currency,
     items: isReceipt(entries, date) ? buildItems(layout, page) : [],
     ...summarizeReading(layout),
     photoRotation: page.rotation,
   };
+}
+
+/** Returns the index of the first item's first row. A price without a name has it on the row above. */
+function findFirstItemIndex(entries: Entry[]): number | null {
+  const row = entries.find(({ role }) => role === 'item')?.row;
+  if (!row) {
+    return null;
+  }
+  return isNameless(row) ? Math.max(row.index - 1, 0) : row.index;
 }
 
 /** A menu or a label also has names and numbers, but neither a summary nor a date. */

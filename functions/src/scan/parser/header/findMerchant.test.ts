@@ -49,6 +49,11 @@ describe('merchant', () => {
     ).toBe(merchant);
   });
 
+  test('is not the name above the first price', () => {
+    const text = 'ข้าวซอยแม่คำ\nข้าวซอย\n2 x 70.00  140.00\nTotal      140.00';
+    expect(parseText(text).merchant).toBe('ข้าวซอยแม่คำ');
+  });
+
   test('takes the spelling of an illegible logo from plain text', () => {
     const page = createPage(
       'HEKON\nSoup  80.00\nTotal  80.00\nFollow HERON online',
