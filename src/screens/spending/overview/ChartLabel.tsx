@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
-import { MAX_LABEL_FONT_SCALE } from './chartLayout';
+
+export const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface ChartLabelProps {
   text: string;

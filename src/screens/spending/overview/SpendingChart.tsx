@@ -1,23 +1,27 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Svg, { Rect } from 'react-native-svg';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Text } from '../../../components/Text';
 import type { ChartBar } from '../../../domain/spending/spendingChart';
 import { useFontScale } from '../../../theme/fontScale';
 import { SCREEN_MARGIN, SPACING } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/ThemeProvider';
 import { ChartColumnButton } from './ChartColumnButton';
+import { MAX_LABEL_FONT_SCALE } from './ChartLabel';
 import {
+  CHART_PADDING,
   type ChartColumn,
   computeChartLayout,
-  findColumnAt,
+  MAX_BAR_HEIGHT,
 } from './chartLayout';
 
-/** The screen's margins and the card's padding. */
-const HORIZONTAL_INSET = 2 * (SCREEN_MARGIN + SPACING.lg);
-const DRAG_THRESHOLD = 10;
+/** The space above the tallest bar, at a font scale of 1. */
+const TOTAL_LABEL_HEIGHT = 22;
 
 interface SpendingChartProps {
   bars: ChartBar[];
@@ -26,10 +30,7 @@ interface SpendingChartProps {
   onSelect(month: string): void;
 }
 
-/**
- * Monthly totals as bars. Twelve columns are each narrower than a touch target,
- * so a drag anywhere on the chart also selects the month under the finger.
- */
+/** Monthly totals as bars, across the whole card. Bars that do not fit scroll horizontally. */
 export function SpendingChart({
   bars,
   currency,
@@ -37,11 +38,24 @@ export function SpendingChart({
   onSelect,
 }: SpendingChartProps): ReactNode {
   const { t } = useTranslation('spending');
-  const { colors } = useTheme();
-  const fontScale = useFontScale();
-  const width = useWindowDimensions().width - HORIZONTAL_INSET;
-  const layout = computeChartLayout(bars, { selectedMonth, width, fontScale });
-  const { columns, barWidth, gap, plotHeight } = layout;
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ScrollView>(null);
+  const viewportWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const plotHeight =
+    MAX_BAR_HEIGHT + TOTAL_LABEL_HEIGHT * useFontScale(MAX_LABEL_FONT_SCALE);
+  const { columns, scrollOffset } = computeChartLayout(
+    bars,
+    selectedMonth,
+    viewportWidth,
+  );
+
+  // Months near an end share one `scrollOffset`, and the user may have scrolled away from it.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: scrollOffset,
+      animated: !isMotionReduced,
+    });
+  }, [isMotionReduced, scrollOffset, selectedMonth]);
 
   function selectColumn({ month, isSelected }: ChartColumn): void {
     if (!isSelected) {
@@ -49,55 +63,50 @@ export function SpendingChart({
     }
   }
 
-  const dragGesture = usePanGesture({
-    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    runOnJS: true,
-    onUpdate: ({ x }) => selectColumn(findColumnAt(layout, x)),
-  });
   return (
-    <GestureDetector gesture={dragGesture}>
-      <View role="group" aria-label={t('chart.label')}>
-        <View aria-hidden style={styles.plot}>
-          <Svg width={width} height={plotHeight}>
-            {columns.map(({ month, x, height, radius, isSelected }) => (
-              <Rect
-                key={month}
-                x={x}
-                y={plotHeight - height}
-                width={barWidth}
-                height={height}
-                rx={radius}
-                fill={isSelected ? colors.primary : colors.chartBar}
-              />
-            ))}
-          </Svg>
+    <View role="group" aria-label={t('chart.label')}>
+      {bars.every(bar => bar.total === 0) && (
+        <View style={[styles.empty, { height: plotHeight }]}>
+          <Text variant="caption" color="onSurfaceVariant" align="center">
+            {t('chart.empty')}
+          </Text>
         </View>
-        {bars.every(bar => bar.total === 0) && (
-          <View style={[styles.plot, styles.empty, { height: plotHeight }]}>
-            <Text variant="caption" color="onSurfaceVariant" align="center">
-              {t('chart.empty')}
-            </Text>
-          </View>
-        )}
-        <View style={[styles.columns, { marginHorizontal: -gap / 2 }]}>
-          {columns.map(column => (
-            <ChartColumnButton
-              key={column.month}
-              column={column}
-              currency={currency}
-              plotHeight={plotHeight}
-              onPress={() => selectColumn(column)}
-            />
-          ))}
-        </View>
-      </View>
-    </GestureDetector>
+      )}
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        // iOS ignores a tap on the status bar if two scroll views accept it.
+        scrollsToTop={false}
+        onContentSizeChange={() =>
+          scrollRef.current?.scrollTo({ x: scrollOffset, animated: false })
+        }
+        style={styles.viewport}
+        contentContainerStyle={styles.columns}
+      >
+        {columns.map(column => (
+          <ChartColumnButton
+            key={column.month}
+            column={column}
+            currency={currency}
+            plotHeight={plotHeight}
+            onPress={() => selectColumn(column)}
+          />
+        ))}
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plot: { position: 'absolute', top: 0, left: 0, right: 0 },
-  empty: { justifyContent: 'center' },
-  columns: { flexDirection: 'row' },
+  empty: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    justifyContent: 'center',
+  },
+  viewport: { marginHorizontal: -SPACING.lg },
+  columns: { paddingHorizontal: CHART_PADDING },
 });

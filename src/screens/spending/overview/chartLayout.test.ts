@@ -1,54 +1,52 @@
-import { computeChartLayout, findColumnAt } from './chartLayout';
+import { computeChartLayout } from './chartLayout';
 
-/** Lays out `totals` on a 320-point screen, with the last bar selected. */
-function computeLayout(totals) {
+/** The card's width on a 320-point screen. */
+const NARROW_VIEWPORT_WIDTH = 288;
+const SIX_TOTALS = Array(6).fill(5);
+const TWELVE_TOTALS = Array(12).fill(5);
+
+function computeLayout(
+  totals,
+  { selectedIndex = 0, viewportWidth = NARROW_VIEWPORT_WIDTH } = {},
+) {
   const bars = totals.map((total, index) => ({ month: String(index), total }));
-  const selectedMonth = bars.at(-1).month;
-  return computeChartLayout(bars, { selectedMonth, width: 256, fontScale: 1 });
+  return computeChartLayout(bars, String(selectedIndex), viewportWidth);
 }
 
-function listColumns(totals) {
-  return computeLayout(totals).columns;
-}
-
-test('without data every bar is an unlabelled stub', () => {
-  expect(listColumns(Array(6).fill(0))).toMatchObject(
-    Array(6).fill({ height: 3, hasTotalLabel: false }),
+test('without data every bar is a stub', () => {
+  expect(computeLayout(Array(6).fill(0)).columns).toMatchObject(
+    Array(6).fill({ barHeight: 3 }),
   );
 });
 
 test('beside a huge month, a small one stays taller than an empty one', () => {
-  const [empty, small] = listColumns([0, 1, 0, 0, 0, 1e12]);
-  expect(small.height).toBeGreaterThan(empty.height);
+  const [empty, small] = computeLayout([0, 1, 0, 0, 0, 1e12]).columns;
+  expect(small.barHeight).toBeGreaterThan(empty.barHeight);
 });
 
-test('six bars each have both labels', () => {
-  expect(listColumns(Array(6).fill(5))).toMatchObject(
-    Array(6).fill({ hasMonthLabel: true, hasTotalLabel: true }),
-  );
+test('six 44-point columns fit a 320-point screen without scrolling', () => {
+  expect(computeLayout(SIX_TOTALS, { selectedIndex: 5 })).toMatchObject({
+    columns: Array(6).fill({ width: 44 }),
+    scrollOffset: 0,
+  });
 });
 
-test('twelve bars label every second month, the selected one included', () => {
-  const labelled = listColumns(Array(12).fill(5)).filter(
-    column => column.hasMonthLabel,
-  );
-  expect(labelled.map(column => column.month)).toEqual([
-    '1',
-    '3',
-    '5',
-    '7',
-    '9',
-    '11',
-  ]);
-});
+test.each([288, 328, 358, 398, 736])(
+  'twelve columns are each at least 44 points wide in a viewport of %d',
+  viewportWidth => {
+    const [column] = computeLayout(TWELVE_TOTALS, { viewportWidth }).columns;
+    expect(column.width).toBeGreaterThanOrEqual(44);
+  },
+);
 
+// This viewport holds 7.5 columns of 44 points, and the content is 552 points wide.
 test.each([
-  [-40, '0'],
-  [30, '1'],
-  [130, '6'],
-  [400, '11'],
-])('a drag to x = %d over twelve bars is on bar %s', (x, expected) => {
-  expect(findColumnAt(computeLayout(Array(12).fill(5)), x).month).toBe(
-    expected,
-  );
+  ['the start', 0, 0],
+  ['its centre', 6, 127],
+  ['the end', 11, 210],
+])('the chart scrolls to %s for column %d', (_, selectedIndex, expected) => {
+  expect(
+    computeLayout(TWELVE_TOTALS, { selectedIndex, viewportWidth: 342 })
+      .scrollOffset,
+  ).toBe(expected);
 });

@@ -1,90 +1,65 @@
 import type { ChartBar } from '../../../domain/spending/spendingChart';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 
-export const MAX_LABEL_FONT_SCALE = 1.3;
+export const MAX_BAR_HEIGHT = 82;
+export const BAR_GAP = SPACING.sm;
+/** Aligns the outer bars with the card's padding. */
+export const CHART_PADDING = SPACING.lg - BAR_GAP / 2;
 
-const MAX_BAR_HEIGHT = 82;
 /** Keeps a small month visible beside a huge one, and distinct from an empty one. */
 const MIN_BAR_HEIGHT = 8;
 const EMPTY_BAR_HEIGHT = 3;
-const MAX_BAR_RADIUS = 10;
-/** The gap between two bars, as a fraction of a bar's width. */
-const GAP_RATIO = 0.22;
-/** The space that a label needs at a font scale of 1. */
-const LABEL_WIDTH = 33;
-const LABEL_HEIGHT = 22;
 
 export interface ChartColumn extends ChartBar {
-  x: number;
-  height: number;
-  radius: number;
+  width: number;
+  barHeight: number;
   isSelected: boolean;
-  hasMonthLabel: boolean;
-  hasTotalLabel: boolean;
 }
 
 interface ChartLayout {
   columns: ChartColumn[];
-  barWidth: number;
-  gap: number;
-  /** The tallest bar and the label above it. */
-  plotHeight: number;
+  /** Centres the selected column, as far as the content can scroll. */
+  scrollOffset: number;
 }
 
-interface ChartOptions {
-  selectedMonth: string;
-  width: number;
-  fontScale: number;
-}
-
-/**
- * Where labels are wider than columns, only the tallest bar states its total,
- * and months are labelled at intervals from the selected one.
- */
 export function computeChartLayout(
   bars: ChartBar[],
-  { selectedMonth, width, fontScale }: ChartOptions,
+  selectedMonth: string,
+  viewportWidth: number,
 ): ChartLayout {
-  const labelScale = Math.min(fontScale, MAX_LABEL_FONT_SCALE);
-  const barWidth = width / (bars.length + (bars.length - 1) * GAP_RATIO);
-  const gap = barWidth * GAP_RATIO;
-  const labelInterval = Math.ceil(
-    (LABEL_WIDTH * labelScale) / (barWidth + gap),
-  );
+  const width = computeColumnWidth(bars.length, viewportWidth);
   const maxTotal = Math.max(...bars.map(bar => bar.total));
-  const tallestIndex = bars.findIndex(bar => bar.total === maxTotal);
   const selectedIndex = bars.findIndex(bar => bar.month === selectedMonth);
-
-  const columns = bars.map((bar, index): ChartColumn => {
-    const height =
-      bar.total === 0
-        ? EMPTY_BAR_HEIGHT
-        : Math.max(MIN_BAR_HEIGHT, (bar.total / maxTotal) * MAX_BAR_HEIGHT);
-    return {
-      ...bar,
-      x: index * (barWidth + gap),
-      height,
-      radius: Math.min(MAX_BAR_RADIUS, barWidth / 4, height / 2),
-      isSelected: index === selectedIndex,
-      hasMonthLabel: (index - selectedIndex) % labelInterval === 0,
-      hasTotalLabel:
-        bar.total > 0 && (labelInterval === 1 || index === tallestIndex),
-    };
-  });
+  const centeredOffset =
+    CHART_PADDING + (selectedIndex + 0.5) * width - viewportWidth / 2;
+  const maxOffset = 2 * CHART_PADDING + bars.length * width - viewportWidth;
   return {
-    columns,
-    barWidth,
-    gap,
-    plotHeight: MAX_BAR_HEIGHT + LABEL_HEIGHT * labelScale,
+    columns: bars.map((bar, index) => ({
+      ...bar,
+      width,
+      barHeight: computeBarHeight(bar.total, maxTotal),
+      isSelected: index === selectedIndex,
+    })),
+    scrollOffset: Math.max(0, Math.min(centeredOffset, maxOffset)),
   };
 }
 
-/** Returns the column at `x` or, outside the chart, the nearest one. */
-export function findColumnAt(
-  { columns, barWidth, gap }: ChartLayout,
-  x: number,
-): ChartColumn {
-  return (
-    columns.find(column => x < column.x + barWidth + gap / 2) ??
-    columns[columns.length - 1]
-  );
+/**
+ * Columns fill the viewport if each is then a full touch target. Otherwise the
+ * viewport's edge bisects a column, which shows that the chart scrolls.
+ */
+function computeColumnWidth(barCount: number, viewportWidth: number): number {
+  const fittedWidth = (viewportWidth - 2 * CHART_PADDING) / barCount;
+  if (fittedWidth >= MIN_TOUCH_SIZE) {
+    return fittedWidth;
+  }
+  const visibleWidth = viewportWidth - CHART_PADDING;
+  const wholeColumnCount = Math.floor(visibleWidth / MIN_TOUCH_SIZE - 0.5);
+  return visibleWidth / (wholeColumnCount + 0.5);
+}
+
+function computeBarHeight(total: number, maxTotal: number): number {
+  return total === 0
+    ? EMPTY_BAR_HEIGHT
+    : Math.max(MIN_BAR_HEIGHT, (total / maxTotal) * MAX_BAR_HEIGHT);
 }
