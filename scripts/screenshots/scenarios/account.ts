@@ -47,6 +47,8 @@ export const scenarios: Scenario[] = [
       const word = t('account:delete.confirmationWord');
       await press(t('tabs.Settings'));
       await press(t('account:delete.title'));
+      await press(t('account:delete.confirm'));
+      await capture('unconfirmed');
       await fill(t('account:delete.confirmationLabel', { word }), word);
       for (const code of ['denied', 'rateLimit'] as const) {
         await changeSettings({ faults: { 'auth.reauthenticate': { code } } });

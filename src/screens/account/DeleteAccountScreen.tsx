@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { TextField } from '../../components/fields/TextField';
 import { Header } from '../../components/layout/Header';
@@ -88,8 +88,9 @@ export function DeleteAccountScreen({
     >
       <Header title={t('delete.title')} onBack={navigation.goBack} />
       <ScreenScroll>
-        <DeletionWarning />
-        <CancelDeletionButton onCancelled={navigation.goBack} />
+        <DeletionWarning>
+          <CancelDeletionButton onCancelled={navigation.goBack} />
+        </DeletionWarning>
         <Banner
           tone={isPremium ? 'warning' : 'primary'}
           message={t('delete.subscription')}
@@ -100,8 +101,10 @@ export function DeleteAccountScreen({
         />
         <SectionHeader title={t('delete.localData')} />
         <LocalDataOptions value={choice} onChange={setChoice} />
-        <TextField {...confirmation.fieldProps} />
+        <TextField {...confirmation.fieldProps} style={styles.confirmation} />
       </ScreenScroll>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ confirmation: { marginTop: SPACING.sm } });

@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -12,7 +12,7 @@ import { selectUser } from '../../../store/session/sessionSlice';
 import { SPACING } from '../../../theme/metrics';
 
 /** Names the account and what is lost, or says that an earlier deletion was interrupted. */
-export function DeletionWarning(): ReactNode {
+export function DeletionWarning({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation('account');
   const email = useAppSelector(state => selectUser(state)?.email);
   const isInterrupted = useAppSelector(selectPendingDeletion) !== null;
@@ -35,6 +35,7 @@ export function DeletionWarning(): ReactNode {
       <Text color="onSurfaceVariant">
         {t(isInterrupted ? 'delete.interrupted' : 'delete.warning')}
       </Text>
+      {children}
     </Card>
   );
 }
