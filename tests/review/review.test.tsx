@@ -69,10 +69,13 @@ describe('items', () => {
 
   test('the item limit replaces Add item', async () => {
     await openDraft({ items: buildItems(MAX_ITEM_COUNT) });
-    expect(
-      screen.getByText('A bill can have up to 200 items.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Up to 200 items per bill')).toBeOnTheScreen();
     expect(screen.queryByText(t('review:items.add'))).toBeNull();
+  });
+
+  test('charges without items give a total of zero', async () => {
+    await openDraft({ items: [], tax: { unit: 'amount', text: '7.00' } });
+    expect(screen.getByText('฿0.00')).toBeOnTheScreen();
   });
 
   test('a scan without items takes one press to match its printed total', async () => {

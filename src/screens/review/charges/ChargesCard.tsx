@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Amount } from '../../../components/Amount';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
@@ -10,7 +10,8 @@ import { Row } from '../../../components/layout/Row';
 import { ListCard } from '../../../components/lists/ListCard';
 import { ListRow } from '../../../components/lists/ListRow';
 import { SwitchRow } from '../../../components/lists/SwitchRow';
-import { SPACING } from '../../../theme/metrics';
+import { createStyleHook } from '../../../theme/createStyleHook';
+import { RADIUS, SPACING } from '../../../theme/metrics';
 import type { FieldRefs } from '../fieldRefs';
 import { memoizeSection } from '../memoizeSection';
 import type { DraftForm } from '../useDraftForm';
@@ -27,6 +28,7 @@ function ChargesCardContent({ form, fieldRefs }: ChargesCardProps): ReactNode {
   const { draft, evaluated, setFields } = form;
   const { currency, isRoundingNegative } = draft;
   const { t } = useTranslation(['review', 'common']);
+  const styles = useStyles();
   const optionalRows = {
     rounding: useOptionalRow(draft.roundingText),
     printedTotal: useOptionalRow(
@@ -41,7 +43,7 @@ function ChargesCardContent({ form, fieldRefs }: ChargesCardProps): ReactNode {
 
   return (
     <View style={styles.section}>
-      <ListCard>
+      <ListCard style={styles.card}>
         {hasItems && (
           <ListRow
             title={t('charges.subtotal')}
@@ -146,6 +148,12 @@ export const ChargesCard = memoizeSection(
   ],
 );
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
   section: { gap: SPACING.sm, marginTop: SPACING.md },
-});
+  // The padding keeps the first and the last field clear of the rounded corners.
+  card: {
+    paddingVertical: 6,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -40,6 +40,8 @@ export function ReviewFooter({
   const hasMismatchBanner =
     Boolean(getMismatch(evaluated)) && !isKeyboardVisible;
   const unreviewedItem = draft.items.find(item => item.needsReview);
+  // Charges apply only once an item has an amount.
+  const total = evaluated.subtotal === 0 ? 0 : evaluated.total;
 
   return (
     <>
@@ -63,11 +65,7 @@ export function ReviewFooter({
           <Text variant="bodyStrong">{t('footer.total')}</Text>
           {!hasMismatchBanner && <MatchBadge form={form} />}
         </Row>
-        <Amount
-          amount={evaluated.total}
-          currency={draft.currency}
-          size="medium"
-        />
+        <Amount amount={total} currency={draft.currency} size="medium" />
       </Row>
       <Button
         label={
