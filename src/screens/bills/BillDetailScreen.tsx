@@ -44,6 +44,7 @@ export function BillDetailScreen({
     );
   }
 
+  const title = bill.merchant || t('common:untitledBill');
   const actions = (
     <Row>
       <IconButton
@@ -67,7 +68,7 @@ export function BillDetailScreen({
   return (
     <Screen footer={<ShareSummaryButton bill={bill} />}>
       <Header
-        title={isMerchantHidden ? bill.merchant : undefined}
+        title={isMerchantHidden ? title : undefined}
         titleLineCount={1}
         onBack={navigation.goBack}
         trailing={actions}

@@ -35,21 +35,20 @@ export function BillSummaryCard({ bill }: { bill: Bill }): ReactNode {
             size="large"
             color="onSummaryCard"
           />
-          <Row canWrap>
-            <Text variant="caption" color="onSummaryCardVariant">
-              {formatDate(bill.date, language)} ·{' '}
-              {getCategoryName(category, language)}
+          <Text variant="caption" color="onSummaryCardVariant">
+            {formatDate(bill.date, language)} ·{' '}
+            {getCategoryName(category, language)}
+          </Text>
+          {/* On its own line, so that the card keeps its height when the label changes. */}
+          <Row gap="xs">
+            <Icon icon={backup.icon} size={15} color="onSummaryCardVariant" />
+            <Text
+              variant="caption"
+              color="onSummaryCardVariant"
+              style={styles.backupLabel}
+            >
+              {backup.label}
             </Text>
-            <Row gap="xs" style={styles.shrinkable}>
-              <Icon icon={backup.icon} size={15} color="onSummaryCardVariant" />
-              <Text
-                variant="caption"
-                color="onSummaryCardVariant"
-                style={styles.shrinkable}
-              >
-                {backup.label}
-              </Text>
-            </Row>
           </Row>
         </View>
         {bill.photoKey !== null && (
@@ -65,5 +64,5 @@ export function BillSummaryCard({ bill }: { bill: Bill }): ReactNode {
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
-  shrinkable: { flexShrink: 1 },
+  backupLabel: { flexShrink: 1 },
 });
