@@ -76,27 +76,32 @@ export function CaptureScreen({
         onToggleFlash={() => setIsFlashOn(!isFlashOn)}
         onClose={navigation.goBack}
       />
-      {isCameraReady ? (
-        <FramingGuide />
-      ) : (
-        <CameraNotice status={status} onRequestAccess={access.requestAccess} />
-      )}
-      {submission.error && (
-        <View style={styles.banner}>
-          <Banner
-            tone="negative"
-            message={t(
-              getErrorCode(submission.error) === 'invalidImage'
-                ? 'capture.invalidImage'
-                : 'capture.failed',
-            )}
-            action={{
-              label: t('common:actions.close'),
-              onPress: submission.clearError,
-            }}
+      <View style={styles.body}>
+        {isCameraReady ? (
+          <FramingGuide />
+        ) : (
+          <CameraNotice
+            status={status}
+            onRequestAccess={access.requestAccess}
           />
-        </View>
-      )}
+        )}
+        {submission.error && (
+          <View style={[styles.banner, isCameraReady && styles.overlay]}>
+            <Banner
+              tone="negative"
+              message={t(
+                getErrorCode(submission.error) === 'invalidImage'
+                  ? 'capture.invalidImage'
+                  : 'capture.failed',
+              )}
+              action={{
+                label: t('common:actions.close'),
+                onPress: submission.clearError,
+              }}
+            />
+          </View>
+        )}
+      </View>
       <CaptureControls
         isCameraReady={isCameraReady}
         isBusy={submission.isPending}
@@ -109,5 +114,8 @@ export function CaptureScreen({
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1 },
   banner: { marginHorizontal: SCREEN_MARGIN, marginTop: SPACING.md },
+  // Covers the hint, so that the framing guide keeps its size.
+  overlay: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

@@ -14,7 +14,7 @@ import { ScanLine } from './ScanLine';
 const ASPECT_RATIO = 3 / 4;
 const BLUR_RADIUS = 12;
 /** Keeps the card clear of the back button that a failed scan has. */
-const FAILURE_MARGIN = SCREEN_MARGIN + MIN_TOUCH_SIZE + SPACING.sm;
+const FAILURE_MARGIN = SCREEN_MARGIN + MIN_TOUCH_SIZE + SPACING.lg;
 
 interface ScanPhotoProps {
   imageBase64: string;
