@@ -18,6 +18,7 @@ import {
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsPremium } from '../../store/premium/premiumSelectors';
 import { useOpenLink } from '../shared/useOpenLink';
+import { SPACING } from '../../theme/metrics';
 import { CancelDeletionButton } from './deletion/CancelDeletionButton';
 import { DeletionFooter } from './deletion/DeletionFooter';
 import { DeletionProgress } from './deletion/DeletionProgress';
