@@ -11,7 +11,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   FOOTER_OVERLAP,
   useListPadding,
@@ -49,6 +48,13 @@ export function ItemList({
     }
   }, [isLoaded, selectedIndex, visibleHeight]);
 
+  // `onLayout` would be too early: `scrollToIndex` clamps to the height that the list has measured.
+  const updateVisibleHeight = useCallback(() => {
+    if (listRef.current) {
+      setVisibleHeight(listRef.current.getWindowSize().height - FOOTER_OVERLAP);
+    }
+  }, []);
+
   const renderItem = useCallback<ListRenderItem<DraftItem>>(
     ({ item, index }) => (
       <ItemCard
@@ -64,22 +70,16 @@ export function ItemList({
     [currency, onOpenPortions, onSelect, personCount, selectedIndex],
   );
   return (
-    <View
-      style={styles.frame}
-      onLayout={({ nativeEvent }) =>
-        setVisibleHeight(nativeEvent.layout.height - FOOTER_OVERLAP)
-      }
-    >
-      <FlashList
-        ref={listRef}
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={getItemKey}
-        contentContainerStyle={padding}
-        ListHeaderComponent={header}
-        onLoad={() => setIsLoaded(true)}
-      />
-    </View>
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      contentContainerStyle={padding}
+      ListHeaderComponent={header}
+      onLoad={() => setIsLoaded(true)}
+      onCommitLayoutEffect={updateVisibleHeight}
+    />
   );
 }
 
@@ -100,10 +100,8 @@ function revealItem(
   const top =
     list.getFirstItemOffset() + layout.y - list.getAbsoluteLastScrollOffset();
   if (top < 0 || top + layout.height > visibleHeight) {
-    // `viewPosition` would use the list's own height, which lags behind a layout change.
+    // `viewPosition` would also count the part of the list under the footer.
     const viewOffset = -Math.max(0, visibleHeight - layout.height) / 2;
     list.scrollToIndex({ index, animated: true, viewOffset });
   }
 }
-
-const styles = StyleSheet.create({ frame: { flex: 1 } });
