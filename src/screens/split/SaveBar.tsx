@@ -16,6 +16,7 @@ import { useSplitLayout } from './useSplitLayout';
 
 interface SaveBarProps {
   draftId: string;
+  isSplitByItem: boolean;
   unassignedCount: number;
   onShareUnassigned(): void;
 }
@@ -25,6 +26,7 @@ const DOUBLE_PRESS_INTERVAL_MS = 400;
 /** Save and, while items are unassigned, the shortcut that enables it. */
 export function SaveBar({
   draftId,
+  isSplitByItem,
   unassignedCount,
   onShareUnassigned,
 }: SaveBarProps): ReactNode {
@@ -46,7 +48,7 @@ export function SaveBar({
     }
   });
   const isBlocked = unassignedCount > 0;
-  const isShortcutVisible = useShortcutVisibility(isBlocked);
+  const isShortcutVisible = useShortcutVisibility(isBlocked) && isSplitByItem;
   const blockedLabel = isNarrow
     ? t('footer.unassignedShort', { itemCount: unassignedCount })
     : t('footer.unassigned', { count: unassignedCount });

@@ -84,6 +84,7 @@ export function SplitForm({
           {!hasFriends && <PreviousGroupRow actions={actions} />}
           <SaveBar
             draftId={draft.id}
+            isSplitByItem={splitMode === 'item'}
             unassignedCount={getUnassignedItems(draft).length}
             onShareUnassigned={actions.shareUnassignedItems}
           />

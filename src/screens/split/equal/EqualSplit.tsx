@@ -42,6 +42,7 @@ export function EqualSplit({
             {...share}
             currency={currency}
             payerPersonId={payerPersonId}
+            hasActionColumn={shares.length > 1}
             onRemove={actions.removePerson}
           />
         ))}

@@ -12,12 +12,14 @@ import type { Share } from '../../../domain/records/bill';
 import { ME_PERSON_ID } from '../../../domain/records/person';
 import { getShareStatus } from '../../../domain/shareStatus';
 import { useFontScale } from '../../../theme/fontScale';
-import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { usePersonResolver } from '../../shared/usePersonResolver';
 
 interface ShareRowProps extends Share {
   currency: string;
   payerPersonId: string;
+  /** False when nobody can be removed, so that the amount aligns with the card's edge. */
+  hasActionColumn: boolean;
   onRemove(personId: string): void;
 }
 
@@ -26,6 +28,7 @@ export const ShareRow = memo(function ShareRowContent({
   amount,
   currency,
   payerPersonId,
+  hasActionColumn,
   onRemove,
 }: ShareRowProps): ReactNode {
   const { t } = useTranslation(['split', 'bills']);
@@ -55,7 +58,7 @@ export const ShareRow = memo(function ShareRowContent({
         trailing={<Amount amount={amount} currency={currency} />}
         style={styles.row}
       />
-      <View style={styles.action}>
+      <View style={hasActionColumn ? styles.action : styles.margin}>
         {personId !== ME_PERSON_ID && (
           <IconButton
             icon={X}
@@ -73,4 +76,5 @@ const styles = StyleSheet.create({
   frame: { flexDirection: 'row', alignItems: 'center' },
   row: { flex: 1, paddingRight: 0 },
   action: { width: MIN_TOUCH_SIZE },
+  margin: { width: SPACING.lg },
 });

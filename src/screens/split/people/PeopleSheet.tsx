@@ -1,7 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { memo, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type TextInput } from 'react-native';
+import { FlatList, StyleSheet, type TextInput } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -12,6 +12,7 @@ import type { SheetVisibilityProps } from '../../../components/sheets/Sheet';
 import { StatusMessage } from '../../../components/StatusMessage';
 import { canAddPerson } from '../../../domain/draft/splitEdits';
 import { MAX_NAME_LENGTH, MAX_PERSON_COUNT } from '../../../domain/limits';
+import { SPACING } from '../../../theme/metrics';
 import type { SplitActions } from '../useSplitActions';
 import { PersonOptionRow } from './PersonOptionRow';
 import { usePeoplePicker } from './usePeoplePicker';
@@ -106,6 +107,7 @@ export const PeopleSheet = memo(function PeopleSheetContent({
               icon={UserPlus}
               title={t(`people.${emptyListKind}Title`)}
               message={t(`people.${emptyListKind}Message`)}
+              style={styles.status}
             />
           )
         }
@@ -113,3 +115,5 @@ export const PeopleSheet = memo(function PeopleSheetContent({
     </FormSheet>
   );
 });
+
+const styles = StyleSheet.create({ status: { marginTop: SPACING.xxl } });
