@@ -28,7 +28,6 @@ import { BalanceCards } from './BalanceCards';
 import { DraftCard } from './DraftCard';
 import { MonthCard } from './MonthCard';
 import { RecentBills } from './RecentBills';
-import { RecentBillsSkeleton } from './RecentBillsSkeleton';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation();
@@ -92,11 +91,10 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
                 onPress={() => navigation.navigate('Friends')}
               />
             )}
-            {isRestoring && !hasBills ? (
-              <RecentBillsSkeleton />
-            ) : (
-              <RecentBills onSeeAll={() => navigation.navigate('Bills')} />
-            )}
+            <RecentBills
+              isRestoring={isRestoring}
+              onSeeAll={() => navigation.navigate('Bills')}
+            />
           </>
         )}
       </ScreenScroll>

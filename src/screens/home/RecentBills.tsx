@@ -8,12 +8,29 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { selectBills } from '../../store/bills/billSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { BillRow } from '../shared/BillRow';
+import { ListSkeleton } from '../shared/ListSkeleton';
 
 const RECENT_BILL_COUNT = 5;
 
-export function RecentBills({ onSeeAll }: { onSeeAll(): void }): ReactNode {
+interface RecentBillsProps {
+  isRestoring: boolean;
+  onSeeAll(): void;
+}
+
+export function RecentBills({
+  isRestoring,
+  onSeeAll,
+}: RecentBillsProps): ReactNode {
   const { t } = useTranslation('home');
   const bills = useAppSelector(selectBills).slice(0, RECENT_BILL_COUNT);
+  if (bills.length === 0 && isRestoring) {
+    return (
+      <>
+        <SectionHeader title={t('recentBills')} />
+        <ListSkeleton />
+      </>
+    );
+  }
   if (bills.length === 0) {
     return (
       <Card>

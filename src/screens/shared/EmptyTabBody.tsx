@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
 import { useAppSelector } from '../../store/hooks';
 import { selectRestoreProgress } from '../../store/sync/syncSelectors';
+import { ListSkeleton } from './ListSkeleton';
 import { RestoreProgressCard } from './RestoreProgressCard';
 import { useSyncRefreshControl } from './useSyncRefreshControl';
 
@@ -13,7 +14,14 @@ export function EmptyTabBody({ children }: { children: ReactNode }): ReactNode {
   );
   return (
     <ScreenScroll hasTabBar refreshControl={refreshControl}>
-      {isRestoring ? <RestoreProgressCard /> : children}
+      {isRestoring ? (
+        <>
+          <RestoreProgressCard />
+          <ListSkeleton />
+        </>
+      ) : (
+        children
+      )}
     </ScreenScroll>
   );
 }
