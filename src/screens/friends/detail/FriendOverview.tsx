@@ -17,7 +17,7 @@ import { BalanceGrid } from './BalanceGrid';
 
 const AVATAR_SIZE = 72;
 /** The scroll offset at which the name has passed under the screen's header. */
-export const NAME_BOTTOM_OFFSET = AVATAR_SIZE + 32;
+export const NAME_BOTTOM_OFFSET = AVATAR_SIZE + 36;
 
 interface FriendOverviewProps {
   summary: FriendSummary;
@@ -35,7 +35,12 @@ export function FriendOverview({
     <View style={styles.overview}>
       <View style={styles.identity}>
         <Avatar person={person} size={AVATAR_SIZE} />
-        <Text role="heading" variant="largeTitle" align="center">
+        <Text
+          role="heading"
+          variant="largeTitle"
+          align="center"
+          style={styles.name}
+        >
           {person.name}
         </Text>
         <Row>
@@ -58,4 +63,5 @@ export function FriendOverview({
 const styles = StyleSheet.create({
   overview: { gap: SPACING.md },
   identity: { alignItems: 'center', gap: SPACING.xs },
+  name: { marginTop: SPACING.xs },
 });
