@@ -38,13 +38,31 @@ body,
   display: flex;
 }
 
-/* Phones draw neither scroll bars that take up width nor a focus ring around text. */
+/* Phones draw neither scroll bars that take up width nor a focus ring around text or a sheet. */
 * {
   scrollbar-width: none;
 }
 input,
-textarea {
+textarea,
+[aria-modal] :focus {
   outline: none;
+}
+
+/* Chromium clips an input's text to its line box, which cuts stacked Thai marks. */
+input {
+  line-height: 1.6 !important;
+}
+
+/* The native projects tint the caret and the selection with the theme's `primary`. */
+:root {
+  --primary: #14665d;
+  caret-color: var(--primary);
+  @media (prefers-color-scheme: dark) {
+    --primary: #6fd0be;
+  }
+}
+::selection {
+  background: color-mix(in srgb, var(--primary) 30%, transparent);
 }
 
 /* A covered screen keeps its layout on a phone. Without one, FlashList measures every row as 0 and goes blank. */
@@ -88,6 +106,12 @@ textarea {
   height: var(--inset-top);
   padding: 0 calc(var(--inset-top) * 0.65);
   font-family: Figtree-SemiBold, sans-serif;
+}
+/* A light sheet's scrim is mid-grey, and so is its inverse. The title's colour identifies the theme. */
+body:has([aria-modal] [role='heading'][style*='color: rgb(24, 35, 32)'])
+  #status-bar {
+  color: #000000;
+  mix-blend-mode: normal;
 }
 #status-bar::before {
   content: '9:41';
