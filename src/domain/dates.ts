@@ -10,6 +10,10 @@ import { parseISO } from 'date-fns/parseISO';
 
 export const BUDDHIST_ERA_OFFSET = 543;
 
+/** Every month has days 1 to 28, so start-up validates most dates without creating a `Date`. */
+const ALWAYS_VALID_DATE_PATTERN =
+  /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])$/;
+
 /** Returns the local calendar day that contains `time`. */
 export function toLocalDate(time: Date | number): string {
   return lightFormat(time, 'yyyy-MM-dd');
@@ -21,6 +25,9 @@ export function parseLocalDate(dateOrMonth: string): Date {
 }
 
 export function isValidDate(text: string): boolean {
+  if (ALWAYS_VALID_DATE_PATTERN.test(text)) {
+    return true;
+  }
   const match = /^(\d{4})-(\d{2})-(\d{2})$/.exec(text);
   return (
     match !== null &&

@@ -74,6 +74,9 @@ export function updateSortedList<T extends DatedRecord>(
   records: readonly T[],
   changes: RecordChange<T>[],
 ): T[] {
+  if (records.length === 0) {
+    return changes.map(change => change.record);
+  }
   const nextRecords: T[] = [];
   let index = 0;
   for (const { record, sign } of changes) {

@@ -21,11 +21,24 @@ export function createIntegerSchema(
   );
 }
 
+function createStringSchema(
+  isValid: (text: string) => boolean,
+  message: string,
+): v.GenericSchema<string> {
+  return v.custom<string>(
+    value => typeof value === 'string' && isValid(value),
+    message,
+  );
+}
+
 export function createTextSchema(
   minLength: number,
   maxLength: number,
 ): v.GenericSchema<string> {
-  return v.pipe(v.string(), v.minLength(minLength), v.maxLength(maxLength));
+  return createStringSchema(
+    text => text.length >= minLength && text.length <= maxLength,
+    `Expected a string of length ${minLength} to ${maxLength}`,
+  );
 }
 
 const ID_PATTERN = /^[A-Za-z0-9][\w-]{0,127}$/;
@@ -41,13 +54,13 @@ export const signedAmountSchema = createIntegerSchema(-MAX_AMOUNT, MAX_AMOUNT);
 export const countSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
 /** Milliseconds since the Unix epoch. */
 export const timestampSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
-export const currencySchema = v.pipe(
-  v.string(),
-  v.check(isCurrencyCode, 'Expected an ISO 4217 currency code'),
+export const currencySchema = createStringSchema(
+  isCurrencyCode,
+  'Expected an ISO 4217 currency code',
 );
-export const dateSchema = v.pipe(
-  v.string(),
-  v.check(isValidDate, 'Expected a YYYY-MM-DD date'),
+export const dateSchema = createStringSchema(
+  isValidDate,
+  'Expected a YYYY-MM-DD date',
 );
 export const monthSchema = v.pipe(
   v.string(),

@@ -2,6 +2,7 @@ import {
   type BalancesByPerson,
   getBalanceChanges,
   type HistoryRecord,
+  isRepayment,
   updateBalances,
 } from '../../domain/balances';
 import { getMonth } from '../../domain/dates';
@@ -92,11 +93,13 @@ function applyChanges(
   listChanges: ListChanges,
 ): RecordIndexes {
   const expenses = sortChanges(listChanges('expenses'));
-  const bills = sortChanges(listChanges('bills'));
   const history = sortChanges<HistoryRecord>([
-    ...bills,
+    ...listChanges('bills'),
     ...listChanges('repayments'),
   ]);
+  const bills = history.filter(
+    (change): change is RecordChange<Bill> => !isRepayment(change.record),
+  );
   return {
     billsByMonth: updateGroups(indexes.billsByMonth, bills, bill => [
       getMonth(bill.date),
