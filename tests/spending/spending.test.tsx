@@ -37,7 +37,7 @@ describe('the overview', () => {
     test('leads to the upgrade screen with its reason', async () => {
       await press(/Free chart: 6 months/);
       expect(
-        await screen.findByText('Chart your full spending history'),
+        await screen.findByText('Chart your full history'),
       ).toBeOnTheScreen();
     });
   });

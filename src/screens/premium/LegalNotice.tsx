@@ -23,4 +23,6 @@ export function LegalNotice(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ notice: { marginTop: -SPACING.sm } });
+const styles = StyleSheet.create({
+  notice: { flexGrow: 1, justifyContent: 'flex-end', marginTop: -SPACING.sm },
+});

@@ -7,7 +7,7 @@ import { SPACING } from '../../theme/metrics';
 interface PremiumHeadlineProps {
   title: string;
   message: string;
-  /** Displayed above the title. */
+  /** A logo above the title, which replaces the card's watermark. */
   children?: ReactNode;
 }
 
@@ -17,7 +17,7 @@ export function PremiumHeadline({
   children,
 }: PremiumHeadlineProps): ReactNode {
   return (
-    <SummaryCard style={styles.card}>
+    <SummaryCard hasMark={!children} style={styles.card}>
       {children}
       <Text role="heading" variant="title" color="onSummaryCard">
         {title}

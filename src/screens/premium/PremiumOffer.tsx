@@ -2,7 +2,7 @@ import Store from 'lucide-react-native/icons/store';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
@@ -12,6 +12,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { TextButton } from '../../components/TextButton';
 import type { PlanId } from '../../domain/entitlement';
 import type { PremiumReason } from '../../navigation/routes';
+import { SPACING } from '../../theme/metrics';
 import { useScanFlow } from '../shared/useScanFlow';
 import { BenefitList } from './BenefitList';
 import { computeAnnualSaving } from './computeAnnualSaving';
@@ -53,7 +54,9 @@ export function PremiumOffer({
             onReloadPlans={reloadPlans}
           />
           {reason === 'scans' && (
-            <TextButton label={t('enterManually')} onPress={enterManually} />
+            <View style={styles.manualEntry}>
+              <TextButton label={t('enterManually')} onPress={enterManually} />
+            </View>
           )}
         </>
       }
@@ -105,3 +108,5 @@ export function PremiumOffer({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ manualEntry: { marginTop: -SPACING.sm } });

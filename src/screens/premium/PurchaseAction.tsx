@@ -39,6 +39,4 @@ export function PurchaseAction({
   );
 }
 
-const styles = StyleSheet.create({
-  action: { gap: SPACING.sm, marginBottom: -SPACING.sm },
-});
+const styles = StyleSheet.create({ action: { gap: SPACING.sm } });
