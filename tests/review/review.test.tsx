@@ -175,6 +175,11 @@ test('Correct the receipt total focuses that field', async () => {
   ).toBe('Receipt total');
 });
 
+test('a scanned date in another month names the month that it counts in', async () => {
+  await openDraft({ source: 'scan', date: '2025-09-27' });
+  expect(screen.getByText(/spending in September 2025/)).toBeOnTheScreen();
+});
+
 describe('the photo', () => {
   test('opens in the viewer once attached', async () => {
     await openManualBill({ pickedPhotoUri: SAMPLE_RECEIPT_PATHS.en });

@@ -21,6 +21,7 @@ import type { FieldRefs } from '../fieldRefs';
 import { memoizeSection } from '../memoizeSection';
 import type { DraftForm } from '../useDraftForm';
 import { AttachPhotoButton } from './AttachPhotoButton';
+import { OtherMonthNote } from './OtherMonthNote';
 
 interface DetailsCardProps {
   form: DraftForm;
@@ -87,6 +88,7 @@ function DetailsCardContent({ form, fieldRefs }: DetailsCardProps): ReactNode {
           </Row>
         </View>
       </Row>
+      {draft.source === 'scan' && <OtherMonthNote date={draft.date} />}
       <PhotoErrorBanner
         error={attachment.error}
         onClose={attachment.clearError}
