@@ -13,6 +13,7 @@ import {
   restorePerson,
   setWeight,
   shareUnassignedItems,
+  suggestSplitMode,
   toggleAssignment,
   unassignItems,
 } from './splitEdits';
@@ -178,6 +179,19 @@ describe('applyImplicitAssignments', () => {
     expect(listWeights(applyImplicitAssignments(buildSplit([{}])))).toEqual([
       {},
     ]);
+  });
+});
+
+describe('suggestSplitMode', () => {
+  test.each([
+    ['one amount', [''], ['me'], 'equal'],
+    ['one named item', ['Pizza'], ['me'], 'item'],
+    ['two amounts', ['', ''], ['me'], 'item'],
+    ['one amount that already has friends', [''], ['me', 'a'], 'item'],
+  ])('%s', (_description, names, personIds, expectedMode) => {
+    const items = names.map(name => buildDraftItem('10', { name }));
+    const draft = buildDraft({ items, personIds, splitMode: 'item' });
+    expect(suggestSplitMode(draft).splitMode).toBe(expectedMode);
   });
 });
 

@@ -156,6 +156,15 @@ export function applyImplicitAssignments(draft: BillDraft): BillDraft {
     : draft;
 }
 
+/** A single amount without a name has no items to assign. Once friends are added, the mode is the user's choice. */
+export function suggestSplitMode(draft: BillDraft): BillDraft {
+  const { items, personIds } = draft;
+  const isSingleAmount = items.length === 1 && items[0].name === '';
+  return isSingleAmount && personIds.length === 1
+    ? { ...draft, splitMode: 'equal' }
+    : draft;
+}
+
 function editItem(
   draft: BillDraft,
   itemId: string,

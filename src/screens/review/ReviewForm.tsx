@@ -8,6 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useSheet } from '../../components/sheets/useSheet';
 import { Text } from '../../components/Text';
 import type { BillDraft } from '../../domain/draft/billDraft';
+import { suggestSplitMode } from '../../domain/draft/splitEdits';
 import type { StackNavigation } from '../../navigation/routes';
 import { selectIsEditingSavedBill } from '../../store/editor/editorSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -37,6 +38,9 @@ export function ReviewForm({ draft }: { draft: BillDraft }): ReactNode {
 
   function openSplit(): void {
     Keyboard.dismiss();
+    if (!isSavedBill) {
+      form.editDraft(suggestSplitMode);
+    }
     navigation.navigate('Split');
   }
 
