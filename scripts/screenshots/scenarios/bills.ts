@@ -29,7 +29,7 @@ export const scenarios: Scenario[] = [
         .getByText(t('actions.delete'))
         .click();
       await capture('swipe-delete');
-      await press(t('actions.delete'));
+      await press(t('actions.cancel'));
       await press('JPY');
       await press(t('bills:newBill'));
       await capture('new-bill');
@@ -38,7 +38,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'detail',
     setup: { records: 'demo', isSignedIn: true },
-    async run({ t, press, scrollBy, capture, language }) {
+    async run({ t, press, scrollBy, changeSettings, capture, language }) {
       await press(t('tabs.Bills'));
       await press(LOCAL_MERCHANTS.kitchen.name[language]);
       await press(FRIENDS.ploy[language]);
@@ -47,6 +47,12 @@ export const scenarios: Scenario[] = [
       await capture('detail-items');
       await press(t('bills:detail.delete'));
       await capture('delete');
+      await press(t('actions.cancel'));
+      await changeSettings({
+        faults: { 'sharing.shareText': { code: 'unknown' } },
+      });
+      await press(t('bills:detail.share'));
+      await capture('share-failed');
     },
   },
   {

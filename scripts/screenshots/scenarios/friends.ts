@@ -1,5 +1,8 @@
 import { FRIENDS } from '../../../dev/demoData/catalog';
-import { buildBillEntries } from '../../../tests/support/recordFactories';
+import {
+  buildBillEntries,
+  buildPerson,
+} from '../../../tests/support/recordFactories';
 import { buildEdgeCaseRecords, LONG_NAME } from '../billRecords';
 import type { Scenario } from '../scenario';
 
@@ -42,13 +45,37 @@ export const scenarios: Scenario[] = [
       await press(t('friends:menu.open'));
       await press(t('friends:menu.delete'));
       await capture('delete');
-      await press(t('actions.delete'));
+      await press(t('actions.cancel'));
+      await press(t('actions.back'));
       await press(LONG_NAME);
       await capture('long-detail');
       await press(t('friends:repayment.record'));
       await fill(t('fields.amount'), '0');
       await press(t('actions.save'));
       await capture('invalid-repayment');
+    },
+  },
+  {
+    name: 'archive',
+    setup: ({ language }) => ({
+      records: [
+        {
+          collection: 'people',
+          record: buildPerson({ name: FRIENDS.ploy[language], archived: true }),
+        },
+      ],
+    }),
+    async run({ t, press, capture, language }) {
+      await press(t('tabs.Friends'));
+      await press(t('friends:archivedTitle'));
+      await press(FRIENDS.ploy[language]);
+      await press(t('friends:menu.open'));
+      await capture('archived-menu');
+      await press(t('friends:menu.restore'));
+      await press(t('actions.back'));
+      await capture('archived-empty');
+      await press(t('actions.back'));
+      await capture('all-settled');
     },
   },
   {

@@ -43,6 +43,28 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'surplus',
+    setup: ({ language }) => ({
+      draft: buildScannedDraft(language, { roundingText: '0.75' }),
+    }),
+    async run({ t, press, capture }) {
+      await press(t('home:continueDraft'));
+      await press(t('review:mismatch.more', { amount: '฿0.75' }));
+      await capture('surplus-fixes');
+    },
+  },
+  {
+    name: 'photo-error',
+    setup: {
+      settings: { faults: { 'photoPicker.pickPhoto': { code: 'unknown' } } },
+    },
+    async run({ t, press, capture }) {
+      await press(t('actions.enterManually'));
+      await press(t('review:photo.attach'));
+      await capture('photo-error');
+    },
+  },
+  {
     name: 'manual',
     async run({ t, press, fill, changeSettings, capture }) {
       await press(t('actions.enterManually'));

@@ -40,6 +40,20 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'slow-connection',
+    setup: {
+      isPremium: true,
+      settings: { faults: { 'functions.scanReceipt': { delayMs: 600_000 } } },
+    },
+    async run({ t, press, waitForText, capture }) {
+      await press(t('actions.scanReceipt'));
+      await capture('camera-premium');
+      await press(t('scan:capture.shutter'));
+      await waitForText(t('scan:scanning.slowMessage'));
+      await capture('scanning-slow');
+    },
+  },
+  {
     name: 'scanning',
     setup: {
       isSignedIn: true,

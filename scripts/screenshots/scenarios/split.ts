@@ -74,6 +74,8 @@ export const scenarios: Scenario[] = [
       await capture('payer');
       await press(FRIENDS.ploy[language]);
       await capture('equal-friend-paid');
+      await press(t('split:people.remove', { name: FRIENDS.ploy[language] }));
+      await capture('payer-removed');
     },
   },
   {
@@ -105,8 +107,12 @@ export const scenarios: Scenario[] = [
         assignedCount: 3,
       }),
     async run(driver) {
+      const { t, press, fill, capture } = driver;
       await openSplit(driver);
-      await driver.capture('eight-people');
+      await capture('eight-people');
+      await press(t('split:portions.title'));
+      await fill(t('split:portions.field', { name: t('me') }), '0');
+      await capture('portions-invalid');
     },
   },
   {
