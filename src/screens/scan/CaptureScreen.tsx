@@ -114,7 +114,7 @@ export function CaptureScreen({
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
+  body: { flex: 1, pointerEvents: 'box-none' },
   banner: { marginHorizontal: SCREEN_MARGIN, marginTop: SPACING.md },
   // Covers the hint, so that the framing guide keeps its size.
   overlay: { position: 'absolute', left: 0, right: 0, bottom: 0 },
