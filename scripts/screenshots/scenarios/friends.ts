@@ -65,14 +65,18 @@ export const scenarios: Scenario[] = [
         },
       ],
     }),
-    async run({ t, press, capture, language }) {
+    async run({ t, press, capture, page, language }) {
+      const name = FRIENDS.ploy[language];
       await press(t('tabs.Friends'));
       await press(t('friends:archivedTitle'));
-      await press(FRIENDS.ploy[language]);
+      await press(name);
       await press(t('friends:menu.open'));
       await capture('archived-menu');
       await press(t('friends:menu.restore'));
       await press(t('actions.back'));
+      await page
+        .getByText(t('friends:menu.restored', { name }))
+        .waitFor({ state: 'hidden' });
       await capture('archived-empty');
       await press(t('actions.back'));
       await capture('all-settled');
