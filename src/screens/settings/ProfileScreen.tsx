@@ -43,7 +43,7 @@ export function ProfileScreen({
           <SettingsRow
             icon={UserRound}
             title={t('profile.displayName')}
-            trailing={displayName || t('profile.noName')}
+            subtitle={displayName || t('profile.noName')}
             onPress={nameSheet.open}
           />
           <LanguageRow />
