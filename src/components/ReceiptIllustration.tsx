@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
+import { LIGHT_COLORS } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { Logo } from './Logo';
 
@@ -11,8 +12,9 @@ const EMPHASIS_LINES_PATH = 'M69 37h42M51 127h26m28 0h24';
 /** Below this window height the picture is smaller, so that actions stay in view. */
 const COMPACT_WINDOW_HEIGHT = 700;
 
+/** The paper and its ink keep their light colours in the dark theme. */
 export function ReceiptIllustration(): ReactNode {
-  const { scheme, colors } = useTheme();
+  const { colors } = useTheme();
   const size = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 112 : 180;
   return (
     <View aria-hidden style={styles.frame}>
@@ -25,16 +27,13 @@ export function ReceiptIllustration(): ReactNode {
             fill={colors.scrim}
             opacity={0.14}
           />
-          <Path
-            d={PAPER_PATH}
-            fill={scheme === 'dark' ? colors.border : colors.surface}
-          />
+          <Path d={PAPER_PATH} fill={LIGHT_COLORS.surface} />
           <Path
             d={ITEM_LINES_PATH}
-            stroke={colors.onSurfaceVariant}
+            stroke={LIGHT_COLORS.onSurfaceVariant}
             opacity={0.2}
           />
-          <Path d={EMPHASIS_LINES_PATH} stroke={colors.primary} />
+          <Path d={EMPHASIS_LINES_PATH} stroke={LIGHT_COLORS.primary} />
         </G>
       </Svg>
       <Logo size={size / 3} style={styles.logo} />

@@ -40,7 +40,11 @@ export function OptionRow({
       leading={leading}
       trailing={isSelected && <Icon icon={Check} color="primary" />}
       onPress={onPress}
-      style={[styles.row, isSelected && styles.selected]}
+      style={[
+        styles.row,
+        role === 'button' && styles.action,
+        isSelected && styles.selected,
+      ]}
     />
   );
 }
@@ -52,5 +56,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.banner,
   },
+  // An action is never highlighted, so it aligns with the sheet's title.
+  action: { paddingHorizontal: 0 },
   selected: { backgroundColor: colors.primaryContainer },
 }));

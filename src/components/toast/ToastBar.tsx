@@ -12,8 +12,8 @@ import { TextButton } from '../TextButton';
 import { useAnimatedNumber } from '../useAnimatedNumber';
 import { type Toast, useToast } from './ToastProvider';
 
-/** Clears the tab bar, and a footer with a total and one button, at the default text size. */
-const BOTTOM_CLEARANCE = 116;
+/** Clears the tab bar, and a footer with one button, at the default text size. */
+const BOTTOM_CLEARANCE = 80;
 
 export type ToastEdge = 'top' | 'bottom';
 
@@ -31,7 +31,7 @@ export function ToastBar({
   const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
     isVisible ? height : 0,
   );
-  const top = useSafeAreaInsets().top + SPACING.sm;
+  const top = useSafeAreaInsets().top + SPACING.xs;
   const bottom =
     Math.max(useBottomPadding(), keyboardHeight) +
     (BOTTOM_CLEARANCE + bottomOffset) * Math.max(1, usePanelFontScale());

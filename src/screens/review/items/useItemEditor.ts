@@ -14,7 +14,8 @@ import {
 import { useItemNameFormatter } from '../../shared/useItemNameFormatter';
 import type { DraftForm } from '../useDraftForm';
 
-/** With its margin. Deleting an item of a receipt makes the banner appear in the footer. */
+/** What the footer holds above its button, with margins. Deleting an item of a receipt makes the banner appear. */
+const TOTAL_ROW_HEIGHT = 36;
 const MISMATCH_BANNER_HEIGHT = 80;
 
 export interface ItemEditor {
@@ -63,7 +64,9 @@ export function useItemEditor({ draft, editDraft }: DraftForm): ItemEditor {
     }
     showToast({
       message: t('items.deleted', { name: formatItemName(item, index) }),
-      bottomOffset: draft.printedTotalText === '' ? 0 : MISMATCH_BANNER_HEIGHT,
+      bottomOffset:
+        TOTAL_ROW_HEIGHT +
+        (draft.printedTotalText === '' ? 0 : MISMATCH_BANNER_HEIGHT),
       action: {
         label: t('common:actions.undo'),
         onPress: () => editDraft(current => upsertItem(current, item, index)),
