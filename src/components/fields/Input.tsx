@@ -43,8 +43,7 @@ export function Input({
   // would replace the text. iOS needs the prop to stay: it can read it after `onFocus`.
   const isFocusedOnAndroid = isFocused && Platform.OS === 'android';
   const { value, placeholder = '', multiline } = inputProps;
-  // `lineHeight` is left out, because iOS draws an input's text off centre with it.
-  const { fontFamily, fontSize, letterSpacing } = getFontStyle(
+  const { fontFamily, fontSize, letterSpacing, lineHeight } = getFontStyle(
     variant,
     value || placeholder,
     fontScale,
@@ -76,6 +75,8 @@ export function Input({
           fontFamily,
           fontSize,
           letterSpacing,
+          // iOS draws a single line off centre if it has a `lineHeight`.
+          lineHeight: multiline ? lineHeight : undefined,
           color: colors.onSurface,
           textAlign: align,
         },
