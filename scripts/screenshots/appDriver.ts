@@ -62,12 +62,16 @@ async function findByName(
   ).first();
 }
 
+export function findControl(page: Page, name: string): Promise<Locator> {
+  return findByName(page, CONTROL_ROLES, name);
+}
+
 export function createAppDriver(page: Page, language: Language): AppDriver {
   return {
     page,
     language,
     t: createI18n(language).t,
-    press: async name => (await findByName(page, CONTROL_ROLES, name)).click(),
+    press: async name => (await findControl(page, name)).click(),
     fill: async (label, text) =>
       (await findByName(page, FIELD_ROLES, label)).fill(text),
     waitForText: text =>
