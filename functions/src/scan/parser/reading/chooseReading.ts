@@ -4,7 +4,12 @@
  * is a reading of its own row's characters, never a difference between sums.
  */
 import type { AmountFormat } from '../amounts/amountFormat';
-import { hasAmount, type ReceiptRow } from '../rows/receiptRow';
+import {
+  getAmount,
+  hasAmount,
+  hasKind,
+  type ReceiptRow,
+} from '../rows/receiptRow';
 import {
   appendEntry,
   EMPTY_LEDGER,
@@ -68,7 +73,17 @@ export function chooseReading(
         }
       }
     }
-    beam = selectBest(openLedgers, beamWidth);
+    // A ledger that a later total will confirm must survive the rows until then.
+    const laterTotals = new Set(
+      rowsBelow.filter(rowBelow => hasKind(rowBelow, 'total')).map(getAmount),
+    );
+    beam = selectBest(
+      openLedgers,
+      beamWidth,
+      ledger =>
+        rankLedger(ledger) +
+        CHECK_SCORE * Number(laterTotals.has(ledger.balance)),
+    );
     closedLedgers = selectBest([...closedLedgers, ...newlyClosed], 1);
   });
 
@@ -95,10 +110,14 @@ function extendLedger(
 }
 
 /** Keeps the `count` best ledgers, and only the best of those that later rows cannot tell apart. */
-function selectBest(ledgers: (Ledger | null)[], count: number): Ledger[] {
+function selectBest(
+  ledgers: (Ledger | null)[],
+  count: number,
+  getRank: (ledger: Ledger) => number = rankLedger,
+): Ledger[] {
   const ranked = ledgers
     .filter(ledger => ledger !== null)
-    .map(ledger => ({ ledger, rank: rankLedger(ledger) }))
+    .map(ledger => ({ ledger, rank: getRank(ledger) }))
     .sort((first, second) => second.rank - first.rank);
   const bestByState = new Map<string, Ledger>();
   for (const { ledger, rank } of ranked) {
