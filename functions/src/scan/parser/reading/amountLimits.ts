@@ -1,6 +1,6 @@
 /** The sizes that an amount can have in each role, given the rows above it. */
 import { type AmountFormat, getPrintedUnit } from '../amounts/amountFormat';
-import { hasKind } from '../rows/receiptRow';
+import { getAmount, hasKind } from '../rows/receiptRow';
 import type { Entry, Ledger } from './ledger';
 
 /** No sales tax is above this share of the bill. */
@@ -89,6 +89,7 @@ function mayBeUnmarkedDiscount(
   return (
     size <= MAX_UNMARKED_DISCOUNT_SHARE * balance &&
     size !== taxSum &&
+    getAmount(row) !== balance &&
     !isIncludedTax
   );
 }

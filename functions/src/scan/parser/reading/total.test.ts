@@ -75,6 +75,14 @@ test('does not take a tax base that is labelled as net for the total', () => {
   expect(parseText(ITEMS + summary).total).toBe(6000);
 });
 
+test('recognises a tax base by an unlabelled row of the tax and the total', () => {
+  const summary = `
+      Total         95.00
+      6.21 VT       95.00
+      Net           88.79`;
+  expect(parseText(ITEMS + summary).total).toBe(9500);
+});
+
 test('does not move the total away to balance a bill whose discount is unread', () => {
   const summary = `
       ยอดรวม        95.00

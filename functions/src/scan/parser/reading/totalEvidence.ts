@@ -55,9 +55,11 @@ export function listPaidAmounts(rows: PricedRow[]): number[] {
 
 /** `Net` labels a total, unless it is `total` less a tax that one of `rows` prints. */
 function isTaxBase(row: PricedRow, total: number, rows: PricedRow[]): boolean {
+  // A tax is labelled, or shares its row with the total that contains it.
   return rows.some(
     other =>
-      hasKind(other, 'tax') && getAmount(row) + getAmount(other) === total,
+      (hasKind(other, 'tax') || other.amounts.includes(total)) &&
+      other.amounts.includes(total - getAmount(row)),
   );
 }
 
