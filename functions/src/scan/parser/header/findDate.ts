@@ -19,6 +19,8 @@ const YEAR_FIRST_CURRENCIES = new Set(['JPY', 'CNY', 'KRW', 'TWD']);
 /** OCR often joins the time to the date, so a date ends before a non-digit or a time. */
 const DATE_END = String.raw`(?=$|[^\d:'’]|\d{1,3}:\d\d)`;
 const YEAR = String.raw`(?<year>2[05]\d\d|\d\d)${DATE_END}`;
+/** OCR can read the apostrophe of `10 Dec'16` as a digit. */
+const MISREAD_APOSTROPHE = String.raw`(?:[17](?=\d\d(?![\d:])))?`;
 const MONTH_NAME = String.raw`(?<month>0ct|Ju1|[\p{L}][\p{L}\p{M}.]{1,10}?|[ก-๎]{1,2}\. [ก-๎]\.)`;
 const NUMERIC_DATE = new RegExp(
   String.raw`(\d{1,2}) ?([-/.]) ?(\d{1,2}) ?\2 ?${YEAR}(?![-/.]\d+[-/.])`,
@@ -27,14 +29,16 @@ const NUMERIC_DATE = new RegExp(
 /** Formats whose order of year, month and day is certain. */
 const UNAMBIGUOUS_DATES = [
   String.raw`(?<year>2[05]\d\d) ?[-/.] ?(?<month>\d{1,2}) ?[-/.] ?(?<day>\d{1,2})`,
-  String.raw`(?<day>\d{1,2})(?:st|nd|rd|th)?[-/.\s]*${MONTH_NAME}[-/.,'’"*\s]*(?:[พค]\.?ศ\.? ?)?${YEAR}`,
+  String.raw`(?<day>\d{1,2})(?:st|nd|rd|th)?[-/.\s]*${MONTH_NAME}[-/.,'’"*\s]*(?:[พค]\.?ศ\.? ?)?${MISREAD_APOSTROPHE}${YEAR}`,
   String.raw`(?<!\p{L})${MONTH_NAME}[-/.\s]*(?<day>\d{1,2})(?:st|nd|rd|th)?[-/.,'’"*\s]+${YEAR}`,
   // `2026年4月2日`, whose ideographs are unread or misread.
   String.raw`^(?<year>20\d\d)[^\d\t]{1,2}(?<month>\d{1,2})[^\d\t:]{1,2}(?<day>\d{1,2})(?![\d/.:-]).*\d:\d\d`,
   // `Jul10'18` without its apostrophe.
-  String.raw`(?<![\p{L}\d])${MONTH_NAME}(?!20\d\d)(?<day>\d\d)${YEAR}`,
+  String.raw`(?<![\p{L}\d])${MONTH_NAME}(?!20\d\d)(?<day>\d\d)${MISREAD_APOSTROPHE}${YEAR}`,
 ].map(source => new RegExp(source, 'giu'));
 
+/** The leading zero of a day or a month, as in `SepO5`. */
+const MISREAD_ZERO = /(?<![A-Z])[OQ](?=\d)/g;
 const DATE_LABEL = /date|datum|tanggal|tarikh|fecha|วันที่/i;
 const TIME = /\d:\d\d/;
 /** Marks the date of an offer, a permit or a deadline. */
@@ -52,7 +56,7 @@ export function findDate(
 ): string | null {
   const latestDate = shiftDate(localDate, 1);
   const candidates = lines.flatMap(({ text }) => {
-    const date = listDateParts(text, currency)
+    const date = listDateParts(text.replace(MISREAD_ZERO, '0'), currency)
       .flatMap(parts => listCalendarDates(parts, currency))
       .find(
         candidate =>
