@@ -26,6 +26,14 @@ describe('in a Latin line', () => {
     );
   });
 
+  test('keeps the second of two narrow letters', () => {
+    const latin = createGlyphs('Gril');
+    const second = { ...latin[3], position: latin[3].position + 0.15 };
+    expect(joinGlyphs(mergeGlyphs(latin, [...latin, second], false))).toBe(
+      'Grill',
+    );
+  });
+
   test('the confident recogniser outvotes the doubtful one', () => {
     const latin = createGlyphs('Tofal', { 2: { f: 0.5, t: 0.4 } });
     expect(joinGlyphs(mergeGlyphs(latin, createGlyphs('Total'), false))).toBe(

@@ -13,6 +13,7 @@ import {
 const MATCH_DISTANCE_SCALE = 0.4;
 /** In box heights. Equal glyphs that are closer than this are one wide character, read twice. */
 const MIN_GLYPH_PITCH = 0.22;
+const NARROW_LETTER = /[iIl]/;
 /** PP-OCR's weight in a vote, from 0 to 1. The Thai recogniser has the rest. */
 const LATIN_LINE_WEIGHT = 0.6;
 const THAI_LINE_WEIGHT = 0.45;
@@ -110,7 +111,7 @@ function getMinThaiConfidence(thai: Glyph[], index: number): number {
   if (thai[index].text === ' ') {
     return ALWAYS_ACCEPT;
   }
-  if (isDuplicate(thai, index)) {
+  if (!NARROW_LETTER.test(thai[index].text) && isDuplicate(thai, index)) {
     return ALWAYS_REJECT;
   }
   if (SEPARATOR_OR_SIGN.test(context)) {
