@@ -2,6 +2,7 @@
 
 import argparse
 import json
+import os
 import re
 from pathlib import Path
 
@@ -12,6 +13,10 @@ from alphabet import BASES, GROUP_SIZES, TONES, VOWELS
 from recognizer.network import Recognizer
 from synthesis.geometry import CROP_HEIGHT
 from synthesis.vocabulary import WORDS_DIRECTORY, read_words
+
+# onnxruntime reads this when it loads.
+os.environ["ORT_DISABLE_TELEMETRY"] = "1"
+from onnxruntime.quantization import quantize_dynamic
 
 THAI_WORD = re.compile("[\u0e01-\u0e3a\u0e40-\u0e4c]+")
 
@@ -39,6 +44,12 @@ def export_model(weights: dict[str, Tensor], path: Path) -> None:
     )
 
 
+def quantize_lstms(path: Path) -> None:
+    """Rewrite the model with integer LSTM weights, which are faster and a quarter of the size."""
+    # Seven bits, because eight can saturate on a processor without VNNI instructions.
+    quantize_dynamic(path, path, op_types_to_quantize=["LSTM"], per_channel=True, reduce_range=True)
+
+
 def export_alphabet(path: Path) -> None:
     alphabet = {"bases": BASES, "vowels": VOWELS, "tones": TONES}
     path.write_text(json.dumps(alphabet, ensure_ascii=False) + "\n", "utf-8")
@@ -58,7 +69,9 @@ def main() -> None:
 
     arguments.output_directory.mkdir(parents=True, exist_ok=True)
     weights = torch.load(arguments.checkpoint)["network"]
-    export_model(weights, arguments.output_directory / "thai-recognizer.onnx")
+    model_path = arguments.output_directory / "thai-recognizer.onnx"
+    export_model(weights, model_path)
+    quantize_lstms(model_path)
     export_alphabet(arguments.output_directory / "thai-alphabet.json")
     export_lexicon(arguments.output_directory / "thai-lexicon.json")
 
