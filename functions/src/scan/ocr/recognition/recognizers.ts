@@ -30,7 +30,7 @@ const SIDE_MARGIN = 0.1;
  * In box heights: the median distance by which the Thai recogniser places a
  * character to the right of where PP-OCR does. Measure it again after retraining.
  */
-const THAI_POSITION_OFFSET = 0.1;
+const THAI_POSITION_OFFSET = 0.08;
 /** In pixels: the width of one PP-OCR frame. */
 const WIDTH_MULTIPLE = 8;
 /** In pixels. A longer line is compressed, which bounds its time and memory. */
