@@ -21,6 +21,7 @@ const IGNORED_CHARACTERS = /[ '’.-]/g;
 
 /** Normalising costs far more than matching, and every keystroke searches the same merchants. */
 const normalizedMerchantCache = new Map<string, string>();
+/** The distinct merchants of each month's bills. */
 const merchantListCache = new WeakMap<readonly Bill[], string[]>();
 
 /**
@@ -60,11 +61,16 @@ function searchMerchants(
   }
   const merchants =
     merchantListCache.get(bills) ??
-    bills.map(bill => normalizeMerchant(bill.merchant));
+    Array.from(new Set(bills.map(bill => bill.merchant)));
   merchantListCache.set(bills, merchants);
-  return bills.filter((_, index) =>
-    words.every(word => merchants[index].includes(word)),
+  const matches = new Set(
+    merchants.filter(merchant =>
+      words.every(word => normalizeMerchant(merchant).includes(word)),
+    ),
   );
+  return matches.size === 0
+    ? []
+    : bills.filter(bill => matches.has(bill.merchant));
 }
 
 function normalizeMerchant(merchant: string): string {
