@@ -1,5 +1,5 @@
 import { unparse } from 'papaparse';
-import { compareByRecency } from './recency';
+import { groupByDate } from './recency';
 import type { Expense } from './records/expense';
 
 export type CsvRow = Record<
@@ -23,11 +23,8 @@ export function formatExpenseCsv(
   expenses: readonly Expense[],
   createRow: (expense: Expense) => CsvRow,
 ): string {
-  const dayBlocks = groupByDate(expenses).map(dayExpenses =>
-    dayExpenses
-      .sort(compareByRecency)
-      .map(expense => formatLine(createRow(expense)))
-      .join(LINE_BREAK),
+  const dayBlocks = groupByDate(expenses, expense => expense).map(dayExpenses =>
+    dayExpenses.map(expense => formatLine(createRow(expense))).join(LINE_BREAK),
   );
   return BYTE_ORDER_MARK + [formatLine(header), ...dayBlocks].join(LINE_BREAK);
 }
@@ -50,17 +47,4 @@ function escapeText(text: string): string {
   return FORMULA_PATTERN.test(text) || NUMERIC_PATTERN.test(text)
     ? `'${text}`
     : text;
-}
-
-/** Returns one group a date, newest first. */
-function groupByDate(expenses: readonly Expense[]): Expense[][] {
-  const expensesByDate = new Map<string, Expense[]>();
-  for (const expense of expenses) {
-    const group = expensesByDate.get(expense.date) ?? [];
-    group.push(expense);
-    expensesByDate.set(expense.date, group);
-  }
-  return Array.from(expensesByDate.values()).sort((first, second) =>
-    compareByRecency(first[0], second[0]),
-  );
 }

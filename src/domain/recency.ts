@@ -19,6 +19,25 @@ export function compareByRecency(
   );
 }
 
+/** Returns one group a date, all newest first. Sorting each date apart takes far fewer comparisons than one sort. */
+export function groupByDate<T>(
+  elements: readonly T[],
+  getRecord: (element: T) => DatedRecord,
+): T[][] {
+  const elementsByDate = new Map<string, T[]>();
+  for (const element of elements) {
+    const { date } = getRecord(element);
+    const group = elementsByDate.get(date) ?? [];
+    group.push(element);
+    elementsByDate.set(date, group);
+  }
+  const compareElements = (first: T, second: T): number =>
+    compareByRecency(getRecord(first), getRecord(second));
+  return Array.from(elementsByDate.values(), group =>
+    group.sort(compareElements),
+  ).sort((first, second) => compareElements(first[0], second[0]));
+}
+
 /** Returns the index that `record` has, or would have, in the newest-first `records`. */
 export function findSortedIndex(
   records: readonly DatedRecord[],

@@ -2,7 +2,7 @@ import { getCategoryName } from '../../domain/categories';
 import { type CsvRow, formatExpenseCsv } from '../../domain/expenseCsv';
 import { formatPlainAmount } from '../../domain/money';
 import type { Expense } from '../../domain/records/expense';
-import { selectBill } from '../bills/billSelectors';
+import { selectBills } from '../bills/billSelectors';
 import { selectCategoryResolver } from '../categories/categorySelectors';
 import { selectToday } from '../device/deviceSlice';
 import { selectLanguage } from '../preferences/preferenceSelectors';
@@ -30,10 +30,12 @@ export function exportExpenses(header: CsvRow): AppThunk<Promise<boolean>> {
 function createRowFormatter(state: RootState): (expense: Expense) => CsvRow {
   const language = selectLanguage(state);
   const resolveCategory = selectCategoryResolver(state);
+  const merchantByBillId = new Map(
+    selectBills(state).map(bill => [bill.id, bill.merchant]),
+  );
   return ({ date, billId, categoryId, amount, currency, note }) => ({
     date,
-    merchant:
-      billId === null ? '' : (selectBill(state, billId)?.merchant ?? ''),
+    merchant: billId === null ? '' : (merchantByBillId.get(billId) ?? ''),
     category: getCategoryName(resolveCategory(categoryId), language),
     amount: formatPlainAmount(amount, currency),
     currency,

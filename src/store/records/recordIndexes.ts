@@ -6,7 +6,7 @@ import {
   updateBalances,
 } from '../../domain/balances';
 import { getMonth } from '../../domain/dates';
-import { compareByRecency, type DatedRecord } from '../../domain/recency';
+import { type DatedRecord, groupByDate } from '../../domain/recency';
 import {
   createAdditions,
   type RecordChange,
@@ -128,7 +128,5 @@ function applyChanges(
 function sortChanges<T extends DatedRecord>(
   changes: RecordChange<T>[],
 ): RecordChange<T>[] {
-  return changes.sort((first, second) =>
-    compareByRecency(first.record, second.record),
-  );
+  return groupByDate(changes, change => change.record).flat();
 }
