@@ -18,6 +18,8 @@ const FOLDED_CHARACTERS = new Map(
   ),
 );
 
+/** ๆ repeats the word before it, so at the start of a name it is a misread quantity of 1. */
+const LEADING_REPETITION_MARK = /^ๆ/;
 export const LEADING_QUANTITY = /^\d{1,2}\s*\p{L}/u;
 
 /** Converts Thai and full-width digits, dashes and white space to their ASCII forms. */
@@ -54,6 +56,7 @@ export function cleanName(text: string, maxLength: number): string {
     .replace(/(?<=[A-Za-z])0(?=[a-z]{2})/g, 'o')
     .replace(/(?<=[a-z])1(?=[a-z]{2})|(?<=[a-z]l)1(?![\d.,/])/g, 'l')
     .replace(/\s+/g, ' ')
+    .replace(LEADING_REPETITION_MARK, '')
     .replace(/^[^\p{L}\d(#@+]+|[^\p{L}\p{M}\d).%!+"]+$/gu, '')
     .slice(0, maxLength)
     .replace(/\p{Surrogate}/gu, '')
