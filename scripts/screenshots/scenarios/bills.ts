@@ -3,6 +3,7 @@ import type { AuthUser } from '../../../src/services/auth';
 import { buildBillEntries } from '../../../tests/support/recordFactories';
 import { buildEdgeCaseRecords, LONG_MERCHANT } from '../billRecords';
 import type { Scenario } from '../scenario';
+import { createAccountSetup } from '../settingsSetups';
 
 export const scenarios: Scenario[] = [
   {
@@ -74,6 +75,23 @@ export const scenarios: Scenario[] = [
       await press(t('actions.delete'));
       await waitForText(LONG_MERCHANT);
       await capture('deleted');
+    },
+  },
+  {
+    name: 'backup',
+    setup: createAccountSetup({
+      settings: {
+        isOnline: false,
+        faults: { 'database.pushRecords': { code: 'unavailable' } },
+      },
+    }),
+    async run({ t, press, waitForText, changeSettings, capture }) {
+      await press(LOCAL_MERCHANTS.kitchen.name.en);
+      await waitForText(t('bills:backup.local'));
+      await capture('backup-waiting');
+      await changeSettings({ isOnline: true });
+      await waitForText(t('bills:backup.error'));
+      await capture('backup-failed');
     },
   },
   {

@@ -88,6 +88,16 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'other-month',
+    setup: ({ language }) => ({
+      draft: buildScannedDraft(language, { date: '2025-11-27' }),
+    }),
+    async run({ t, press, capture }) {
+      await press(t('home:continueDraft'));
+      await capture('other-month');
+    },
+  },
+  {
     name: 'unread',
     setup: ({ language }) => ({
       draft: buildScannedDraft(language, { items: [] }),
