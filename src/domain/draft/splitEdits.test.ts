@@ -184,10 +184,10 @@ describe('applyImplicitAssignments', () => {
 
 describe('suggestSplitMode', () => {
   test.each([
-    ['one amount', [''], ['me'], 'equal'],
-    ['one named item', ['Pizza'], ['me'], 'item'],
-    ['two amounts', ['', ''], ['me'], 'item'],
-    ['one amount that already has friends', [''], ['me', 'a'], 'item'],
+    ['one amount opens as an equal split', [''], ['me'], 'equal'],
+    ['one named item stays by item', ['Pizza'], ['me'], 'item'],
+    ['two amounts stay by item', ['', ''], ['me'], 'item'],
+    ['a bill with friends keeps its mode', [''], ['me', 'a'], 'item'],
   ])('%s', (_description, names, personIds, expectedMode) => {
     const items = names.map(name => buildDraftItem('10', { name }));
     const draft = buildDraft({ items, personIds, splitMode: 'item' });
