@@ -56,3 +56,7 @@ export type BillDraft = v.InferOutput<typeof billDraftSchema>;
 export type DraftCharge = v.InferOutput<typeof draftChargeSchema>;
 export type DraftItem = v.InferOutput<typeof draftItemSchema>;
 export type ChargeName = 'discount' | 'serviceCharge' | 'tax';
+
+export function getItemId(item: DraftItem): string {
+  return item.id;
+}

@@ -2,7 +2,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { memo, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
-import type { DraftItem } from '../../domain/draft/billDraft';
+import { type DraftItem, getItemId } from '../../domain/draft/billDraft';
 import { canAddItem } from '../../domain/draft/itemEdits';
 import { ChargesCard } from './charges/ChargesCard';
 import { DetailsCard } from './details/DetailsCard';
@@ -20,10 +20,6 @@ interface ReviewListProps {
   fieldRefs: FieldRefs;
   onOpenItem(item: DraftItem): void;
   onAddItem(): void;
-}
-
-function getItemKey(item: DraftItem): string {
-  return item.id;
 }
 
 /** The form's scrolling body: virtualised item rows between the details and the charges. */
@@ -50,7 +46,7 @@ export const ReviewList = memo(function ReviewListContent({
     <FlashList
       data={items}
       renderItem={renderItem}
-      keyExtractor={getItemKey}
+      keyExtractor={getItemId}
       renderScrollComponent={ScreenScroll}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}

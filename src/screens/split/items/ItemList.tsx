@@ -15,7 +15,11 @@ import {
   FOOTER_OVERLAP,
   useListPadding,
 } from '../../../components/layout/insets';
-import type { BillDraft, DraftItem } from '../../../domain/draft/billDraft';
+import {
+  type BillDraft,
+  type DraftItem,
+  getItemId,
+} from '../../../domain/draft/billDraft';
 import { ItemCard } from './ItemCard';
 
 interface ItemListProps {
@@ -74,17 +78,13 @@ export function ItemList({
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      keyExtractor={getItemKey}
+      keyExtractor={getItemId}
       contentContainerStyle={padding}
       ListHeaderComponent={header}
       onLoad={() => setIsLoaded(true)}
       onCommitLayoutEffect={updateVisibleHeight}
     />
   );
-}
-
-function getItemKey(item: DraftItem): string {
-  return item.id;
 }
 
 /** Centres the item only if part of it is out of view, so that a tap does not move the list. */
